@@ -1,0 +1,39 @@
+import { createDatabase } from './createDatabase';
+import { DatabaseError, toDatabaseError } from './DatabaseError';
+import { INITIAL_SCHEMA } from './migrations/001-initialSchema';
+import type { SqlConnection } from './SqlConnection';
+import type { Database } from './tables';
+
+/** The script at index n upgrades user_version n to n + 1. A released script never changes. */
+const MIGRATIONS = [INITIAL_SCHEMA];
+
+async function getSchemaVersion(connection: SqlConnection): Promise<number> {
+  const [row] = await connection.executeQuery<{ user_version: number }>('PRAGMA user_version', []);
+  return row?.user_version ?? 0;
+}
+
+async function prepareConnection(connection: SqlConnection): Promise<void> {
+  const version = await getSchemaVersion(connection);
+  if (version > MIGRATIONS.length) {
+    throw new DatabaseError('newer_version', `user_version must be at most ${MIGRATIONS.length}, received ${version}`);
+  }
+  await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
+  for (const [index, script] of MIGRATIONS.entries()) {
+    if (index < version) continue;
+    await connection.executeScript(`BEGIN IMMEDIATE; ${script}; PRAGMA user_version = ${index + 1}; COMMIT`);
+  }
+}
+
+/**
+ * Sets the pragmas and applies pending migrations. On failure it closes connection, which discards an
+ * unfinished migration, and throws a DatabaseError.
+ */
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  try {
+    await prepareConnection(connection);
+    return createDatabase(connection);
+  } catch (error) {
+    await connection.close();
+    throw toDatabaseError(error);
+  }
+}

@@ -1,0 +1,37 @@
+export const CATEGORY_KINDS = ['expense', 'income'] as const;
+export type CategoryKind = (typeof CATEGORY_KINDS)[number];
+
+export const CATEGORY_COLORS = ['orange', 'amber', 'green', 'teal', 'blue', 'violet', 'pink', 'slate'] as const;
+export type CategoryColor = (typeof CATEGORY_COLORS)[number];
+
+// prettier-ignore
+export const CATEGORY_ICON_NAMES = [
+  'tag', 'utensils', 'shopping-basket', 'coffee', 'house', 'key-round', 'hammer', 'sofa', 'sprout', 'zap', 'flame',
+  'droplet', 'wifi', 'smartphone', 'car', 'fuel', 'wrench', 'bus', 'square-parking', 'heart-pulse', 'stethoscope',
+  'pill', 'dumbbell', 'shield', 'shopping-bag', 'shirt', 'laptop', 'scissors', 'users', 'baby', 'graduation-cap',
+  'paw-print', 'ticket', 'tv', 'palette', 'plane', 'gift', 'hand-heart', 'landmark', 'receipt', 'percent', 'briefcase',
+  'award', 'trending-up', 'piggy-bank', 'banknote', 'book-open', 'music',
+] as const;
+export type CategoryIconName = (typeof CATEGORY_ICON_NAMES)[number];
+
+export interface Category {
+  id: string;
+  name: string;
+  /** Null for a parent. A subcategory has no children, and has the kind and color of its parent. */
+  parentId: string | null;
+  kind: CategoryKind;
+  color: CategoryColor;
+  icon: CategoryIconName;
+}
+
+export interface CategoryNode extends Category {
+  children: Category[];
+}
+
+/** Returns the parents of kind with their children, in the order of categories. */
+export function buildCategoryTree(categories: readonly Category[], kind: CategoryKind): CategoryNode[] {
+  const childrenByParentId = Map.groupBy(categories, (category) => category.parentId);
+  return (childrenByParentId.get(null) ?? [])
+    .filter((parent) => parent.kind === kind)
+    .map((parent) => ({ ...parent, children: childrenByParentId.get(parent.id) ?? [] }));
+}

@@ -1,0 +1,83 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { millisecondsInDay } from 'date-fns/constants';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+
+/** A calendar date as `YYYY-MM-DD`, with no time and no zone. String order equals date order. */
+export type IsoDate = string;
+
+/** Both ends are inclusive. */
+export interface DateRange {
+  from: IsoDate;
+  to: IsoDate;
+}
+
+/** Returns midnight UTC of date, as a Date whose getters and setters use UTC. */
+export function toUtcDate(date: IsoDate): Date {
+  return new UTCDateMini(Date.parse(date));
+}
+
+function toIsoDate(utcDate: Date): IsoDate {
+  return utcDate.toISOString().slice(0, 10);
+}
+
+/** Joins the parts without validating them. month is 1 to 12. */
+export function buildDate(year: number, month: number, day: number): IsoDate {
+  return `${String(year).padStart(4, '0')}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+}
+
+export function isValidDate(text: string): boolean {
+  const epochMs = /^\d{4}-\d{2}-\d{2}$/.test(text) ? Date.parse(text) : NaN;
+  return !Number.isNaN(epochMs) && new Date(epochMs).getUTCDate() === getDayOfMonth(text);
+}
+
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  return toIsoDate(new Date(Date.parse(date) + dayCount * millisecondsInDay));
+}
+
+/** Clamps the day to the last day of a shorter month. */
+export function addMonths(date: IsoDate, monthCount: number): IsoDate {
+  return toIsoDate(addMonthsToDate(toUtcDate(date), monthCount));
+}
+
+/** Returns a negative number if to precedes from. */
+export function countDaysBetween(from: IsoDate, to: IsoDate): number {
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
+}
+
+export function getYear(date: IsoDate): number {
+  return Number(date.slice(0, 4));
+}
+
+/** Returns `YYYY-MM`. */
+export function getMonthKey(date: IsoDate): string {
+  return date.slice(0, 7);
+}
+
+export function getDayOfMonth(date: IsoDate): number {
+  return Number(date.slice(8));
+}
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(date: IsoDate): number {
+  return new Date(date).getUTCDay();
+}
+
+export function getMonthRange(date: IsoDate): DateRange {
+  return { from: `${getMonthKey(date)}-01`, to: toIsoDate(lastDayOfMonth(toUtcDate(date))) };
+}
+
+export function listDates({ from, to }: DateRange): IsoDate[] {
+  return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+}
+
+/** Returns the month of date as rows of seven cells that start on firstWeekday. Cells outside the month are null. */
+export function getMonthWeeks(date: IsoDate, firstWeekday: number): (IsoDate | null)[][] {
+  const range = getMonthRange(date);
+  const dates = listDates(range);
+  const leadingCellCount = (getWeekday(range.from) - firstWeekday + 7) % 7;
+  const weekCount = Math.ceil((leadingCellCount + dates.length) / 7);
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    Array.from({ length: 7 }, (_, dayIndex) => dates[weekIndex * 7 + dayIndex - leadingCellCount] ?? null),
+  );
+}

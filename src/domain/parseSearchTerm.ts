@@ -1,0 +1,33 @@
+import { parseAmountMinor } from './money';
+import { foldForSearch, normalizeName } from './text';
+
+export interface SearchTerm {
+  /** Folded text to find in the payee, memo or check number. */
+  text: string;
+  /** Inclusive bounds of the amounts that the term matches, or null if it is not a number. */
+  amountRange: { minMinor: number; maxMinor: number } | null;
+}
+
+interface AmountNotation {
+  exponent: number;
+  decimalSeparator: string;
+}
+
+/** Omitted fraction digits match any value: `64` covers 64.00 to 64.99, and `64.1` covers 64.10 to 64.19. */
+function parseAmountRange(text: string, { exponent, decimalSeparator }: AmountNotation): SearchTerm['amountRange'] {
+  const groupSeparatorPattern = decimalSeparator === ',' ? /\.(?=\d{3})/g : /,(?=\d{3})/g;
+  const decimalText = text
+    .replace(/^[-+−]|[\p{Sc}\s'’]/gu, '')
+    .replace(groupSeparatorPattern, '')
+    .replace(decimalSeparator, '.');
+  const minMinor = parseAmountMinor(decimalText, exponent);
+  if (minMinor === null) return null;
+  const omittedDigitCount = Math.max(exponent - (decimalText.split('.')[1]?.length ?? 0), 0);
+  return { minMinor, maxMinor: minMinor + 10 ** omittedDigitCount - 1 };
+}
+
+/** Returns null if input is blank. */
+export function parseSearchTerm(input: string, notation: AmountNotation): SearchTerm | null {
+  const text = normalizeName(input);
+  return text === '' ? null : { text: foldForSearch(text), amountRange: parseAmountRange(text, notation) };
+}

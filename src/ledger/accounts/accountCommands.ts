@@ -1,0 +1,76 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/tables';
+import type { AccountInput } from '../../domain/account';
+import { foldForSearch, normalizeName } from '../../domain/text';
+import type { LedgerContext } from '../LedgerContext';
+import { runCommand } from '../runCommand';
+
+/** Updates the payee of each transfer row that is named after accountId by default. */
+async function renameTransferPayees(database: Database, accountId: string, name: string): Promise<void> {
+  const account = await database.selectFrom('accounts').select('name').where('id', '=', accountId).executeTakeFirst();
+  if (account === undefined || account.name === name) return;
+  const peerIds = database.selectFrom('transactions').select('transferPeerId').where('accountId', '=', accountId);
+  await database
+    .updateTable('transactions')
+    .set({ payeeName: name, payeeSearchText: foldForSearch(name) })
+    .where('id', 'in', peerIds.where('transferPeerId', 'is not', null))
+    .where('payeeName', '=', account.name)
+    .execute();
+}
+
+/** Inserts the account last in the order, or updates it if input.id exists. */
+export async function saveAccount(context: LedgerContext, input: AccountInput): Promise<void> {
+  const { id, type, openingBalanceMinor, openingDate } = input;
+  const fields = { name: normalizeName(input.name), type, openingBalanceMinor, openingDate };
+  await runCommand(context, async (database) => {
+    await renameTransferPayees(database, id, fields.name);
+    await database
+      .insertInto('accounts')
+      .values({
+        ...fields,
+        id,
+        sortOrder: sql`(SELECT coalesce(max(sortOrder), -1) + 1 FROM accounts)`,
+        createdAt: context.clock.getTimestamp(),
+      })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
+      .execute();
+  });
+}
+
+/** Sets the sortOrder of each account to its index in accountIds. */
+export async function reorderAccounts(context: LedgerContext, accountIds: readonly string[]): Promise<void> {
+  await runCommand(context, async (database) => {
+    for (const [sortOrder, accountId] of accountIds.entries()) {
+      await database.updateTable('accounts').set({ sortOrder }).where('id', '=', accountId).execute();
+    }
+  });
+}
+
+export async function archiveAccount(
+  context: LedgerContext,
+  { accountId, shouldPauseRules }: { accountId: string; shouldPauseRules: boolean },
+): Promise<void> {
+  await runCommand(context, async (database) => {
+    await database.updateTable('accounts').set({ isArchived: 1 }).where('id', '=', accountId).execute();
+    if (!shouldPauseRules) return;
+    await database
+      .updateTable('recurringRules')
+      .set({ isActive: 0 })
+      .where((where) => where.or({ accountId, peerAccountId: accountId }))
+      .execute();
+  });
+}
+
+export async function unarchiveAccount(context: LedgerContext, accountId: string): Promise<void> {
+  await runCommand(context, (database) =>
+    database.updateTable('accounts').set({ isArchived: 0 }).where('id', '=', accountId).execute(),
+  );
+}
+
+/** Foreign keys delete the account's rules and reconciliations, and unlink the other side of each transfer. */
+export async function deleteAccount(context: LedgerContext, accountId: string): Promise<void> {
+  await runCommand(context, async (database) => {
+    await database.deleteFrom('transactions').where('accountId', '=', accountId).execute();
+    await database.deleteFrom('accounts').where('id', '=', accountId).execute();
+  });
+}

@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/tables';
+import type { CategoryKind } from '../../domain/category';
+import type { Payee } from '../../domain/payee';
+import { foldCase, foldForSearch, normalizeName } from '../../domain/text';
+
+const PAYEE_COLUMNS = ['id', 'name', 'lastAmountMinor', 'lastCategoryId', 'lastKind'] as const;
+const SUGGESTION_LIMIT = 12;
+
+/** Returns the payees most recently used with kind, newest first. */
+export function getRecentPayees(database: Database, kind: CategoryKind): Promise<Payee[]> {
+  return database
+    .selectFrom('payees')
+    .select(PAYEE_COLUMNS)
+    .where('lastKind', '=', kind)
+    .orderBy('recencyRank', 'desc')
+    .limit(SUGGESTION_LIMIT)
+    .execute();
+}
+
+/** Returns payees whose name contains text: prefix matches first, then the most recently used. */
+export function getPayeeSuggestions(database: Database, text: string): Promise<Payee[]> {
+  const matchPosition = sql<number>`instr(searchText, ${foldForSearch(normalizeName(text))})`;
+  return database
+    .selectFrom('payees')
+    .select(PAYEE_COLUMNS)
+    .where(matchPosition, '>', 0)
+    .orderBy(sql`${matchPosition} = 1`, 'desc')
+    .orderBy('recencyRank', 'desc')
+    .limit(SUGGESTION_LIMIT)
+    .execute();
+}
+
+/** Ignores case. */
+export async function findPayeeByName(database: Database, name: string): Promise<Payee | null> {
+  const payee = await database
+    .selectFrom('payees')
+    .select(PAYEE_COLUMNS)
+    .where('nameKey', '=', foldCase(normalizeName(name)))
+    .executeTakeFirst();
+  return payee ?? null;
+}

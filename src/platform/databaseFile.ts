@@ -1,0 +1,41 @@
+import { File } from 'expo-file-system';
+import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import type { SqlConnection } from '../database/SqlConnection';
+
+export interface DatabaseFile {
+  /** Creates the file if it does not exist. */
+  open(): Promise<SqlConnection>;
+  /** Deletes the file and any quarantined copy. The connection must be closed. */
+  delete(): Promise<void>;
+  /** Renames a corrupt file, so that it is kept and the next open creates a new one. The connection must be closed. */
+  quarantine(): Promise<void>;
+}
+
+export function createDatabaseFile(fileName: string): DatabaseFile {
+  const getFile = (name: string): File => new File(`file://${String(defaultDatabaseDirectory)}`, name);
+  const quarantinePrefix = 'corrupt-';
+  return {
+    async open() {
+      const database = await openDatabaseAsync(fileName, { useNewConnection: true });
+      return {
+        executeQuery: (sql, parameters) => database.getAllAsync(sql, [...parameters]),
+        executeScript: (sql) => database.execAsync(sql),
+        isInTransaction: () => database.isInTransactionAsync(),
+        close: () => database.closeAsync(),
+      };
+    },
+    async delete() {
+      for (const entry of getFile(fileName).parentDirectory.list()) {
+        if (entry.name.startsWith(quarantinePrefix)) entry.delete();
+      }
+      if (getFile(fileName).exists) await deleteDatabaseAsync(fileName);
+    },
+    async quarantine() {
+      const prefix = `${quarantinePrefix}${Date.now()}-`;
+      for (const name of [`${fileName}-wal`, `${fileName}-shm`, fileName]) {
+        const file = getFile(name);
+        if (file.exists) await file.move(getFile(prefix + name));
+      }
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { Cryptography } from '../src/platform/cryptography';
+
+export const nodeCryptography: Cryptography = {
+  generateId: () => randomUUID(),
+  computeDigest: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+};
