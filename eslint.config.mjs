@@ -22,7 +22,7 @@ const LAYERS = [
 ];
 const REACT_FREE_LAYERS = ['import', 'export', 'lock', 'ledger', 'database', 'domain'];
 const SQL_FREE_LAYERS = ['navigation', 'screens', 'components', 'state', 'ui', 'domain'];
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'playwright.config.ts'];
 
 const RESTRICTED_IMPORT_PATHS = [
   { name: 'lucide-react-native', allowTypeImports: true, message: 'Import from lucide-react-native/icons/NAME.' },
@@ -75,7 +75,7 @@ const requireAttribute = (elementPattern, attribute) => ({
 const RESTRICTED_SYNTAX = [
   requireAttribute('Pressable|Touchable', 'role'),
   requireAttribute('TextInput|Input', 'aria-label'),
-  { selector: 'Property[key.name=/^(signDisplay|notation|numberingSystem)$/]', message: HERMES_MESSAGE },
+  { selector: 'Property[key.name=/^(signDisplay|compactDisplay|numberingSystem)$/]', message: HERMES_MESSAGE },
   { selector: "Identifier[name='__DEV__']", message: 'Hand stand-ins in from dev/ instead.' },
   { selector: "BinaryExpression > Literal[value='web']", message: 'Hand stand-ins in from dev/ instead.' },
 ];
@@ -125,6 +125,8 @@ export default defineConfig(
     languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: import.meta.dirname } },
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      // A zod transform returns z.NEVER after it reports an issue.
+      '@typescript-eslint/no-unsafe-never': 'off',
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
       '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],

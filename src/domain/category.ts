@@ -1,3 +1,5 @@
+import { foldForSearch, normalizeName } from './text';
+
 export const CATEGORY_KINDS = ['expense', 'income'] as const;
 export type CategoryKind = (typeof CATEGORY_KINDS)[number];
 
@@ -34,4 +36,15 @@ export function buildCategoryTree(categories: readonly Category[], kind: Categor
   return (childrenByParentId.get(null) ?? [])
     .filter((parent) => parent.kind === kind)
     .map((parent) => ({ ...parent, children: childrenByParentId.get(parent.id) ?? [] }));
+}
+
+/** Keeps a parent that matches searchText with all its children, and any other parent with its matching children. */
+export function filterCategoryTree(parents: readonly CategoryNode[], searchText: string): CategoryNode[] {
+  const term = foldForSearch(normalizeName(searchText));
+  const isMatch = (category: Category): boolean => foldForSearch(category.name).includes(term);
+  return parents.flatMap((parent) => {
+    if (isMatch(parent)) return parent;
+    const children = parent.children.filter(isMatch);
+    return children.length > 0 ? { ...parent, children } : [];
+  });
 }

@@ -1,4 +1,5 @@
 import { parseAmountMinor } from './money';
+import { normalizeAmountInput, type AmountNotation } from './parseAmountInput';
 import { foldForSearch, normalizeName } from './text';
 
 export interface SearchTerm {
@@ -8,18 +9,9 @@ export interface SearchTerm {
   amountRange: { minMinor: number; maxMinor: number } | null;
 }
 
-interface AmountNotation {
-  exponent: number;
-  decimalSeparator: string;
-}
-
 /** Omitted fraction digits match any value: `64` covers 64.00 to 64.99, and `64.1` covers 64.10 to 64.19. */
 function parseAmountRange(text: string, { exponent, decimalSeparator }: AmountNotation): SearchTerm['amountRange'] {
-  const groupSeparatorPattern = decimalSeparator === ',' ? /\.(?=\d{3})/g : /,(?=\d{3})/g;
-  const decimalText = text
-    .replace(/^[-+−]|[\p{Sc}\s'’]/gu, '')
-    .replace(groupSeparatorPattern, '')
-    .replace(decimalSeparator, '.');
+  const decimalText = normalizeAmountInput(text.replace(/^[-+−]/, ''), decimalSeparator);
   const minMinor = parseAmountMinor(decimalText, exponent);
   if (minMinor === null) return null;
   const omittedDigitCount = Math.max(exponent - (decimalText.split('.')[1]?.length ?? 0), 0);

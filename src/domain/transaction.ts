@@ -1,5 +1,5 @@
 import type { IsoDate } from './dates';
-import { negateAmount } from './money';
+import { negateAmount, sumAmounts } from './money';
 
 export const TRANSACTION_KINDS = ['expense', 'income', 'transfer'] as const;
 export type TransactionKind = (typeof TRANSACTION_KINDS)[number];
@@ -63,4 +63,9 @@ export function getSignedAmountMinor(row: { direction: Direction; amountMinor: n
 
 export function isRefund(row: { kind: TransactionKind; direction: Direction }): boolean {
   return row.kind === 'expense' && row.direction === 'inflow';
+}
+
+/** Returns the part of totalMinor that parts leave unassigned. It is negative if they exceed totalMinor. */
+export function getSplitRemainderMinor(totalMinor: number, parts: readonly { amountMinor: number }[]): number {
+  return totalMinor - sumAmounts(parts.map((part) => part.amountMinor));
 }

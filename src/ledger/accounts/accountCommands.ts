@@ -37,11 +37,19 @@ export async function saveAccount(context: LedgerContext, input: AccountInput): 
   });
 }
 
-/** Sets the sortOrder of each account to its index in accountIds. */
+/** Arranges accountIds in the positions that they already occupy. Other accounts do not move. */
 export async function reorderAccounts(context: LedgerContext, accountIds: readonly string[]): Promise<void> {
   await runCommand(context, async (database) => {
-    for (const [sortOrder, accountId] of accountIds.entries()) {
-      await database.updateTable('accounts').set({ sortOrder }).where('id', '=', accountId).execute();
+    const positions = await database
+      .selectFrom('accounts')
+      .select('sortOrder')
+      .where('id', 'in', accountIds)
+      .orderBy('sortOrder')
+      .execute();
+    for (const [index, accountId] of accountIds.entries()) {
+      const position = positions[index];
+      if (position === undefined) throw new Error(`accountIds must all exist, received ${accountIds.join(', ')}`);
+      await database.updateTable('accounts').set(position).where('id', '=', accountId).execute();
     }
   });
 }

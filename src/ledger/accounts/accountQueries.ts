@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Database } from '../../database/tables';
+import type { Database, SqlBoolean } from '../../database/tables';
 import type { Account } from '../../domain/account';
 import type { IsoDate } from '../../domain/dates';
 
@@ -49,25 +49,27 @@ export async function getDefaultAccountId(database: Database): Promise<string | 
   return row?.id ?? null;
 }
 
-/** Counts of the records that depend on an account. Rules include transfers into it. */
+/** The records that depend on an account. Rules include transfers into it. */
 export interface AccountUsage {
   transactionCount: number;
-  reconciledRowCount: number;
-  reconciliationCount: number;
+  isReconciled: boolean;
   ruleCount: number;
   activeRuleCount: number;
 }
 
-export function getAccountUsage(database: Database, accountId: string): Promise<AccountUsage> {
+export async function getAccountUsage(database: Database, accountId: string): Promise<AccountUsage> {
   const transactions = sql`transactions WHERE accountId = ${accountId}`;
   const rules = sql`recurringRules WHERE ${accountId} IN (accountId, peerAccountId)`;
-  return database
+  const usage = await database
     .selectNoFrom([
       sql<number>`(SELECT count(*) FROM ${transactions})`.as('transactionCount'),
-      sql<number>`(SELECT count(*) FROM ${transactions} AND status = 'reconciled')`.as('reconciledRowCount'),
-      sql<number>`(SELECT count(*) FROM reconciliations WHERE accountId = ${accountId})`.as('reconciliationCount'),
+      sql<SqlBoolean>`
+        EXISTS (SELECT 1 FROM ${transactions} AND status = 'reconciled')
+        OR EXISTS (SELECT 1 FROM reconciliations WHERE accountId = ${accountId})
+      `.as('isReconciled'),
       sql<number>`(SELECT count(*) FROM ${rules})`.as('ruleCount'),
       sql<number>`(SELECT count(*) FROM ${rules} AND isActive)`.as('activeRuleCount'),
     ])
     .executeTakeFirstOrThrow();
+  return { ...usage, isReconciled: usage.isReconciled === 1 };
 }

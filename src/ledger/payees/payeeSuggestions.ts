@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/tables';
 import type { CategoryKind } from '../../domain/category';
 import type { Payee } from '../../domain/payee';
-import { foldCase, foldForSearch, normalizeName } from '../../domain/text';
+import { foldForSearch, normalizeName } from '../../domain/text';
 
 const PAYEE_COLUMNS = ['id', 'name', 'lastAmountMinor', 'lastCategoryId', 'lastKind'] as const;
 const SUGGESTION_LIMIT = 12;
@@ -18,25 +18,17 @@ export function getRecentPayees(database: Database, kind: CategoryKind): Promise
     .execute();
 }
 
-/** Returns payees whose name contains text: prefix matches first, then the most recently used. */
+/** Returns payees whose name contains text: an exact match, then prefix matches, then the most recently used. */
 export function getPayeeSuggestions(database: Database, text: string): Promise<Payee[]> {
-  const matchPosition = sql<number>`instr(searchText, ${foldForSearch(normalizeName(text))})`;
+  const term = foldForSearch(normalizeName(text));
+  const matchPosition = sql<number>`instr(searchText, ${term})`;
   return database
     .selectFrom('payees')
     .select(PAYEE_COLUMNS)
     .where(matchPosition, '>', 0)
+    .orderBy(sql`searchText = ${term}`, 'desc')
     .orderBy(sql`${matchPosition} = 1`, 'desc')
     .orderBy('recencyRank', 'desc')
     .limit(SUGGESTION_LIMIT)
     .execute();
-}
-
-/** Ignores case. */
-export async function findPayeeByName(database: Database, name: string): Promise<Payee | null> {
-  const payee = await database
-    .selectFrom('payees')
-    .select(PAYEE_COLUMNS)
-    .where('nameKey', '=', foldCase(normalizeName(name)))
-    .executeTakeFirst();
-  return payee ?? null;
 }

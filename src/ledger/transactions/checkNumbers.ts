@@ -3,13 +3,17 @@ import type { Database } from '../../database/tables';
 import type { IsoDate } from '../../domain/dates';
 import { CHECK_NUMBER_PATTERN } from '../../domain/transaction';
 
-/** Returns the successor of the latest check in register order, with its zero padding, or null if there is none. */
+/**
+ * Returns the successor of the latest check in register order, with its zero padding, or null if there is none.
+ * The number on a deposit is from another person's checkbook, so only outflows count.
+ */
 export async function getNextCheckNumber(database: Database, accountId: string): Promise<string | null> {
   const latest = await database
     .selectFrom('transactions')
     .select('checkNumber')
     .where('accountId', '=', accountId)
     .where('checkNumber', 'is not', null)
+    .where('direction', '=', 'outflow')
     .orderBy('date', 'desc')
     .orderBy('sequence', 'desc')
     .limit(1)

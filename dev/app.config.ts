@@ -1,0 +1,10 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from '../package.json';
+
+export default {
+  name: 'Check Register (dev)',
+  slug: 'check-register-dev',
+  version,
+  userInterfaceStyle: 'automatic',
+  web: { bundler: 'metro', output: 'single' },
+} satisfies ExpoConfig;

@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { lazy, Suspense } from 'react';
+import { readDevOptions } from './devOptions';
+
+// The app is imported late, because the browser must load Skia first.
+const DevApp = lazy(async () => {
+  const { createDevServices } = await import('./createDevServices');
+  const { App } = await import('../src/App');
+  const services = await createDevServices(readDevOptions());
+  return { default: () => <App services={services} /> };
+});
+
+registerRootComponent(() => (
+  <Suspense>
+    <DevApp />
+  </Suspense>
+));

@@ -1,0 +1,5 @@
+import type { LedgerContext } from '../../src/ledger/LedgerContext';
+
+export function insertSampleRules(_: LedgerContext): Promise<void> {
+  return Promise.resolve();
+}

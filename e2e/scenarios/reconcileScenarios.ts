@@ -1,0 +1,3 @@
+import type { Scenario } from './Scenario';
+
+export const RECONCILE_SCENARIOS: Record<string, Scenario> = {};

@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { App } from './src/App';
+import { createDeviceServices } from './src/createDeviceServices';
+
+const services = createDeviceServices();
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useFormatter } from '../state/FormatterProvider';
+import { Text, type TextProps } from '../ui/Text';
+import { useFittedFontSize } from '../ui/useFittedFontSize';
+
+/** The screen margins and card padding on both sides. */
+const HORIZONTAL_MARGIN = 72;
+const FRACTION_SCALE = 0.62;
+
+interface LargeAmountProps extends Pick<TextProps, 'color' | 'textAlign'> {
+  amountMinor: number;
+}
+
+/** The one large figure of a screen. It shrinks to fit, and by default is red below zero. */
+export function LargeAmount({
+  amountMinor,
+  color = amountMinor < 0 ? 'expense' : 'text',
+  textAlign,
+}: LargeAmountProps): ReactNode {
+  const { formatMoney, currency, symbolSuffix } = useFormatter();
+  const text = formatMoney(amountMinor);
+  const fontSize = useFittedFontSize(text, 'balance', HORIZONTAL_MARGIN);
+  const fractionLength = currency.exponent > 0 ? currency.exponent + 1 : 0;
+  const wholeLength = text.length - symbolSuffix.length - fractionLength;
+  return (
+    <Text variant="balance" color={color} textAlign={textAlign} style={{ fontSize }}>
+      {text.slice(0, wholeLength)}
+      <Text
+        variant="balance"
+        color={color === 'text' ? 'textSecondary' : color}
+        style={{ fontSize: fontSize * FRACTION_SCALE, letterSpacing: 0 }}
+      >
+        {text.slice(wholeLength)}
+      </Text>
+    </Text>
+  );
+}

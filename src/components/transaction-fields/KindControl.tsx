@@ -1,0 +1,27 @@
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { getKindChanges } from './templateFormValues';
+import { useTemplateForm } from './useTemplateForm';
+
+const KIND_OPTIONS = [
+  { value: 'expense', label: 'Expense' },
+  { value: 'income', label: 'Income' },
+  { value: 'transfer', label: 'Transfer' },
+] as const;
+
+export function KindControl(): ReactNode {
+  const { control, getValues, changeValues } = useTemplateForm();
+  const [initialValues] = useState(() => structuredClone(getValues()));
+  const kind = useWatch({ control, name: 'kind' });
+  return (
+    <SegmentedControl
+      accessibilityLabel="Kind"
+      options={KIND_OPTIONS}
+      value={kind}
+      onChange={(nextKind) => {
+        if (nextKind !== kind) changeValues(getKindChanges(getValues(), initialValues, nextKind));
+      }}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Settings from 'lucide-react-native/icons/settings';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { AddTransactionButton } from '../components/AddTransactionButton';
+import { BottomBar, BottomBarItem } from '../ui/BottomBar';
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const focusedRoute = state.routes[state.index];
+
+  function renderTab(name: string, icon: LucideIcon): ReactNode {
+    return (
+      <BottomBarItem
+        icon={icon}
+        label={name}
+        isSelected={focusedRoute?.name === name}
+        onPress={() => navigation.navigate(name)}
+      />
+    );
+  }
+
+  return (
+    <BottomBar>
+      {renderTab('Accounts', Wallet)}
+      {renderTab('Calendar', CalendarDays)}
+      <AddTransactionButton onPress={() => navigation.navigate('TransactionForm', {})} />
+      {renderTab('Charts', ChartNoAxesColumn)}
+      {renderTab('Settings', Settings)}
+    </BottomBar>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function OverdraftNotices(): ReactNode {
+  return null;
+}

@@ -1,0 +1,32 @@
+import { createContext, useMemo, type ReactNode } from 'react';
+import type { Category } from '../domain/category';
+import { getCategories } from '../ledger/categories/getCategories';
+import { useRequiredContext } from '../ui/useRequiredContext';
+import { useLedgerQuery } from './useLedgerQuery';
+
+interface CategoryIndex {
+  categories: Category[];
+  findCategory: (categoryId: string | null) => Category | undefined;
+}
+
+const CategoriesContext = createContext<CategoryIndex | null>(null);
+
+/** Keeps the categories in memory, so that a list row can show its category without a query. */
+export function CategoriesProvider({
+  initialCategories,
+  children,
+}: {
+  initialCategories: Category[];
+  children: ReactNode;
+}): ReactNode {
+  const { data: categories = initialCategories } = useLedgerQuery(['categories'], getCategories);
+  const index = useMemo<CategoryIndex>(() => {
+    const categoriesById = new Map<string | null, Category>(categories.map((category) => [category.id, category]));
+    return { categories, findCategory: (categoryId) => categoriesById.get(categoryId) };
+  }, [categories]);
+  return <CategoriesContext value={index}>{children}</CategoriesContext>;
+}
+
+export function useCategories(): CategoryIndex {
+  return useRequiredContext(CategoriesContext, 'CategoriesContext');
+}

@@ -1,0 +1,8 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { Box } from './Box';
+import { MAX_CONTENT_WIDTH } from './theme/createTheme';
+
+/** Keeps content at a readable width on a tablet. */
+export function ContentColumn(props: ComponentProps<typeof Box>): ReactNode {
+  return <Box width="100%" maxWidth={MAX_CONTENT_WIDTH} alignSelf="center" {...props} />;
+}

@@ -1,0 +1,43 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { Box } from './Box';
+import { Icon } from './Icon';
+import { Input, type InputProps } from './Input';
+import { MIN_TOUCH_SIZE } from './theme/createTheme';
+import { Touchable } from './Touchable';
+
+interface SearchFieldProps extends Omit<InputProps, 'aria-label'> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+  return (
+    <Box flexDirection="row" alignItems="center" gap="s" paddingStart="m" borderRadius="control" backgroundColor="fill">
+      <Icon icon={Search} color="textSecondary" size={18} />
+      <Input
+        aria-label={label}
+        placeholder={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        {...inputProps}
+      />
+      {inputProps.value !== '' && (
+        <Touchable
+          role="button"
+          aria-label="Clear text"
+          onPress={() => inputProps.onChangeText('')}
+          width={MIN_TOUCH_SIZE}
+          height={MIN_TOUCH_SIZE}
+          alignItems="center"
+          justifyContent="center"
+        >
+          <Icon icon={CircleX} color="textSecondary" size={18} />
+        </Touchable>
+      )}
+    </Box>
+  );
+}

@@ -1,0 +1,4 @@
+import { useTheme as useRestyleTheme } from '@shopify/restyle';
+import type { Theme } from './createTheme';
+
+export const useTheme = useRestyleTheme<Theme>;
