@@ -1,4 +1,13 @@
-import type { IsoDate } from './dates';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  getDayOfMonth,
+  getMonthRange,
+  getWeekday,
+  getYear,
+  type IsoDate,
+} from './dates';
 
 export const FREQUENCIES = [
   'daily',
@@ -21,7 +30,7 @@ export type WeekendShift = (typeof WEEKEND_SHIFTS)[number];
 export interface Schedule {
   frequency: Frequency;
   startDate: IsoDate;
-  /** Inclusive. */
+  /** Inclusive, and compared with a date before its weekend shift. */
   endDate: IsoDate | null;
   /** Day of the month, 1 to 31, clamped in shorter months. */
   anchorDay: number;
@@ -30,4 +39,92 @@ export interface Schedule {
   /** The weekday patterns take their weekday and ordinal from startDate. */
   monthlyPattern: MonthlyPattern;
   weekendShift: WeekendShift;
+}
+
+const DAYS_PER_WEEK = 7;
+
+const INTERVALS: Record<Frequency, { unit: 'day' | 'month'; count: number }> = {
+  daily: { unit: 'day', count: 1 },
+  weekly: { unit: 'day', count: 7 },
+  biweekly: { unit: 'day', count: 14 },
+  semimonthly: { unit: 'month', count: 1 },
+  monthly: { unit: 'month', count: 1 },
+  quarterly: { unit: 'month', count: 3 },
+  semiannual: { unit: 'month', count: 6 },
+  yearly: { unit: 'month', count: 12 },
+};
+
+/** Day offsets by weekday: 6 is Saturday and 0 is Sunday. */
+const WEEKEND_OFFSETS: Record<WeekendShift, Record<number, number>> = {
+  none: {},
+  previous_friday: { 6: -1, 0: -2 },
+  next_monday: { 6: 2, 0: 1 },
+};
+
+export const MAX_WEEKEND_SHIFT_DAY_COUNT = 2;
+
+export function applyWeekendShift(date: IsoDate, weekendShift: WeekendShift): IsoDate {
+  const offset = WEEKEND_OFFSETS[weekendShift][getWeekday(date)];
+  return offset === undefined ? date : addDays(date, offset);
+}
+
+/** Returns 3 for the third Wednesday of a month. */
+export function getWeekdayOrdinal(date: IsoDate): number {
+  return Math.ceil(getDayOfMonth(date) / DAYS_PER_WEEK);
+}
+
+function getMonthIndex(date: IsoDate): number {
+  return getYear(date) * 12 + Number(date.slice(5, 7));
+}
+
+/** Returns the days on which schedule falls in the month that begins on monthStart, ascending. */
+function getDaysInMonth(schedule: Schedule, monthStart: IsoDate): number[] {
+  const { anchorDay, secondAnchorDay, startDate } = schedule;
+  const lastDay = getDayOfMonth(getMonthRange(monthStart).to);
+  if (schedule.frequency === 'semimonthly' && secondAnchorDay !== null) {
+    return [anchorDay, secondAnchorDay].map((day) => Math.min(day, lastDay)).sort((left, right) => left - right);
+  }
+  const firstMatchingDay = 1 + ((getWeekday(startDate) - getWeekday(monthStart) + DAYS_PER_WEEK) % DAYS_PER_WEEK);
+  const lastMatchingDay = lastDay - ((lastDay - firstMatchingDay) % DAYS_PER_WEEK);
+  switch (schedule.monthlyPattern) {
+    case 'day_of_month':
+      return [Math.min(anchorDay, lastDay)];
+    case 'last_day':
+      return [lastDay];
+    case 'nth_weekday':
+      return [Math.min(firstMatchingDay + (getWeekdayOrdinal(startDate) - 1) * DAYS_PER_WEEK, lastMatchingDay)];
+    case 'last_weekday':
+      return [lastMatchingDay];
+  }
+}
+
+function findDateByMonths(schedule: Schedule, from: IsoDate, monthCount: number): IsoDate {
+  const firstMonthStart = getMonthRange(schedule.startDate).from;
+  const elapsedMonthCount = getMonthIndex(from) - getMonthIndex(schedule.startDate);
+  for (let periodIndex = Math.ceil(elapsedMonthCount / monthCount); ; periodIndex++) {
+    const monthStart = addMonths(firstMonthStart, periodIndex * monthCount);
+    const dates = getDaysInMonth(schedule, monthStart).map((day) => addDays(monthStart, day - 1));
+    const date = dates.find((candidate) => candidate >= from);
+    if (date !== undefined) return date;
+  }
+}
+
+/**
+ * Returns the first date of schedule that is on or after date, ignoring endDate and weekendShift.
+ * It derives from startDate and the anchors, so a clamped or shifted date never affects a later one.
+ */
+export function getScheduledDateOnOrAfter(schedule: Schedule, date: IsoDate): IsoDate {
+  const { startDate } = schedule;
+  const from = date > startDate ? date : startDate;
+  const { unit, count } = INTERVALS[schedule.frequency];
+  if (unit === 'month') return findDateByMonths(schedule, from, count);
+  return addDays(startDate, Math.ceil(countDaysBetween(startDate, from) / count) * count);
+}
+
+export function getScheduledDateAfter(schedule: Schedule, date: IsoDate): IsoDate {
+  return getScheduledDateOnOrAfter(schedule, addDays(date, 1));
+}
+
+export function isAfterEndDate({ endDate }: Schedule, scheduledDate: IsoDate): boolean {
+  return endDate !== null && scheduledDate > endDate;
 }

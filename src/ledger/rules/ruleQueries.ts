@@ -1,0 +1,28 @@
+import { runReadTransaction } from '../../database/runReadTransaction';
+import type { Database } from '../../database/tables';
+import type { RecurringRule } from '../../domain/recurringRule';
+
+/** Returns every rule with its split parts. Inflows come first, which is the order of posting within a day. */
+export function getRules(database: Database): Promise<RecurringRule[]> {
+  return runReadTransaction(database, async (snapshot) => {
+    const rows = await snapshot
+      .selectFrom('recurringRules')
+      .selectAll()
+      .orderBy('direction')
+      .orderBy('kind', 'desc')
+      .orderBy('payeeName')
+      .orderBy('id')
+      .execute();
+    const splitRows = await snapshot.selectFrom('ruleSplits').selectAll().orderBy('partIndex').execute();
+    const splitRowsByRuleId = Map.groupBy(splitRows, (row) => row.ruleId);
+    return rows.map((row) => ({
+      ...row,
+      isActive: row.isActive === 1,
+      splits: (splitRowsByRuleId.get(row.id) ?? []).map(({ ruleId, partIndex, ...part }) => part),
+    }));
+  });
+}
+
+export async function getActiveRules(database: Database): Promise<RecurringRule[]> {
+  return (await getRules(database)).filter((rule) => rule.isActive);
+}
