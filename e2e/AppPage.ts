@@ -9,7 +9,12 @@ export class AppPage {
   /** Added to the query string of each call to open. */
   defaultOptions: Record<string, string> = { today: '2027-01-21' };
 
-  constructor(readonly page: Page) {}
+  /** The origin of each network request that the page or its workers have made. */
+  readonly requestOrigins = new Set<string>();
+
+  constructor(readonly page: Page) {
+    page.context().on('request', (request) => this.requestOrigins.add(new URL(request.url()).origin));
+  }
 
   /** options are those of dev/devOptions.ts. */
   async open(options: Record<string, string> = {}) {
