@@ -1,0 +1,46 @@
+import { getCurrency } from '../../domain/currency';
+import { createBlankTemplate, getKindChanges, getPayeeChanges, toTemplateFormValues } from './templateFormValues';
+
+const currency = getCurrency('USD');
+const BLANK_VALUES = toTemplateFormValues(createBlankTemplate('checking'), currency);
+const PAYEE = { name: 'Gym', lastAmountMinor: 42_00, lastCategoryId: 'fitness', lastKind: 'expense' };
+
+function pickPayee(fields) {
+  const values = { ...BLANK_VALUES, ...fields };
+  return { ...values, ...getPayeeChanges(values, PAYEE, { isFillAmountEnabled: true, currency }) };
+}
+
+test('a payee fills in its last category', () => {
+  expect(pickPayee({}).categoryId).toBe('fitness');
+});
+
+test('a payee does not fill in a category of another kind', () => {
+  expect(pickPayee({ kind: 'income' }).categoryId).toBeNull();
+});
+
+test('a payee does not replace a picked category', () => {
+  expect(pickPayee({ categoryId: 'gifts', isCategoryPicked: true }).categoryId).toBe('gifts');
+});
+
+test('a payee does not replace a typed amount', () => {
+  expect(pickPayee({ amountExpression: '7', amountSource: 'typed' }).amountExpression).toBe('7');
+});
+
+test('a payee replaces the amount that another payee filled in', () => {
+  expect(pickPayee({ amountExpression: '7', amountSource: 'automatic' }).amountExpression).toBe('42.00');
+});
+
+test('changing an expense to income clears the category and reverses the direction', () => {
+  const values = { ...BLANK_VALUES, categoryId: 'fitness' };
+
+  expect(getKindChanges(values, values, 'income')).toMatchObject({ categoryId: null, direction: 'inflow' });
+});
+
+test('returning to the initial kind restores a refund', () => {
+  const refund = { ...BLANK_VALUES, direction: 'inflow', categoryId: 'fitness' };
+
+  expect(getKindChanges({ ...BLANK_VALUES, kind: 'income' }, refund, 'expense')).toMatchObject({
+    categoryId: 'fitness',
+    direction: 'inflow',
+  });
+});

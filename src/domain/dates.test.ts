@@ -1,0 +1,28 @@
+import { addDays, addMonths, getMonthWeeks, isValidDate } from './dates';
+import { getDateInTimeZone } from './getDateInTimeZone';
+
+test.each(['2027-02-30', '2027-13-01', '2027-1-9', '1/9/2027'])('isValidDate rejects %s', (text) => {
+  expect(isValidDate(text)).toBe(false);
+});
+
+test('addDays counts February 29 in a leap year', () => {
+  expect(addDays('2028-02-28', 2)).toBe('2028-03-01');
+});
+
+test('addMonths clamps day 31 to a shorter month', () => {
+  expect(addMonths('2027-01-31', 1)).toBe('2027-02-28');
+});
+
+test.each([
+  [0, 5],
+  [1, 4],
+])('getMonthWeeks with firstWeekday %i puts a Friday at index %i', (firstWeekday, expectedIndex) => {
+  expect(getMonthWeeks('2027-01-15', firstWeekday)[0].indexOf('2027-01-01')).toBe(expectedIndex);
+});
+
+test.each([
+  ['2026-04-29T07:30:00+08:00', 'Asia/Hong_Kong', '2026-04-29'],
+  ['2026-01-31T17:30:00-08:00', 'America/Los_Angeles', '2026-01-31'],
+])('getDateInTimeZone keeps the local day of %s in %s', (timestamp, timeZone, expectedDate) => {
+  expect(getDateInTimeZone(timestamp, timeZone)).toBe(expectedDate);
+});

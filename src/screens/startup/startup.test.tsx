@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { createTestApp } from '../../../test/createTestApp';
+import { insertAccount } from '../../../test/ledgerFixtures';
+import { findControl, pressControls } from '../../../test/userActions';
+
+test('the currency stays after the device region changes', async () => {
+  const { context, services, renderApp } = await createTestApp();
+  await insertAccount(context, { openingBalanceMinor: 100_00 });
+  Object.assign(services.locale, { languageTag: 'ja-JP', currencyCode: 'JPY' });
+
+  await renderApp();
+
+  expect(await findControl(/^Checking, Balance \$100\.00/)).toBeOnTheScreen();
+});
+
+test('a database from a newer version shows an error screen', async () => {
+  const { services, renderApp } = await createTestApp();
+  services.databaseFailures.push('database:newer');
+
+  await renderApp();
+
+  expect(screen.getByText('Update the app to continue')).toBeOnTheScreen();
+});
+
+test('a database that failed to open can be retried', async () => {
+  const { services, renderApp } = await createTestApp();
+  services.databaseFailures.push('database:open');
+  await renderApp();
+  services.databaseFailures.pop();
+
+  await pressControls('Try again');
+
+  expect(await findControl('Add your first account')).toBeOnTheScreen();
+});
+
+test('a render error can be retried', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const { services, renderApp } = await createTestApp({ locale: { languageTag: 'not a language tag' } });
+  await renderApp();
+  consoleError.mockRestore();
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  services.locale.languageTag = 'en-US';
+
+  await pressControls('Try again');
+
+  expect(await findControl('Add your first account')).toBeOnTheScreen();
+});
