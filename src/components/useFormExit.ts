@@ -2,6 +2,14 @@ import { CommonActions, useNavigation, usePreventRemove, type NavigationAction }
 import { useRef } from 'react';
 import { useDialogs } from '../ui/overlays/DialogProvider';
 
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard changes?',
+  message: 'What you entered hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
 export type ExitForm = (action?: NavigationAction) => void;
 
 /**
@@ -14,15 +22,7 @@ export function useFormExit(isDirty: boolean): ExitForm {
   const isFinished = useRef(false);
 
   async function confirmExit(action: NavigationAction): Promise<void> {
-    const canExit =
-      isFinished.current ||
-      (await requestConfirmation({
-        title: 'Discard changes?',
-        message: 'What you entered hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+    const canExit = isFinished.current || (await requestConfirmation(DISCARD_CONFIRMATION));
     if (canExit) navigation.dispatch(action);
   }
 

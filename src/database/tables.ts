@@ -104,13 +104,18 @@ interface RuleSplitTable extends SplitPart {
   partIndex: number;
 }
 
-interface ReconciliationDraftTable {
+interface StatementColumns {
   accountId: string;
   statementDate: IsoDate;
   statementBalanceMinor: number;
 }
 
-interface ReconciliationTable extends ReconciliationDraftTable {
+interface ReconciliationDraftTable extends StatementColumns {
+  /** Maps the id of each checked row dated after statementDate to its status before the check. */
+  laterChecksJson: Generated<string>;
+}
+
+interface ReconciliationTable extends StatementColumns {
   /** Order of completion. */
   sequence: Generated<number>;
   id: string;

@@ -26,7 +26,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     <BottomBar>
       {renderTab('Accounts', Wallet)}
       {renderTab('Calendar', CalendarDays)}
-      <AddTransactionButton onPress={() => navigation.navigate('TransactionForm', {})} />
+      {/* The params of the Calendar tab are its selected date and accountId. Other tabs have none. */}
+      <AddTransactionButton
+        onPress={() => navigation.navigate('TransactionForm', { defaults: focusedRoute?.params })}
+      />
       {renderTab('Charts', ChartNoAxesColumn)}
       {renderTab('Settings', Settings)}
     </BottomBar>

@@ -5,6 +5,7 @@ import { Box } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, type Tone } from './theme/createTheme';
+import { useTheme } from './theme/useTheme';
 import { Touchable } from './Touchable';
 
 /** Below this text width the action wraps to its own line. */
@@ -21,6 +22,7 @@ interface NoticeProps {
 
 /** A tinted card for a hint, warning, error or confirmation inside a screen. */
 export function Notice({ icon, tone, title, message, action, onDismiss }: NoticeProps): ReactNode {
+  const { spacing } = useTheme();
   return (
     <Box
       flexDirection="row"
@@ -62,6 +64,7 @@ export function Notice({ icon, tone, title, message, action, onDismiss }: Notice
         <Touchable
           role="button"
           aria-label="Dismiss"
+          style={{ marginHorizontal: -spacing.m }}
           onPress={() => onDismiss()}
           width={MIN_TOUCH_SIZE}
           height={MIN_TOUCH_SIZE}

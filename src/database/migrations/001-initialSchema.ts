@@ -103,7 +103,8 @@ export const INITIAL_SCHEMA = `
   CREATE TABLE reconciliationDrafts (
     accountId TEXT PRIMARY KEY REFERENCES accounts (id) ON DELETE CASCADE,
     statementDate TEXT NOT NULL CHECK (statementDate IS date(statementDate)),
-    statementBalanceMinor INTEGER NOT NULL
+    statementBalanceMinor INTEGER NOT NULL,
+    laterChecksJson TEXT NOT NULL DEFAULT '{}'
   ) STRICT;
 
   -- kind and status are checked with OR: for an IN list of three or more, SQLite builds a temporary table per row.
