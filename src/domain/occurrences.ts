@@ -34,7 +34,13 @@ export function listOccurrences(cursor: ScheduleCursor, maxCount: number, throug
 
 /** Returns the unposted occurrences whose date is in range. The cost does not depend on how far away range is. */
 export function listOccurrencesInRange(cursor: ScheduleCursor, range: DateRange): Occurrence[] {
-  const earliestScheduledDate = addDays(range.from, -MAX_WEEKEND_SHIFT_DAY_COUNT);
-  const nextDate = cursor.nextDate > earliestScheduledDate ? cursor.nextDate : earliestScheduledDate;
-  return listOccurrences({ ...cursor, nextDate }, Infinity, range.to).filter(({ date }) => date >= range.from);
+  return listOccurrences({ ...cursor, nextDate: getNextDateFrom(cursor, range.from) }, Infinity, range.to);
+}
+
+/** Returns the nextDate that leaves out every occurrence dated before date. */
+export function getNextDateFrom(cursor: ScheduleCursor, date: IsoDate): IsoDate {
+  const earliestDate = addDays(date, -MAX_WEEKEND_SHIFT_DAY_COUNT);
+  let nextDate = getScheduledDateOnOrAfter(cursor, cursor.nextDate > earliestDate ? cursor.nextDate : earliestDate);
+  while (applyWeekendShift(nextDate, cursor.weekendShift) < date) nextDate = getScheduledDateAfter(cursor, nextDate);
+  return nextDate;
 }

@@ -63,6 +63,23 @@ const WEEKEND_OFFSETS: Record<WeekendShift, Record<number, number>> = {
 
 export const MAX_WEEKEND_SHIFT_DAY_COUNT = 2;
 
+/** Returns a schedule that repeats from startDate without an end or a weekend shift. */
+export function createSchedule(frequency: Frequency, startDate: IsoDate): Schedule {
+  return {
+    frequency,
+    startDate,
+    endDate: null,
+    anchorDay: getDayOfMonth(startDate),
+    secondAnchorDay: null,
+    monthlyPattern: 'day_of_month',
+    weekendShift: 'none',
+  };
+}
+
+export function hasMonthlyPattern(frequency: Frequency): boolean {
+  return INTERVALS[frequency].unit === 'month' && frequency !== 'semimonthly';
+}
+
 export function applyWeekendShift(date: IsoDate, weekendShift: WeekendShift): IsoDate {
   const offset = WEEKEND_OFFSETS[weekendShift][getWeekday(date)];
   return offset === undefined ? date : addDays(date, offset);

@@ -2,7 +2,7 @@ import type { Database } from '../../database/tables';
 import type { DateRange, IsoDate } from '../../domain/dates';
 import { listOccurrencesInRange } from '../../domain/occurrences';
 import type { RecurringRule } from '../../domain/recurringRule';
-import { compareText } from '../../domain/text';
+import { sortByDate } from '../../domain/sortByDate';
 import { getActiveRules } from './ruleQueries';
 
 export interface ScheduledOccurrence {
@@ -17,7 +17,5 @@ export interface ScheduledOccurrence {
  */
 export async function getScheduledOccurrences(database: Database, range: DateRange): Promise<ScheduledOccurrence[]> {
   const rules = await getActiveRules(database);
-  return rules
-    .flatMap((rule) => listOccurrencesInRange(rule, range).map(({ date }) => ({ rule, date })))
-    .sort((left, right) => compareText(left.date, right.date));
+  return sortByDate(rules.flatMap((rule) => listOccurrencesInRange(rule, range).map(({ date }) => ({ rule, date }))));
 }

@@ -26,3 +26,14 @@ export function getRules(database: Database): Promise<RecurringRule[]> {
 export async function getActiveRules(database: Database): Promise<RecurringRule[]> {
   return (await getRules(database)).filter((rule) => rule.isActive);
 }
+
+export async function findRule(database: Database, ruleId: string): Promise<RecurringRule | null> {
+  return (await getRules(database)).find((rule) => rule.id === ruleId) ?? null;
+}
+
+/** Throws if ruleId does not exist. */
+export async function getRule(database: Database, ruleId: string): Promise<RecurringRule> {
+  const rule = await findRule(database, ruleId);
+  if (rule === null) throw new Error(`ruleId ${ruleId} does not exist`);
+  return rule;
+}
