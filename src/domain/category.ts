@@ -1,4 +1,4 @@
-import { foldForSearch, normalizeName } from './text';
+import { foldCase, foldForSearch, normalizeName } from './text';
 
 export const CATEGORY_KINDS = ['expense', 'income'] as const;
 export type CategoryKind = (typeof CATEGORY_KINDS)[number];
@@ -15,6 +15,8 @@ export const CATEGORY_ICON_NAMES = [
   'award', 'trending-up', 'piggy-bank', 'banknote', 'book-open', 'music',
 ] as const;
 export type CategoryIconName = (typeof CATEGORY_ICON_NAMES)[number];
+
+export const MAX_CATEGORY_NAME_LENGTH = 40;
 
 export interface Category {
   id: string;
@@ -47,4 +49,27 @@ export function filterCategoryTree(parents: readonly CategoryNode[], searchText:
     const children = parent.children.filter(isMatch);
     return children.length > 0 ? { ...parent, children } : [];
   });
+}
+
+/** Returns categoryId followed by the ids of its subcategories. */
+export function getSubtreeIds(categories: readonly Category[], categoryId: string): string[] {
+  return [categoryId, ...categories.filter(({ parentId }) => parentId === categoryId).map(({ id }) => id)];
+}
+
+/** Returns the categories that category can be filed under. There are none if it has subcategories of its own. */
+export function getEligibleParents(
+  categories: readonly Category[],
+  category: Pick<Category, 'id' | 'kind'>,
+): Category[] {
+  if (categories.some(({ parentId }) => parentId === category.id)) return [];
+  return categories.filter(
+    ({ id, kind, parentId }) => parentId === null && kind === category.kind && id !== category.id,
+  );
+}
+
+/** True if another category of the same kind and parent has the name of category, in any letter case. */
+export function hasDuplicateName(categories: readonly Category[], category: Category): boolean {
+  return categories
+    .filter(({ id, kind, parentId }) => id !== category.id && kind === category.kind && parentId === category.parentId)
+    .some((sibling) => foldCase(sibling.name) === foldCase(category.name));
 }

@@ -3,8 +3,8 @@ import type { Database } from '../../database/tables';
 import type { CategoryKind } from '../../domain/category';
 import type { Payee } from '../../domain/payee';
 import { foldForSearch, normalizeName } from '../../domain/text';
+import { PAYEE_COLUMNS } from './payeeQueries';
 
-const PAYEE_COLUMNS = ['id', 'name', 'lastAmountMinor', 'lastCategoryId', 'lastKind'] as const;
 const SUGGESTION_LIMIT = 12;
 
 /** Returns the payees most recently used with kind, newest first. */
