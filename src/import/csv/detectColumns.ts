@@ -1,0 +1,116 @@
+import { COLUMN_ROLES, type ColumnIndexes, type ColumnRole } from '../csvMapping';
+import { isCurrencyLabel, isOtherCurrency } from '../values/currencyLabels';
+import { isAmountText } from '../values/parseAmount';
+import { isDateText } from '../values/parseDate';
+import { inferAmountColumns } from './inferAmountColumns';
+import { hasMostly, type ColumnSample } from './sampleColumns';
+import { HEADER_PATTERNS, parseDirectionWord } from './vocabulary';
+
+/** A column with more distinct accounts than this lists counterparties. */
+const MAX_ACCOUNT_COUNT = 40;
+const TYPE_HEADER_PATTERN = /type|indicator|direction/;
+
+/** Returns the currency in a header such as `Amount (EUR)`, or an empty string. */
+export function getHeaderCurrency(name: string): string {
+  return name.match(/\b[A-Z]{3}\b|\p{Sc}/gu)?.find(isCurrencyLabel) ?? '';
+}
+
+/** Counts the cells that state a direction. Outside a type column, only a cell of one word does. */
+function countDirections({ keywords, cells }: ColumnSample): number {
+  const isTypeColumn = TYPE_HEADER_PATTERN.test(keywords);
+  const words = cells.filter((cell) => (isTypeColumn || !cell.includes(' ')) && parseDirectionWord(cell) !== null);
+  const isPlaceholder = words.every((word) => word === '-');
+  const isMajority = words.length * 2 >= cells.filter((cell) => cell !== '').length;
+  const isSignificant = isTypeColumn || isMajority || new Set(words.map(parseDirectionWord)).size > 1;
+  return isSignificant && !isPlaceholder ? words.length : 0;
+}
+
+/** Favors long and varied text. */
+function countDistinctLetters({ values }: ColumnSample): number {
+  return [...new Set(values)].join('').replace(/\P{L}/gu, '').length;
+}
+
+function findBestColumn(columns: ColumnSample[], getScore: (column: ColumnSample) => number): ColumnSample | undefined {
+  const scores = columns.map(getScore);
+  const bestScore = Math.max(...scores);
+  return bestScore > 0 ? columns[scores.indexOf(bestScore)] : undefined;
+}
+
+function canHoldRole(column: ColumnSample, role: ColumnRole): boolean {
+  switch (role) {
+    case 'date':
+      return column.values.some(isDateText);
+    case 'amount':
+    case 'balance':
+    case 'fee':
+      return column.values.some(isAmountText);
+    case 'debit':
+    case 'credit':
+      return (
+        !/\b(card|number|date)\b/.test(column.keywords) &&
+        (column.values.length === 0 || column.values.some(isAmountText))
+      );
+    case 'payee':
+      return column.values.length > 0 && !/\b(member|holder|account|iban)\b/.test(column.keywords);
+    case 'account':
+      return new Set(column.values).size <= MAX_ACCOUNT_COUNT;
+    default:
+      return true;
+  }
+}
+
+function findNamedColumn(columns: ColumnSample[], role: ColumnRole, currencyCode: string): ColumnSample | undefined {
+  const matches = HEADER_PATTERNS[role].flatMap((pattern) =>
+    columns.filter((column) => pattern.test(column.keywords) && canHoldRole(column, role)),
+  );
+  return matches.find(({ name }) => !isOtherCurrency(getHeaderCurrency(name), currencyCode)) ?? matches[0];
+}
+
+/** Keeps either the debit and credit pair or the single amount, and infers what the header leaves open. */
+function settleAmountColumns(named: ColumnIndexes, columns: ColumnSample[], unnamed: ColumnSample[]): ColumnIndexes {
+  const { amount, debit, credit, fee, ...others } = named;
+  if (debit !== undefined && credit !== undefined) return { ...others, debit, credit };
+  if (amount !== undefined) {
+    const isNetOfFee = columns[amount]?.keywords.startsWith('net');
+    return { ...others, amount, ...(fee !== undefined && !isNetOfFee && { fee }) };
+  }
+  const inferred = inferAmountColumns(
+    columns.filter((column) => unnamed.includes(column) || column.index === (debit ?? credit)),
+  );
+  const isReversed = inferred.debit !== undefined && (inferred.debit === credit || inferred.credit === debit);
+  return { ...inferred, ...others, ...(isReversed && { debit: inferred.credit, credit: inferred.debit }) };
+}
+
+/** Assigns roles by header name where the values agree, and otherwise by the values alone. */
+export function detectColumns(columns: ColumnSample[], currencyCode: string): ColumnIndexes {
+  const indexes: ColumnIndexes = {};
+  let freeColumns = columns;
+  function assignRole(role: ColumnRole, column: ColumnSample | undefined): void {
+    if (column === undefined || indexes[role] !== undefined) return;
+    indexes[role] = column.index;
+    freeColumns = freeColumns.filter((freeColumn) => freeColumn !== column);
+  }
+
+  // A description can read `Deposit`, so a column that is certainly the payee is not a direction column.
+  const isPayeeColumn = ({ keywords }: ColumnSample): boolean => /payee|descri|merchant|memo/.test(keywords);
+  for (const role of COLUMN_ROLES) {
+    const column =
+      role === 'direction'
+        ? findBestColumn(
+            freeColumns.filter((freeColumn) => !isPayeeColumn(freeColumn)),
+            countDirections,
+          )
+        : findNamedColumn(freeColumns, role, currencyCode);
+    assignRole(role, column);
+  }
+
+  const dateColumns = freeColumns.filter((column) => hasMostly(column, isDateText));
+  assignRole('date', dateColumns[0]);
+  freeColumns = freeColumns.filter((column) => !dateColumns.includes(column));
+  // A row without a payee takes its memo as one.
+  if (indexes.memo === undefined || columns[indexes.memo]?.values.length === 0) {
+    const textColumns = freeColumns.filter((column) => !hasMostly(column, isAmountText));
+    assignRole('payee', findBestColumn(textColumns, countDistinctLetters));
+  }
+  return settleAmountColumns(indexes, columns, freeColumns);
+}

@@ -1,0 +1,41 @@
+import type { IsoDate } from '../../domain/dates';
+import { negateAmount } from '../../domain/money';
+import type { ClosingBalance } from '../statement';
+
+export interface BalanceStep {
+  amountMinor: number;
+  balanceMinor: number | null;
+}
+
+/** Counts the steps whose balance is the previous balance plus sign times their amount. */
+function countForwardSteps(steps: readonly BalanceStep[], sign: 1 | -1): number {
+  let stepCount = 0;
+  let expectedMinor: number | null = null;
+  for (const { amountMinor, balanceMinor } of steps) {
+    if (expectedMinor !== null) expectedMinor += sign * amountMinor;
+    if (balanceMinor === null) continue;
+    if (balanceMinor === expectedMinor) stepCount++;
+    expectedMinor = balanceMinor;
+  }
+  return stepCount;
+}
+
+/** Counts the steps that the balance confirms, whether the file lists the oldest or the newest row first. */
+export function countConfirmedSteps(steps: readonly BalanceStep[], sign: 1 | -1 = 1): number {
+  return Math.max(countForwardSteps(steps, sign), countForwardSteps(steps.toReversed(), sign));
+}
+
+/** Returns the balance after the newest of rows, which are in file order with money out negative. */
+export function findClosingBalance(rows: readonly (BalanceStep & { date: IsoDate })[]): ClosingBalance | null {
+  const [firstRow, lastRow] = [rows[0], rows.at(-1)];
+  if (!firstRow || !lastRow) return null;
+  // The balance of a card can be the amount owed, which grows as money goes out.
+  const sign = countConfirmedSteps(rows, -1) > countConfirmedSteps(rows, 1) ? -1 : 1;
+  const isNewestFirst =
+    firstRow.date === lastRow.date
+      ? countForwardSteps(rows.toReversed(), sign) > countForwardSteps(rows, sign)
+      : firstRow.date > lastRow.date;
+  const { date, balanceMinor } = isNewestFirst ? firstRow : lastRow;
+  if (balanceMinor === null || rows.some((row) => row.date > date)) return null;
+  return { statementDate: date, statementBalanceMinor: sign === 1 ? balanceMinor : negateAmount(balanceMinor) };
+}

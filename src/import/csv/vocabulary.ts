@@ -1,0 +1,86 @@
+import { foldForSearch } from '../../domain/text';
+import type { Direction } from '../../domain/transaction';
+import type { ColumnRole } from '../csvMapping';
+
+/** Returns lower-case words without accents or punctuation. Every pattern in this module expects this form. */
+export function toKeywords(text: string): string {
+  if (text === '') return '';
+  return foldForSearch(text.normalize('NFKC'))
+    .normalize('NFC')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+/** The header names of each role, best first. The direction column is recognized from its values alone. */
+export const HEADER_PATTERNS: Record<ColumnRole, RegExp[]> = {
+  date: [
+    /^(trans(action)?|txn|tran|purchase|started) ?date|^date (of transaction|(de l |d )?operation)|transactiedatum/,
+    /^(date|datum|fecha|data|dato)$|buchungs(tag|datum)|(fecha|data) (de )?opera/,
+    /^(post|book|complet|process).*date/,
+    /date\b|datum|fecha|\bdata\b|dato\b|posted|\btime|日付|取引日|日期|дата/,
+  ],
+  balance: [/balance|\bbal$|saldo|solde|kontostand|egyenleg|残高|余额/],
+  fee: [/^fees?$/],
+  debit: [
+    /\b(debits?|debito|debet|withdrawals?|outflows?|(money|paid|amount|funds) out|debitamount)\b/,
+    /^(out|charges?|spent|expenses?|soll|ausgang|ausgaben?|belastung|cargos?|addebiti|uscite|af|ut)\b|出金|支出/,
+  ],
+  credit: [
+    /\b(credits?|credito|deposits?|inflows?|(money|paid|amount|funds) in$|creditamount)\b/,
+    /^(in$|(money in|paid in|received|receipts?|income|haben|eingang|einnahmen?|gutschrift|abonos?|accrediti|entrate|bij|inn)\b)|入金|收入/,
+  ],
+  amount: [
+    /^net( amount)?$/,
+    /^(billing |billed )?amount( [a-z]{3})?$/,
+    /^(?!.*(foreign|original|local|ursprung)).*(amount|\bamt\b|betrag|montant|import[eo]\b|bedrag|belopp|belop|kwota|osszeg|castka)/,
+    /^(value|valor|sum|total|gross|umsatz)\b|金額|金额|сумма/,
+  ],
+  checkNumber: [/^(check|cheque|chk|chq) ?(number|num|no|nbr|or slip|ref no)?$/, /^(num|serial( number)?)$/],
+  currency: [/^(currency( code)?|ccy|wa?e?hrung|devise|devizanem|moneda|divisa|moeda|munt|waluta)$/],
+  status: [/^((transaction )?status|state|cleared)$/],
+  pending: [/^(is )?pending$/],
+  account: [/^account ?name$/, /^account( ?number| no)?$/],
+  category: [/^category group category$/, /^(category( name)?|kategorie|categorie|categoria)$/],
+  direction: [],
+  payee: [
+    /^(payee|merchant|counter ?party|beneficiary|vendor|partner)( name| nev)?$|^name$|empfanger|begunstigter|^naam/,
+    /^(transaction )?description( 1)?$/,
+    /descri|beschreibung|omschrijving|libelle|concepto|narrati|particulars|\bname$|摘要|内容|описание/,
+    /details|buchungstext|^te[xk]s?t$|historico|^transaction$/,
+  ],
+  memo: [
+    /^(memo|notes?|comments?|remarks?)$/,
+    /verwendungszweck|^vwz|mededeling|kozlemeny|^detail|description|^original statement/,
+  ],
+};
+
+const OUTFLOW_PATTERN =
+  /^(d|dr|db|dbit|s|af|out|soll|debet|debito|cargo|expense|sale|check|cheque|fee|charge|atm|pos)$|\b(debit|withdrawal|purchase)\b/;
+const INFLOW_PATTERN =
+  /^(c|cr|crdt|h|bij|in|haben|credito|abono|income|dep|dslip)$|\b(credit(?! card)|deposit|refund|return)\b/;
+
+/** Returns the direction that a cell of a type column states. `Payment` states none: it is money in on a card. */
+export function parseDirectionWord(text: string): Direction | null {
+  if (text === '') return null;
+  if (text === '+') return 'inflow';
+  if (text === '-') return 'outflow';
+  const keywords = toKeywords(text);
+  if (INFLOW_PATTERN.test(keywords)) return 'inflow';
+  return OUTFLOW_PATTERN.test(keywords) ? 'outflow' : null;
+}
+
+export const PENDING_PATTERN =
+  /^(pending|processing|authori[sz](ed|ation)|(on )?hold|vorgemerkt|en attente|pendiente)\b/;
+export const DECLINED_PATTERN = /^(declined|denied|failed|rejected|reverted|cancell?ed)$/;
+export const TRUE_PATTERN = /^(true|yes|y|1|pending)$/;
+export const OPENING_BALANCE_PATTERN =
+  /^((opening|beginning|starting|previous) balance|balance (brought )?forward|anfangssaldo|saldo (anterior|inicial))($| as | on | \d)/;
+export const TOTAL_PATTERN =
+  /^((closing|ending) balance|balance carried forward|endsaldo|saldo final)($| as | on | \d)|^(sub|grand )?totals?( debits| credits)?$/;
+
+/** A description that is money in on any account. */
+export const CARD_PAYMENT_PATTERN = /\b(payment|pymt|autopay)\b.*\b(thank|received)/;
+/** A description that is usually money in. */
+export const DEPOSIT_PATTERN = /\b(deposit|payroll|salary|paycheck|dividend|interest (paid|earned)|transfer from)\b/;
+/** A description that is money out of a bank account but money in on a card. */
+export const PAYMENT_OR_REFUND_PATTERN = /payment|\b(pmt|pymt|autopay|refund|return|credit|cashback|rebate)\b/;

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { DIRECTIONS } from '../domain/transaction';
+import { DECIMAL_MARKS } from './values/parseAmount';
+import { DATE_ORDERS } from './values/parseDate';
+
+/** In the order in which roles claim columns. */
+// prettier-ignore
+export const COLUMN_ROLES = [
+  'date', 'balance', 'fee', 'debit', 'credit', 'amount', 'checkNumber', 'currency', 'status', 'pending', 'account',
+  'category', 'direction', 'payee', 'memo',
+] as const;
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+/** The column index of each role that the file has. */
+export type ColumnIndexes = Partial<Record<ColumnRole, number>>;
+
+const csvMappingSchema = z.object({
+  /** Equal for files that have the same header or, without one, the same column count. */
+  signature: z.string(),
+  columns: z.partialRecord(z.enum(COLUMN_ROLES), z.int().nonnegative()),
+  dateOrder: z.enum(DATE_ORDERS).optional(),
+  decimalMark: z.enum(DECIMAL_MARKS).optional(),
+  /** The direction of a positive amount that nothing else in its row marks. */
+  positiveDirection: z.enum(DIRECTIONS).optional(),
+});
+
+/** How to read the CSV files of one bank. An account stores it in csvMappingJson. */
+export type CsvMapping = z.infer<typeof csvMappingSchema>;
+
+/** What the user has answered or corrected. */
+export type ReadAnswers = Partial<Omit<CsvMapping, 'signature'>>;
+
+export interface CsvLayout {
+  mapping: CsvMapping;
+  /** One per column. name is empty if the file has no header. */
+  columnSamples: { name: string; sampleText: string }[];
+}
+
+/** Returns null if json is not a CsvMapping, which a restored backup does not guarantee. */
+export function parseCsvMapping(json: string): CsvMapping | null {
+  try {
+    return csvMappingSchema.parse(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}
