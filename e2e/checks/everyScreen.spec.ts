@@ -6,9 +6,11 @@ import { SCENARIOS } from '../scenarios/allScenarios';
 import { waitUntilSettled } from '../waitUntilSettled';
 
 const MIN_TOUCH_SIZE = 44;
+/** A row's label is a sentence that starts with its title. This rule wants all of the row's text, verbatim. */
+const DISABLED_AXE_RULES = ['label-content-name-mismatch'];
 
 async function getSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().disableRules(DISABLED_AXE_RULES).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));

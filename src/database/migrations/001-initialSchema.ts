@@ -149,7 +149,9 @@ export const INITIAL_SCHEMA = `
   CREATE INDEX transactionsWithCheckNumber ON transactions (accountId, date, sequence, checkNumber)
     WHERE checkNumber IS NOT NULL;
   CREATE INDEX transactionsByImportKey ON transactions (accountId, importKey) WHERE importKey IS NOT NULL;
-  CREATE INDEX transactionsByCategory ON transactions (categoryId) WHERE categoryId IS NOT NULL;
+  CREATE INDEX transactionsByCategory ON transactions (
+    categoryId, kind, isAdjustment, date, signedAmountMinor, accountId
+  );
   CREATE INDEX transactionsByTransferPeer ON transactions (transferPeerId) WHERE transferPeerId IS NOT NULL;
   CREATE INDEX transactionsByRule ON transactions (recurringId) WHERE recurringId IS NOT NULL;
   CREATE INDEX transactionsByReconciliation ON transactions (reconciliationId) WHERE reconciliationId IS NOT NULL;

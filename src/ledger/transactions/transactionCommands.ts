@@ -1,6 +1,6 @@
 import type { Database } from '../../database/tables';
 import { normalizeName } from '../../domain/text';
-import type { TransactionInput } from '../../domain/transaction';
+import type { TransactionInput, TransactionTemplate } from '../../domain/transaction';
 import type { LedgerContext } from '../LedgerContext';
 import { recordPayeeUse } from '../payees/recordPayeeUse';
 import { runCommand } from '../runCommand';
@@ -13,8 +13,13 @@ import {
   type TransactionRecord,
 } from './transactionRecords';
 
-async function recordPayee(context: LedgerContext, database: Database, input: TransactionInput): Promise<void> {
-  if (input.kind === 'transfer' || input.isVoid) return;
+/** Makes the payee of an expense or income the most recently used. */
+export async function recordPayee(
+  context: LedgerContext,
+  database: Database,
+  input: TransactionTemplate,
+): Promise<void> {
+  if (input.kind === 'transfer') return;
   await recordPayeeUse(database, {
     id: context.generateId(),
     name: normalizeName(input.payeeName),
@@ -34,7 +39,7 @@ export async function writeTransaction(
   const { previousRecords, nextRecords } = await planTransactionSave(database, input, environment);
   await deleteTransactionRecords(database, previousRecords);
   await insertTransactionRecords(database, nextRecords);
-  await recordPayee(context, database, input);
+  if (!input.isVoid) await recordPayee(context, database, input);
   if (previousRecords.length === 0) {
     await database.updateTable('settings').set({ lastAccountId: input.accountId }).execute();
   }
