@@ -3,5 +3,5 @@ import type { Cryptography } from '../src/platform/cryptography';
 
 export const nodeCryptography: Cryptography = {
   generateId: () => randomUUID(),
-  computeDigest: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+  computeDigest: async (algorithm, content) => createHash(algorithm).update(content).digest('hex'),
 };
