@@ -8,7 +8,7 @@ const ACTIVATION_DISTANCE = 10;
 const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 800;
 
-/** Moves a view with a downward drag. A long or fast drag calls onDismiss; any other returns the view. */
+/** Moves a view with a downward drag. It returns on release, and a long or fast drag calls onDismiss. */
 export function useDragToDismiss(onDismiss: () => void): {
   dragGesture: PanGesture;
   dragStyle: AnimatedStyle<ViewStyle>;
@@ -23,7 +23,7 @@ export function useDragToDismiss(onDismiss: () => void): {
     onDeactivate: ({ translationY, velocityY }) => {
       'worklet';
       if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onDismiss);
-      else offsetY.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+      offsetY.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
     },
   });
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
