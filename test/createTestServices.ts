@@ -1,14 +1,19 @@
 import { mkdtempSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { FakeReminders } from '../dev/FakeReminders';
 import { simulateDatabaseFailures } from '../dev/simulateDatabaseFailures';
 import type { Locale } from '../src/platform/locale';
 import { createNodeConnection } from './createNodeConnection';
 import { createTestBackupServices } from './createTestBackupServices';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeAppSwitcherProtection } from './FakeAppSwitcherProtection';
+import { FakeBiometrics } from './FakeBiometrics';
 import { FakeClock } from './FakeClock';
 import { FakeFilePicker } from './FakeFilePicker';
+import { FakeReviewPrompter } from './FakeReviewPrompter';
 import { FakeSecureStorage } from './FakeSecureStorage';
+import { FakeTimePicker } from './FakeTimePicker';
 import { nodeCryptography } from './nodeCryptography';
 
 const rootDirectory = mkdtempSync(join(tmpdir(), 'check-register-'));
@@ -34,7 +39,9 @@ export function createTestServices(locale: Partial<Locale> = {}) {
   return {
     ...createTestBackupServices(clock),
     appLifecycle: new FakeAppLifecycle(),
+    appSwitcherProtection: new FakeAppSwitcherProtection(),
     appVersion: '1.0.0',
+    biometrics: new FakeBiometrics(),
     clock,
     cryptography: nodeCryptography,
     databaseFailures,
@@ -42,7 +49,11 @@ export function createTestServices(locale: Partial<Locale> = {}) {
     filePicker: new FakeFilePicker(),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     locale: { languageTag: 'en-US', currencyCode: 'USD', firstWeekday: 0, ...locale },
+    nativeAppearance: { setColorScheme: jest.fn(), setBackgroundColor: jest.fn() },
+    reminders: new FakeReminders(),
+    reviewPrompter: new FakeReviewPrompter(),
     secureStorage: new FakeSecureStorage(),
     textSize: { getFontScale: () => 1, subscribe: () => () => undefined },
+    TimePicker: FakeTimePicker,
   };
 }

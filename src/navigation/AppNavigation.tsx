@@ -1,5 +1,11 @@
-import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useReminderTap } from '../screens/reminder/useReminderTap';
 import { useTheme } from '../ui/theme/useTheme';
 import { RootStack } from './RootStack';
 
@@ -15,5 +21,9 @@ export function AppNavigation(): ReactNode {
     }),
     [scheme, colors],
   );
-  return <Navigation theme={theme} />;
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  // navigate would replace the params of a form that is already open.
+  useReminderTap(isReady, () => navigationRef.dispatch(StackActions.push('TransactionForm', {})));
+  return <Navigation ref={navigationRef} theme={theme} onReady={() => setIsReady(true)} />;
 }

@@ -1,11 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import Coins from 'lucide-react-native/icons/coins';
 import Download from 'lucide-react-native/icons/download';
+import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { updateSettings } from '../../ledger/settings';
+import { useLockStatus } from '../../state/LockProvider';
+import { useServices } from '../../state/ServicesContext';
 import { useSettings } from '../../state/SettingsProvider';
 import { useLedgerMutation } from '../../state/useLedgerMutation';
 import { IconTile } from '../../ui/IconTile';
@@ -18,10 +24,13 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { TabHeader } from '../../ui/TabHeader';
 import { Text } from '../../ui/Text';
 import { BackupSettingsRow } from '../backup/BackupSettingsRow';
+import { ReminderRow } from '../reminder/ReminderRow';
 import { ThemePicker } from './ThemePicker';
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
+  const { appVersion } = useServices();
+  const isLockEnabled = useLockStatus().isEnabled;
   const settings = useSettings();
   const { mutate: changeSettings } = useLedgerMutation(updateSettings);
   return (
@@ -31,6 +40,14 @@ export function SettingsScreen(): ReactNode {
         <ThemePicker />
         <Section title="Everyday use">
           <RowGroup inset="smallTile">
+            <SettingsRow
+              title="Passcode"
+              icon={Lock}
+              tone="blue"
+              value={isLockEnabled ? 'On' : 'Off'}
+              onPress={() => navigation.navigate('Passcode')}
+            />
+            <ReminderRow />
             <SwitchRow
               title="Fill in amount from last time"
               leading={<IconTile icon={RotateCcwClock} tone="violet" size="small" />}
@@ -55,6 +72,31 @@ export function SettingsScreen(): ReactNode {
               icon={Share}
               tone="slate"
               onPress={() => navigation.navigate('ExportCsv', {})}
+            />
+            <SettingsRow
+              title="Currency"
+              icon={Coins}
+              tone="amber"
+              value={settings.currency.code}
+              onPress={() => navigation.navigate('Currency')}
+            />
+          </RowGroup>
+        </Section>
+        <Section title="About">
+          <RowGroup inset="smallTile">
+            <SettingsRow
+              title="Privacy"
+              icon={ShieldCheck}
+              tone="green"
+              onPress={() => navigation.navigate('Privacy')}
+            />
+            <SettingsRow
+              title="Version"
+              icon={Info}
+              tone="slate"
+              value={appVersion}
+              hasChevron={false}
+              accessibilityLabel={`Version ${appVersion}`}
             />
           </RowGroup>
         </Section>

@@ -1,4 +1,5 @@
-import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, use, useMemo, useState, type ReactNode } from 'react';
+import { ScreenFocusContext } from '../ScreenFocusContext';
 import { useRequiredContext } from '../useRequiredContext';
 import { OverlayStackContext } from './OverlayStackContext';
 import { Snackbar, type SnackbarContent } from './Snackbar';
@@ -11,15 +12,16 @@ interface SnackbarControls {
 
 const SnackbarContext = createContext<SnackbarControls | null>(null);
 
-/** A snackbar waits while a sheet or dialog is open. */
+/** A snackbar waits while a sheet or dialog is open, and while the lock screen covers the app. */
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const { topOverlayId } = useRequiredContext(OverlayStackContext, 'OverlayStackContext');
+  const isUncovered = use(ScreenFocusContext) && topOverlayId === undefined;
   const [content, setContent] = useState<SnackbarContent | null>(null);
   const controls = useMemo(() => ({ showSnackbar: setContent, hideSnackbar: () => setContent(null) }), []);
   return (
     <SnackbarContext value={controls}>
       {children}
-      {content && topOverlayId === undefined && <Snackbar content={content} onHide={controls.hideSnackbar} />}
+      {content && isUncovered && <Snackbar content={content} onHide={controls.hideSnackbar} />}
     </SnackbarContext>
   );
 }

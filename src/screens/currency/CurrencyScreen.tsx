@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { ScreenFallback } from '../../components/QueryFallback';
+import { useSettings } from '../../state/SettingsProvider';
+import { useAccounts } from '../../state/useAccounts';
+import { Box } from '../../ui/Box';
+import { CardSegment } from '../../ui/CardSegment';
+import { EmptyState } from '../../ui/EmptyState';
+import { OptionRow } from '../../ui/OptionRow';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { SearchField } from '../../ui/SearchField';
+import { Text } from '../../ui/Text';
+import { useContentPadding } from '../../ui/useContentPadding';
+import { getCurrencyOptions } from './currencyOptions';
+import { useCurrencyChange } from './useCurrencyChange';
+
+export function CurrencyScreen(): ReactNode {
+  const accountsQuery = useAccounts();
+  const [searchText, setSearchText] = useState('');
+  if (accountsQuery.data === undefined) return <ScreenFallback query={accountsQuery} title="Currency" />;
+  return (
+    <Screen>
+      <ScreenHeader title="Currency" />
+      <Box paddingHorizontal="l" paddingTop="xs" paddingBottom="s">
+        <SearchField label="Search currencies" value={searchText} onChangeText={setSearchText} />
+      </Box>
+      <CurrencyList searchText={searchText} hasAccounts={accountsQuery.data.length > 0} />
+    </Screen>
+  );
+}
+
+function CurrencyList({ searchText, hasAccounts }: { searchText: string; hasAccounts: boolean }): ReactNode {
+  const { currency } = useSettings();
+  const selectCurrency = useCurrencyChange(hasAccounts);
+  const contentPadding = useContentPadding();
+  const options = getCurrencyOptions(currency, searchText);
+  return (
+    <FlashList
+      data={options}
+      keyExtractor={(option) => option.code}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={contentPadding}
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title="No matching currency"
+          message="Try its name or its three-letter code, such as EUR."
+        />
+      }
+      renderItem={({ item: option, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === options.length - 1}>
+          <OptionRow
+            title={option.name}
+            trailing={<Text color="textSecondary">{option.code}</Text>}
+            isSelected={option.code === currency.code}
+            onPress={() => void selectCurrency(option)}
+          />
+        </CardSegment>
+      )}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useLockActor } from '../../state/LockProvider';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { ScrollContent } from '../../ui/ScrollContent';
+
+export function UnreadableLockScreen(): ReactNode {
+  const lockActor = useLockActor();
+  return (
+    <Screen>
+      <ScrollContent>
+        <EmptyState
+          icon={Lock}
+          tone="warning"
+          title="Couldn’t check your passcode"
+          message="Your phone’s secure storage didn’t answer, so the app stays locked. Your records are safe. Restart your phone if this keeps happening."
+        >
+          <Button label="Try again" onPress={() => lockActor.send({ type: 'record.retry' })} />
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
+}

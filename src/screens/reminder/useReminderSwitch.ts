@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { updateSettings } from '../../ledger/settings';
+import { useServices } from '../../state/ServicesContext';
+import { useSettings } from '../../state/SettingsProvider';
+import { useForegroundEffect } from '../../state/useForegroundEffect';
+import { useLedgerMutation } from '../../state/useLedgerMutation';
+
+interface ReminderSwitch {
+  isOn: boolean;
+  /** The user has asked for the reminder, but the system denies notifications. */
+  isBlocked: boolean;
+  setIsOn: (isOn: boolean) => void;
+}
+
+/** Combines the stored setting with the notification permission, which can change while the app is in the background. */
+export function useReminderSwitch(): ReminderSwitch {
+  const { reminders } = useServices();
+  const { isReminderEnabled } = useSettings();
+  const [hasPermission, setHasPermission] = useState(true);
+  const [wasRequestDenied, setWasRequestDenied] = useState(false);
+  useForegroundEffect(() => void reminders.hasPermission().then(setHasPermission));
+
+  const { mutate: setIsOn } = useLedgerMutation(async (context, isOn: boolean) => {
+    if (isOn) {
+      const isGranted = await reminders.requestPermission();
+      setHasPermission(isGranted);
+      setWasRequestDenied(!isGranted);
+      if (!isGranted) return;
+    }
+    await updateSettings(context, { isReminderEnabled: isOn });
+  });
+
+  return {
+    isOn: isReminderEnabled && hasPermission,
+    isBlocked: (isReminderEnabled || wasRequestDenied) && !hasPermission,
+    setIsOn,
+  };
+}
