@@ -1,0 +1,114 @@
+import { act, screen } from '@testing-library/react-native';
+import { createTestApp } from '../../../test/createTestApp';
+import { insertAccount, insertExpense } from '../../../test/ledgerFixtures';
+import { addTransaction, enterText, findControl, flushUpdates, pressControls } from '../../../test/userActions';
+import { updateSettings } from '../../ledger/settings';
+
+describe('daily reminder', () => {
+  test('turning it on schedules a notification without figures', async () => {
+    const { services, renderApp } = await createTestApp();
+    await renderApp();
+
+    await pressControls('Settings', 'Daily reminder');
+
+    expect(services.reminders.scheduledReminder).toEqual({
+      time: '20:00',
+      title: 'Anything to write down?',
+      body: 'Add today’s transactions to your register.',
+    });
+  });
+
+  test('picking a time reschedules it', async () => {
+    const { services, renderApp } = await createTestApp();
+    await renderApp();
+    await pressControls('Settings', 'Daily reminder', /^Reminder time, 8:00\sPM/);
+
+    await enterText('Time', '07:30');
+    await pressControls('Done');
+
+    expect(await findControl(/^Reminder time, 7:30\sAM/)).toBeOnTheScreen();
+    expect(services.reminders.scheduledReminder?.time).toBe('07:30');
+  });
+
+  test('turning it off cancels it', async () => {
+    const { services, context, renderApp } = await createTestApp();
+    await updateSettings(context, { isReminderEnabled: true });
+    await renderApp();
+    expect(services.reminders.scheduledReminder).not.toBeNull();
+
+    await pressControls('Settings', 'Daily reminder');
+    expect(services.reminders.scheduledReminder).toBeNull();
+  });
+
+  test('a denied permission leaves the switch off and links to the system settings', async () => {
+    const { services, renderApp } = await createTestApp();
+    services.reminders.isPermissionGranted = false;
+    await renderApp();
+
+    await pressControls('Settings', 'Daily reminder', 'Open phone settings');
+
+    expect(await findControl('Daily reminder')).not.toBeChecked();
+    expect(services.reminders).toMatchObject({ scheduledReminder: null, systemSettingsOpenCount: 1 });
+  });
+
+  test('a permission revoked in the background is reported on return', async () => {
+    const { services, renderApp } = await createTestApp();
+    await renderApp();
+    await pressControls('Settings', 'Daily reminder');
+
+    services.reminders.isPermissionGranted = false;
+    await act(() => services.appLifecycle.emitState('active'));
+    await flushUpdates();
+
+    expect(screen.getByText('Notifications are off for this app')).toBeOnTheScreen();
+  });
+});
+
+describe('currency', () => {
+  test('one with the same exponent relabels the amounts', async () => {
+    const { context, renderApp } = await createTestApp();
+    await insertAccount(context, { openingBalanceMinor: 100_00 });
+    await renderApp();
+    await pressControls('Settings', /^Currency/);
+
+    await enterText('Search currencies', 'euro');
+    await pressControls(/^Euro/, 'Switch currency', 'Accounts');
+
+    expect(await findControl(/^Checking, Balance €100\.00/)).toBeOnTheScreen();
+  });
+
+  test('one with another exponent is refused while an account exists', async () => {
+    const { context, renderApp } = await createTestApp();
+    await insertAccount(context);
+    await renderApp();
+    await pressControls('Settings', /^Currency/);
+
+    await enterText('Search currencies', 'yen');
+    await pressControls(/^Japanese Yen/);
+
+    expect(screen.getByText('Can’t switch to Japanese Yen')).toBeOnTheScreen();
+  });
+});
+
+test('only a new transaction from the form counts toward the rating prompt', async () => {
+  const { services, context, renderApp } = await createTestApp();
+  await context.database.updateTable('settings').set({ formSaveVersion: '1.0.0', formSaveCount: 9 }).execute();
+  await insertExpense(context, { accountId: (await insertAccount(context)).id, payeeName: 'Cafe' });
+  await renderApp();
+
+  await pressControls(/^Checking, Balance/, /^Cafe, expense/, 'Save');
+  expect(services.reviewPrompter.requestCount).toBe(0);
+
+  await addTransaction({ amount: '5', payee: 'Bus' });
+  expect(services.reviewPrompter.requestCount).toBe(1);
+});
+
+test('the native appearance follows the chosen theme', async () => {
+  const { services, renderApp } = await createTestApp();
+  await renderApp();
+  expect(services.nativeAppearance.setColorScheme).toHaveBeenLastCalledWith('auto');
+
+  await pressControls('Settings', 'Midnight');
+  expect(services.nativeAppearance.setColorScheme).toHaveBeenLastCalledWith('dark');
+  expect(services.nativeAppearance.setBackgroundColor).toHaveBeenLastCalledWith('#0B1322');
+});
