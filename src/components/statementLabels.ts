@@ -1,0 +1,40 @@
+import { isLiability, type AccountType } from '../domain/account';
+import type { Direction } from '../domain/transaction';
+import type { TransactionSummary } from '../ledger/transactions/transactionSummary';
+import type { Formatter } from '../state/FormatterProvider';
+import { formatTransactionDetail } from './describeTransaction';
+
+export interface StatementLabels {
+  balance: string;
+  headings: Record<Direction, string>;
+  nouns: Record<Direction, string>;
+}
+
+const ASSET_LABELS: StatementLabels = {
+  balance: 'Ending balance',
+  headings: { outflow: 'Payments', inflow: 'Deposits' },
+  nouns: { outflow: 'payment', inflow: 'deposit' },
+};
+
+const LIABILITY_LABELS: StatementLabels = {
+  balance: 'Amount owed',
+  headings: { outflow: 'Charges', inflow: 'Payments & credits' },
+  nouns: { outflow: 'charge', inflow: 'credit' },
+};
+
+/** Returns the words that a statement for an account of type uses. */
+export function getStatementLabels(type: AccountType): StatementLabels {
+  return isLiability(type) ? LIABILITY_LABELS : ASSET_LABELS;
+}
+
+/** Returns the text props of a ListRow that shows no category. */
+export function describeStatementRow(
+  row: TransactionSummary,
+  formatter: Formatter,
+): { title: string; subtitle: string; accessibilityLabel: string } {
+  const title = row.payeeName;
+  const detail = formatTransactionDetail(row, formatter);
+  const subtitle = row.kind === 'transfer' ? `${detail} · Transfer` : detail;
+  const amountText = formatter.formatSignedMoney(row.signedAmountMinor);
+  return { title, subtitle, accessibilityLabel: `${title}, ${amountText}, ${subtitle}` };
+}

@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { StatementLabels } from '../../components/statementLabels';
+import type { Worksheet } from '../../domain/reconciliation/worksheet';
+import type { WorksheetRow } from '../../ledger/reconciliations/worksheetQueries';
+import { Box } from '../../ui/Box';
+import { EmptyState } from '../../ui/EmptyState';
+import { useContentPadding } from '../../ui/useContentPadding';
+import { buildWorksheetItems, type WorksheetItem } from './buildWorksheetItems';
+import { LaterRowsToggle } from './LaterRowsToggle';
+import type { ToggleRows } from './useWorksheet';
+import { WorksheetHeading } from './WorksheetHeading';
+import { WorksheetListRow } from './WorksheetListRow';
+
+interface WorksheetListProps {
+  labels: StatementLabels;
+  worksheet: Worksheet<WorksheetRow>;
+  onToggleRows: ToggleRows;
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+export function WorksheetList({ labels, worksheet, onToggleRows, header, footer }: WorksheetListProps): ReactNode {
+  const { rows, statement } = worksheet;
+  const { paddingHorizontal } = useContentPadding();
+  const [areLaterRowsShown, setAreLaterRowsShown] = useState(() => rows.some((row) => row.isLater && row.isChecked));
+  const items = useMemo(() => buildWorksheetItems(rows, areLaterRowsShown), [rows, areLaterRowsShown]);
+
+  function renderItem({ item }: { item: WorksheetItem }): ReactElement {
+    switch (item.type) {
+      case 'heading':
+        return (
+          <WorksheetHeading title={labels.headings[item.direction]} rows={item.rows} onToggleRows={onToggleRows} />
+        );
+      case 'row':
+        return (
+          <WorksheetListRow row={item.row} isFirst={item.isFirst} isLast={item.isLast} onToggleRows={onToggleRows} />
+        );
+      case 'laterToggle':
+        return (
+          <LaterRowsToggle
+            statementDate={statement.statementDate}
+            rows={item.rows}
+            isExpanded={areLaterRowsShown}
+            onChange={setAreLaterRowsShown}
+          />
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      ListHeaderComponent={<>{header}</>}
+      ListEmptyComponent={
+        <EmptyState
+          icon={CheckCheck}
+          title="Nothing to check off"
+          message="No transactions are waiting for a statement. If yours lists a fee or interest, tap + to add it."
+        />
+      }
+      ListFooterComponent={<Box paddingVertical="s">{footer}</Box>}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal }}
+    />
+  );
+}

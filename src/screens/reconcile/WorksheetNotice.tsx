@@ -1,0 +1,71 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useMemo, useState, type ReactNode } from 'react';
+import type { StatementLabels } from '../../components/statementLabels';
+import { findHint, getHintKey, type Hint } from '../../domain/reconciliation/findHint';
+import { getDifferenceMinor, type Worksheet } from '../../domain/reconciliation/worksheet';
+import type { WorksheetRow } from '../../ledger/reconciliations/worksheetQueries';
+import { useFormatter } from '../../state/FormatterProvider';
+import { Notice } from '../../ui/Notice';
+import { describeHint } from './describeHint';
+import { useApplyCorrection } from './useApplyCorrection';
+import type { ToggleRows } from './useWorksheet';
+
+interface WorksheetNoticeProps {
+  labels: StatementLabels;
+  worksheet: Worksheet<WorksheetRow>;
+  onToggleRows: ToggleRows;
+  onShowHelp: () => void;
+}
+
+/** Always shows one notice, so that the rows below do not move under the user's finger when a hint appears. */
+export function WorksheetNotice({ labels, worksheet, onToggleRows, onShowHelp }: WorksheetNoticeProps): ReactNode {
+  const formatter = useFormatter();
+  const applyCorrection = useApplyCorrection(worksheet.statement);
+  const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
+  const differenceMinor = getDifferenceMinor(worksheet);
+  const currencyExponent = formatter.currency.exponent;
+  const hint = useMemo(
+    () => findHint(worksheet.rows, { differenceMinor, currencyExponent, dismissedKeys }),
+    [worksheet.rows, differenceMinor, currencyExponent, dismissedKeys],
+  );
+
+  function applyHint(acceptedHint: Hint<WorksheetRow>): void {
+    if ('correctedMinor' in acceptedHint) applyCorrection(acceptedHint);
+    else onToggleRows(acceptedHint.rows);
+  }
+
+  if (differenceMinor === 0) {
+    return (
+      <Notice
+        icon={CircleCheck}
+        tone="accent"
+        title="You match the statement"
+        message="Everything adds up. Tap Finish to mark the checked items as reconciled."
+      />
+    );
+  }
+  if (hint === null) {
+    return (
+      <Notice
+        icon={ListChecks}
+        tone="slate"
+        title="Work down your statement"
+        message="Check off each item it lists until the difference is zero."
+        action={{ label: 'Help', onPress: onShowHelp }}
+      />
+    );
+  }
+  const { title, message, actionLabel } = describeHint(hint, labels, formatter);
+  return (
+    <Notice
+      icon={Lightbulb}
+      tone="warning"
+      title={title}
+      message={message}
+      action={{ label: actionLabel, onPress: () => applyHint(hint) }}
+      onDismiss={() => setDismissedKeys([...dismissedKeys, getHintKey(hint)])}
+    />
+  );
+}

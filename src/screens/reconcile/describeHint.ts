@@ -1,0 +1,69 @@
+import type { StatementLabels } from '../../components/statementLabels';
+import type { CorrectionHint, Hint } from '../../domain/reconciliation/findHint';
+import { reverseDirection } from '../../domain/transaction';
+import type { WorksheetRow } from '../../ledger/reconciliations/worksheetQueries';
+import type { Formatter } from '../../state/FormatterProvider';
+
+const MAX_NAME_LENGTH = 24;
+
+/** message is a question, and actionLabel is the answer that applies the hint. */
+interface HintText {
+  title: string;
+  message: string;
+  actionLabel: string;
+}
+
+function getRowName({ checkNumber, direction, payeeName }: WorksheetRow): string {
+  if (checkNumber !== null && direction === 'outflow') return `Check #${checkNumber}`;
+  const characters = Array.from(payeeName);
+  return characters.length > MAX_NAME_LENGTH
+    ? `${characters
+        .slice(0, MAX_NAME_LENGTH - 1)
+        .join('')
+        .trim()}…`
+    : payeeName;
+}
+
+function describeSingleRow(row: WorksheetRow, { formatMoney, formatDate }: Formatter): HintText {
+  const title = `${getRowName(row)} is exactly ${formatMoney(row.amountMinor)}`;
+  const dateText = formatDate(row.date);
+  if (row.isChecked) return { title, message: `${dateText}. Is it missing from your statement?`, actionLabel: 'Yes' };
+  return { title, message: `${dateText}. Is it on your statement?`, actionLabel: 'Yes' };
+}
+
+function describeRowPair([first, second]: [WorksheetRow, WorksheetRow], { formatMoney }: Formatter): HintText {
+  const describeRow = (row: WorksheetRow): string => `${getRowName(row)} (${formatMoney(row.amountMinor)})`;
+  const text = { title: 'Two items would explain it', actionLabel: 'Yes' };
+  if (first.isChecked !== second.isChecked) {
+    const [checked, unchecked] = first.isChecked ? [first, second] : [second, first];
+    return { ...text, message: `Does your statement list ${describeRow(unchecked)} but not ${describeRow(checked)}?` };
+  }
+  const relation = first.isChecked ? 'missing from' : 'on';
+  return { ...text, message: `Are ${describeRow(first)} and ${describeRow(second)} ${relation} your statement?` };
+}
+
+function describeCorrection(
+  { kind, rows: [row], correctedMinor }: CorrectionHint<WorksheetRow>,
+  { nouns }: StatementLabels,
+  { formatMoney, formatDate }: Formatter,
+): HintText {
+  const enteredText = `${formatMoney(row.amountMinor)} on ${formatDate(row.date)}`;
+  if (kind === 'reversed_direction') {
+    return {
+      title: `Is ${getRowName(row)} a ${nouns[reverseDirection(row.direction)]}?`,
+      message: `You entered ${enteredText} as a ${nouns[row.direction]}.`,
+      actionLabel: 'Fix',
+    };
+  }
+  return {
+    title: `Is ${getRowName(row)} ${formatMoney(Math.abs(correctedMinor))}?`,
+    message: `You entered ${enteredText}. Two digits may be swapped.`,
+    actionLabel: 'Fix',
+  };
+}
+
+export function describeHint(hint: Hint<WorksheetRow>, labels: StatementLabels, formatter: Formatter): HintText {
+  if (hint.kind === 'single_row') return describeSingleRow(hint.rows[0], formatter);
+  if (hint.kind === 'row_pair') return describeRowPair(hint.rows, formatter);
+  return describeCorrection(hint, labels, formatter);
+}

@@ -1,0 +1,60 @@
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import type { Statement, Worksheet } from '../../domain/reconciliation/worksheet';
+import { saveChecks, type RowChange } from '../../ledger/reconciliations/worksheetCommands';
+import { getWorksheet, type WorksheetRow } from '../../ledger/reconciliations/worksheetQueries';
+import { useSavedTransaction } from '../../state/SavedTransactionProvider';
+import { useServices } from '../../state/ServicesContext';
+import { useLedgerMutation } from '../../state/useLedgerMutation';
+import { useLedgerQuery } from '../../state/useLedgerQuery';
+
+const QUERY_NAME = 'worksheet';
+
+/** Checks each of rows that is unchecked, and unchecks the others. */
+export type ToggleRows = (rows: readonly WorksheetRow[], callbacks?: { onSuccess: () => void }) => void;
+
+export function useWorksheet(statement: Statement): UseQueryResult<Worksheet<WorksheetRow>> {
+  return useLedgerQuery([QUERY_NAME, statement], (database) => getWorksheet(database, statement));
+}
+
+function applyRowChanges(worksheet: Worksheet<WorksheetRow>, changes: readonly RowChange[]): Worksheet<WorksheetRow> {
+  const changesById = new Map(changes.map((change) => [change.id, change]));
+  const rows = worksheet.rows.map((row) => (changesById.has(row.id) ? { ...row, ...changesById.get(row.id) } : row));
+  return { ...worksheet, rows };
+}
+
+/** Returns a stable function. It patches the loaded worksheet, which can have thousands of rows, instead of reading it. */
+export function useToggleRows(statement: Statement): ToggleRows {
+  const queryClient = useQueryClient();
+  const { haptics } = useServices();
+  return useLedgerMutation(
+    (context, rows: readonly WorksheetRow[]) =>
+      saveChecks(context, { statement, checks: rows.map((row) => ({ id: row.id, isChecked: !row.isChecked })) }),
+    {
+      patchedQueryName: QUERY_NAME,
+      onSuccess(changes) {
+        haptics.playSelection();
+        const queryKey = [QUERY_NAME];
+        queryClient.setQueriesData<Worksheet<WorksheetRow>>(
+          { queryKey, stale: false },
+          (worksheet) => worksheet && applyRowChanges(worksheet, changes),
+        );
+        // A read that is in progress may have started before the write.
+        void queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
+      },
+    },
+  ).mutate;
+}
+
+/** Checks a transaction that the user adds during the flow once it appears in rows, unless it is a later row. */
+export function useCheckAddedRow(rows: readonly WorksheetRow[], toggleRows: ToggleRows): void {
+  const { lastSave } = useSavedTransaction();
+  const handledSave = useRef(lastSave);
+  useEffect(() => {
+    if (lastSave === handledSave.current || !lastSave?.isNew) return;
+    const addedRow = rows.find((row) => row.id === lastSave.transactionId);
+    if (addedRow === undefined) return;
+    handledSave.current = lastSave;
+    if (!addedRow.isLater) toggleRows([addedRow]);
+  }, [lastSave, rows, toggleRows]);
+}
