@@ -34,7 +34,7 @@ export function FinishedStep({ account, summary }: { account: Account; summary: 
               {TITLE}
             </Text>
             <Text variant="paragraph" color="textSecondary" textAlign="center">
-              {account.name} is reconciled through {formatDate(summary.statementDate, 'monthDayYear')}
+              {account.name} is reconciled{'\n'}through {formatDate(summary.statementDate, 'monthDayYear')}
               {summary.adjustmentMinor !== 0 && `, with an adjustment of ${formatSignedMoney(summary.adjustmentMinor)}`}
               .
             </Text>

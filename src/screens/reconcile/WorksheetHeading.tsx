@@ -33,7 +33,7 @@ export function WorksheetHeading({ title, rows, onToggleRows }: WorksheetHeading
   }
 
   return (
-    <Box flexDirection="row" alignItems="center" gap="m" paddingHorizontal="xs" paddingTop="xs">
+    <Box flexDirection="row" alignItems="center" gap="m" paddingHorizontal="xs">
       <Box flex={1} flexDirection="row" flexWrap="wrap" columnGap="m" paddingVertical="xs">
         <Text role="heading" variant="detailStrong" color="textSecondary">
           {title} · {formatInteger(rows.length - uncheckedRows.length)} of {formatInteger(rows.length)}

@@ -60,7 +60,7 @@ export function WorksheetList({ labels, worksheet, onToggleRows, header, footer 
         <EmptyState
           icon={CheckCheck}
           title="Nothing to check off"
-          message="No transactions are waiting for a statement. If yours lists a fee or interest, tap + to add it."
+          message="If your statement lists something new, such as a fee or interest, tap + to add it."
         />
       }
       ListFooterComponent={<Box paddingVertical="s">{footer}</Box>}

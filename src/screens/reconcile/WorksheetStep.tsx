@@ -18,7 +18,8 @@ import { useIsHeightCompact } from '../../ui/useIsHeightCompact';
 import { DifferenceCard } from './DifferenceCard';
 import { DifferenceHelpSheet } from './DifferenceHelpSheet';
 import type { ReconcileEvent } from './reconcileMachine';
-import { useCheckAddedRow, useToggleRows, useWorksheet } from './useWorksheet';
+import { useCheckAddedRows } from './useCheckAddedRows';
+import { useToggleRows, useWorksheet } from './useWorksheet';
 import { WorksheetFooter } from './WorksheetFooter';
 import { WorksheetList } from './WorksheetList';
 import { WorksheetNotice } from './WorksheetNotice';
@@ -53,7 +54,7 @@ function LoadedWorksheet({
   const labels = getStatementLabels(accountType);
   const differenceMinor = getDifferenceMinor(worksheet);
   const editStatement = (): void => sendEvent({ type: 'editStatement' });
-  useCheckAddedRow(worksheet.rows, toggleRows);
+  useCheckAddedRows(statement);
   useBackButton(editStatement);
 
   function addTransaction(): void {
@@ -74,7 +75,11 @@ function LoadedWorksheet({
         onExit={editStatement}
         action={<IconButton icon={Plus} label="Add transaction" onPress={addTransaction} />}
       />
-      {!isHeightCompact && <Box paddingHorizontal="l">{overview}</Box>}
+      {!isHeightCompact && (
+        <Box paddingHorizontal="l" paddingBottom="xs">
+          {overview}
+        </Box>
+      )}
       <WorksheetList
         labels={labels}
         worksheet={worksheet}

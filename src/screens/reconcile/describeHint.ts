@@ -6,7 +6,6 @@ import type { Formatter } from '../../state/FormatterProvider';
 
 const MAX_NAME_LENGTH = 24;
 
-/** message is a question, and actionLabel is the answer that applies the hint. */
 interface HintText {
   title: string;
   message: string;
@@ -16,19 +15,16 @@ interface HintText {
 function getRowName({ checkNumber, direction, payeeName }: WorksheetRow): string {
   if (checkNumber !== null && direction === 'outflow') return `Check #${checkNumber}`;
   const characters = Array.from(payeeName);
-  return characters.length > MAX_NAME_LENGTH
-    ? `${characters
-        .slice(0, MAX_NAME_LENGTH - 1)
-        .join('')
-        .trim()}…`
-    : payeeName;
+  if (characters.length <= MAX_NAME_LENGTH) return payeeName;
+  return `${characters.slice(0, MAX_NAME_LENGTH).join('')}…`;
 }
 
 function describeSingleRow(row: WorksheetRow, { formatMoney, formatDate }: Formatter): HintText {
-  const title = `${getRowName(row)} is exactly ${formatMoney(row.amountMinor)}`;
-  const dateText = formatDate(row.date);
-  if (row.isChecked) return { title, message: `${dateText}. Is it missing from your statement?`, actionLabel: 'Yes' };
-  return { title, message: `${dateText}. Is it on your statement?`, actionLabel: 'Yes' };
+  return {
+    title: `${getRowName(row)} is exactly\u00A0${formatMoney(row.amountMinor)}`,
+    message: `${formatDate(row.date)} · Is it ${row.isChecked ? 'missing from' : 'on'} the statement?`,
+    actionLabel: 'Yes',
+  };
 }
 
 function describeRowPair([first, second]: [WorksheetRow, WorksheetRow], { formatMoney }: Formatter): HintText {

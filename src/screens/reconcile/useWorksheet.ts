@@ -1,9 +1,7 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 import type { Statement, Worksheet } from '../../domain/reconciliation/worksheet';
 import { saveChecks, type RowChange } from '../../ledger/reconciliations/worksheetCommands';
 import { getWorksheet, type WorksheetRow } from '../../ledger/reconciliations/worksheetQueries';
-import { useSavedTransaction } from '../../state/SavedTransactionProvider';
 import { useServices } from '../../state/ServicesContext';
 import { useLedgerMutation } from '../../state/useLedgerMutation';
 import { useLedgerQuery } from '../../state/useLedgerQuery';
@@ -23,7 +21,7 @@ function applyRowChanges(worksheet: Worksheet<WorksheetRow>, changes: readonly R
   return { ...worksheet, rows };
 }
 
-/** Returns a stable function. It patches the loaded worksheet, which can have thousands of rows, instead of reading it. */
+/** Returns a stable function. A worksheet can have thousands of rows, so it is patched instead of read again. */
 export function useToggleRows(statement: Statement): ToggleRows {
   const queryClient = useQueryClient();
   const { haptics } = useServices();
@@ -44,17 +42,4 @@ export function useToggleRows(statement: Statement): ToggleRows {
       },
     },
   ).mutate;
-}
-
-/** Checks a transaction that the user adds during the flow once it appears in rows, unless it is a later row. */
-export function useCheckAddedRow(rows: readonly WorksheetRow[], toggleRows: ToggleRows): void {
-  const { lastSave } = useSavedTransaction();
-  const handledSave = useRef(lastSave);
-  useEffect(() => {
-    if (lastSave === handledSave.current || !lastSave?.isNew) return;
-    const addedRow = rows.find((row) => row.id === lastSave.transactionId);
-    if (addedRow === undefined) return;
-    handledSave.current = lastSave;
-    if (!addedRow.isLater) toggleRows([addedRow]);
-  }, [lastSave, rows, toggleRows]);
 }

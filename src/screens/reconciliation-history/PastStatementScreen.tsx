@@ -38,7 +38,7 @@ export function PastStatementScreen({ route }: PastStatementScreenProps): ReactN
             </Text>
             <LargeAmount amountMinor={convertPrintedBalance(summary.statementBalanceMinor, accountType)} color="text" />
             <Text variant="note" color="textSecondary" textAlign="center">
-              Reconciled {formatTimestamp(summary.completedAt)}
+              Reconciled · {formatTimestamp(summary.completedAt)}
             </Text>
           </Box>
           {summary.isLatest && <UndoReconciliationButton summary={summary} />}
