@@ -1,7 +1,7 @@
 import { COLUMN_ROLES, type ColumnIndexes, type ColumnRole } from '../csvMapping';
 import { isCurrencyLabel, isOtherCurrency } from '../values/currencyLabels';
 import { isAmountText } from '../values/parseAmount';
-import { isDateText } from '../values/parseDate';
+import { DATE_ORDERS, isDateText, parseDate } from '../values/parseDate';
 import { inferAmountColumns } from './inferAmountColumns';
 import { hasMostly, type ColumnSample } from './sampleColumns';
 import { HEADER_PATTERNS, parseDirectionWord } from './vocabulary';
@@ -39,7 +39,7 @@ function findBestColumn(columns: ColumnSample[], getScore: (column: ColumnSample
 function canHoldRole(column: ColumnSample, role: ColumnRole): boolean {
   switch (role) {
     case 'date':
-      return column.values.some(isDateText);
+      return column.values.some((value) => DATE_ORDERS.some((dateOrder) => parseDate(value, dateOrder)));
     case 'amount':
     case 'balance':
     case 'fee':
@@ -109,7 +109,9 @@ export function detectColumns(columns: ColumnSample[], currencyCode: string): Co
   freeColumns = freeColumns.filter((column) => !dateColumns.includes(column));
   // A row without a payee takes its memo as one.
   if (indexes.memo === undefined || columns[indexes.memo]?.values.length === 0) {
-    const textColumns = freeColumns.filter((column) => !hasMostly(column, isAmountText));
+    const textColumns = freeColumns.filter(
+      (column) => canHoldRole(column, 'payee') && !hasMostly(column, isAmountText),
+    );
     assignRole('payee', findBestColumn(textColumns, countDistinctLetters));
   }
   return settleAmountColumns(indexes, columns, freeColumns);

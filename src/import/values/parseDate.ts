@@ -1,4 +1,4 @@
-import { buildDate, isValidDate, type IsoDate } from '../../domain/dates';
+import { addDays, buildDate, isValidDate, type IsoDate } from '../../domain/dates';
 import { foldForSearch } from '../../domain/text';
 
 export const DATE_ORDERS = ['MDY', 'DMY', 'YMD'] as const;
@@ -24,6 +24,10 @@ const DAY_MONTH_NAME_PATTERN = /^(\d\d?)(?:st|nd|rd|th)?[-/. ]*(?:de )?([a-z]{3,
 const MONTH_NAME_DAY_PATTERN = /^([a-z]{3,10})[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/., ]+'?(\d{4}|\d\d)$/;
 const YEAR_MONTH_NAME_PATTERN = /^(\d{4})[-/. ]+([a-z]{3,10})[-/. ]+(\d\d?)$/;
 
+/** A spreadsheet cell that has lost its date format holds the number of days since SERIAL_EPOCH. */
+const SERIAL_PATTERN = /^[2-6]\d{4}([.,]\d{1,12})?$/;
+const SERIAL_EPOCH = '1899-12-30';
+
 function parseYear(yearText: string): number {
   const year = Number(yearText);
   if (yearText.length > 2) return year;
@@ -42,6 +46,7 @@ function joinParts(yearText = '', monthText = '', dayText = ''): IsoDate | null 
  */
 export function parseDate(text: string, dateOrder: DateOrder): IsoDate | null {
   if (text.length > MAX_DATE_LENGTH) return null;
+  if (SERIAL_PATTERN.test(text)) return addDays(SERIAL_EPOCH, parseInt(text, 10));
   const dateText = /^[\d/.-]*$/.test(text)
     ? text
     : foldForSearch(text.normalize('NFKC')).trim().replace(TIME_PATTERN, '').replace(WEEKDAY_PATTERN, '');
@@ -63,6 +68,11 @@ export function parseDate(text: string, dateOrder: DateOrder): IsoDate | null {
   return monthFirst && joinParts(monthFirst[3], monthFirst[1], monthFirst[2]);
 }
 
+/** False for a serial number, which is a date only in a column that is known to hold dates. */
 export function isDateText(text: string): boolean {
-  return /\d/.test(text) && DATE_ORDERS.some((dateOrder) => parseDate(text, dateOrder) !== null);
+  return (
+    /\d/.test(text) &&
+    !SERIAL_PATTERN.test(text) &&
+    DATE_ORDERS.some((dateOrder) => parseDate(text, dateOrder) !== null)
+  );
 }

@@ -1,0 +1,99 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/tables';
+import type { LedgerContext } from '../../ledger/LedgerContext';
+import { runCommand } from '../../ledger/runCommand';
+import type { CsvMapping } from '../csvMapping';
+import { buildImportKey } from '../matching/importKey';
+import {
+  getDecision,
+  isClearedByMatch,
+  type ImportPreview,
+  type PreviewRow,
+  type RowDecisions,
+} from '../preview/importPreview';
+import type { ReportProgress } from '../progress';
+import { addImportedRows } from './addImportedRows';
+import { insertAccounts } from './insertDependencies';
+import { isVisibleChange, type RowChange, type UndoRecord } from './undoRecord';
+
+export interface ImportInput {
+  fileName: string;
+  preview: ImportPreview;
+  decisions: RowDecisions;
+  /** Remembered for each account of preview. */
+  csvMapping?: CsvMapping;
+  reportProgress?: ReportProgress;
+}
+
+/** Returns the change that pairing row makes to its candidate, if any. The payee, category and date stay the user's. */
+function planRowChange(row: PreviewRow): RowChange[] {
+  const { candidate, source } = row;
+  if (candidate === null || (row.group === 'present' && candidate.importKey !== null)) return [];
+  const { id, status, amountMinor, importKey } = candidate;
+  const after = {
+    id,
+    status: isClearedByMatch(row) ? 'cleared' : status,
+    amountMinor: Math.abs(source.amountMinor) || amountMinor,
+    importKey: buildImportKey(source),
+  };
+  return [{ before: { id, status, amountMinor, importKey }, after }];
+}
+
+async function applyRowChanges(database: Database, changes: readonly RowChange[]): Promise<void> {
+  await sql`
+    UPDATE transactions
+    SET status = value ->> 'status', amountMinor = value ->> 'amountMinor', importKey = value ->> 'importKey'
+    FROM jsonb_each(${JSON.stringify(changes.map((change) => change.after))})
+    WHERE transactions.id = value ->> 'id'
+  `.execute(database);
+}
+
+async function isCommitted(database: Database, preview: ImportPreview): Promise<boolean> {
+  const query = database
+    .selectFrom('latestImport')
+    .select('id')
+    .where(sql`undoJson ->> 'previewId'`, '=', preview.id);
+  return (await query.executeTakeFirst()) !== undefined;
+}
+
+/**
+ * Applies exactly preview and decisions, without matching again, in one database transaction, and makes it the
+ * import that undoImport reverts. A repeated call changes nothing. If reportProgress rejects, nothing is written.
+ */
+export function commitImport(context: LedgerContext, input: ImportInput): Promise<void> {
+  const { fileName, preview, decisions, csvMapping } = input;
+  return runCommand(context, async (database) => {
+    if (await isCommitted(database, preview)) return;
+    const newAccounts = preview.accounts.filter(({ isNew }) => isNew).map(({ account }) => account);
+    await insertAccounts(context, database, newAccounts);
+    if (csvMapping) {
+      const accountIds = preview.accounts.map(({ account }) => account.id);
+      await database
+        .updateTable('accounts')
+        .set({ csvMappingJson: JSON.stringify(csvMapping) })
+        .where('id', 'in', accountIds)
+        .execute();
+    }
+
+    const rowChanges = preview.accounts
+      .flatMap(({ rows }) => rows.filter((row) => getDecision(row, decisions).action === 'match'))
+      .flatMap(planRowChange);
+    await applyRowChanges(database, rowChanges);
+    const additions = await addImportedRows(context, database, input);
+    // An import that changes nothing leaves the previous one undoable.
+    if (additions.addedCount === 0 && newAccounts.length === 0 && !rowChanges.some(isVisibleChange)) return;
+
+    const undoRecord: UndoRecord = {
+      previewId: preview.id,
+      ...additions,
+      clearedCount: rowChanges.filter(({ before, after }) => before.status !== after.status).length,
+      rowChanges,
+      createdAccountIds: newAccounts.map(({ id }) => id),
+    };
+    const importedAt = context.clock.getTimestamp();
+    await database
+      .replaceInto('latestImport')
+      .values({ id: 1, fileName, importedAt, undoJson: JSON.stringify(undoRecord) })
+      .execute();
+  });
+}
