@@ -64,8 +64,8 @@ export function createDateFormatter(languageTag: string, today: IsoDate, getTime
 
   function formatDateRange({ from, to }: DateRange): string {
     const style = getDefaultStyle(from, to);
-    const fromText = formatDate(from, style);
-    if (from === to) return fromText;
+    if (from === to) return formatDate(from, style);
+    const fromText = formatDate(from, getYear(from) === getYear(to) ? 'monthDay' : style);
     const endsWithDay = style === 'monthDay' && fromText.endsWith(` ${formatDate(from, 'day')}`);
     return `${fromText} – ${formatDate(to, endsWithDay && getMonthKey(from) === getMonthKey(to) ? 'day' : style)}`;
   }

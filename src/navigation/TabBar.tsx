@@ -26,7 +26,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     <BottomBar>
       {renderTab('Accounts', Wallet)}
       {renderTab('Calendar', CalendarDays)}
-      {/* The params of the Calendar tab are its selected date and accountId. Other tabs have none. */}
+      {/* The Calendar tab has its selected date as a param. Other tabs have none. */}
       <AddTransactionButton
         onPress={() => navigation.navigate('TransactionForm', { defaults: focusedRoute?.params })}
       />

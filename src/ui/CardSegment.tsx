@@ -23,7 +23,10 @@ export function CardSegment({ isFirst, isLast, inset = 'text', children }: CardS
       overflow="hidden"
     >
       {children}
-      {!isLast && <Separator inset={inset} />}
+      {/* FlashList ignores a 1 pt change in height, so the separator of the last item is hidden, not removed. */}
+      <Box opacity={isLast ? 0 : 1}>
+        <Separator inset={inset} />
+      </Box>
     </Box>
   );
 }

@@ -11,6 +11,8 @@ export interface RowContentProps {
   titleLineCount?: number;
   isStruckThrough?: boolean;
   subtitle?: ReactNode;
+  /** As titleLineCount, for a subtitle that is a string. */
+  subtitleLineCount?: number;
   /** An icon, tile or mark before the text. */
   leading?: ReactNode;
   /** Amounts. They keep their width, so the title shortens first. With large text they move below the title. */
@@ -26,6 +28,7 @@ export function RowContent({
   titleLineCount = 2,
   isStruckThrough,
   subtitle,
+  subtitleLineCount,
   leading,
   trailing,
   accessory,
@@ -43,7 +46,7 @@ export function RowContent({
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
-          <Text variant="detail" color="textSecondary">
+          <Text variant="detail" color="textSecondary" numberOfLines={isLargeText ? undefined : subtitleLineCount}>
             {subtitle}
           </Text>
         ) : (
