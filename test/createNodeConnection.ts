@@ -3,10 +3,18 @@ import type { SqlConnection, SqlValue } from '../src/database/SqlConnection';
 
 /** Opens path with node:sqlite. Foreign keys start disabled, as they do on a phone. */
 export function createNodeConnection(path = ':memory:'): SqlConnection {
-  const database = new DatabaseSync(path, { enableForeignKeyConstraints: false });
+  const database = new DatabaseSync(path, { enableForeignKeyConstraints: false, returnArrays: true });
   return {
-    executeQuery: async <Row>(sql: string, parameters: readonly SqlValue[]) =>
-      database.prepare(sql).all(...parameters) as Row[],
+    // Like expo-sqlite's getAllAsync, this prepares each statement anew and builds the row objects in JavaScript.
+    async executeQuery<Row>(sql: string, parameters: readonly SqlValue[]) {
+      const statement = database.prepare(sql);
+      const columnNames = statement.columns().map((column) => column.name);
+      return statement.all(...parameters).map((values) => {
+        const row: Record<string, unknown> = {};
+        columnNames.forEach((name, index) => (row[name] = values[index]));
+        return row as Row;
+      });
+    },
     executeScript: async (sql) => database.exec(sql),
     isInTransaction: async () => database.isTransaction,
     close: async () => database.close(),

@@ -1,11 +1,11 @@
 import { openDatabase } from '../src/database/openDatabase';
 import { getCurrency } from '../src/domain/currency';
-import { initializeLedger } from '../src/ledger/initializeLedger';
+import { initializeLedger, isLedgerInitialized } from '../src/ledger/initializeLedger';
 import { createNodeConnection } from './createNodeConnection';
 import { FakeClock } from './FakeClock';
 import { nodeCryptography } from './nodeCryptography';
 
-/** Returns a LedgerContext on a new in-memory database with the real migrations and built-in categories. */
+/** Returns a LedgerContext with the real migrations and built-in categories, by default in memory. */
 export async function createTestContext({
   today = '2026-03-15',
   currencyCode = 'USD',
@@ -14,6 +14,6 @@ export async function createTestContext({
   const clock = new FakeClock();
   clock.setToday(today);
   const context = { database: await openDatabase(connection), clock, generateId: nodeCryptography.generateId };
-  await initializeLedger(context, getCurrency(currencyCode));
+  if (!(await isLedgerInitialized(context.database))) await initializeLedger(context, getCurrency(currencyCode));
   return context;
 }

@@ -1,0 +1,54 @@
+import { getAccounts } from '../../src/ledger/accounts/accountQueries';
+import { findInvariantViolations } from '../findInvariantViolations';
+import { getRegisterRows } from '../ledgerFixtures';
+import { ACCOUNT_STEPS } from './accountSteps';
+import { createSimulation } from './createSimulation';
+import { getExpectedAccounts } from './ledgerModel';
+import { RULE_STEPS } from './ruleSteps';
+import { STATEMENT_STEPS } from './statementSteps';
+import { TRANSACTION_STEPS } from './transactionSteps';
+
+/** A step runs real commands, and makes the same change to the model. */
+const STEPS = Object.entries({ ...ACCOUNT_STEPS, ...TRANSACTION_STEPS, ...RULE_STEPS, ...STATEMENT_STEPS });
+const COMMANDS_PER_SEED = 250;
+const COMMAND_COUNT = Number(process.env.MODEL_COMMAND_COUNT ?? 1000);
+const SEEDS = Array.from({ length: COMMAND_COUNT / COMMANDS_PER_SEED }, (_, index) => index + 1);
+
+async function getStoredAccounts(context) {
+  const accounts = await getAccounts(context.database, context.clock.getToday());
+  return Promise.all(
+    accounts.map(async ({ id, balanceMinor, todayBalanceMinor, clearedBalanceMinor }) => {
+      const rows = (await getRegisterRows(context, id)).map(
+        (row) => `${row.date} ${row.kind} ${row.status} ${row.runningBalanceMinor}`,
+      );
+      return { id, rows: rows.reverse(), balanceMinor, todayBalanceMinor, clearedBalanceMinor };
+    }),
+  );
+}
+
+/** Counts the commands that changed a row. */
+async function getCommandCount({ database }) {
+  return (await database.selectFrom('backupState').select('revision').executeTakeFirst()).revision;
+}
+
+test.each(SEEDS)('the ledger agrees with the model after each random step of seed %i', async (seed) => {
+  const simulation = await createSimulation(seed);
+  const { context, model, pickItem } = simulation;
+  await ACCOUNT_STEPS.addAccount(simulation);
+
+  while ((await getCommandCount(context)) < COMMANDS_PER_SEED) {
+    const [stepName, runStep] = pickItem(STEPS);
+    await runStep(simulation);
+
+    expect({
+      stepName,
+      accounts: await getStoredAccounts(context),
+      violations: await findInvariantViolations(context.database),
+    }).toEqual({
+      stepName,
+      accounts: getExpectedAccounts(model, context.clock.getToday()),
+      violations: [],
+    });
+  }
+  await context.database.destroy();
+});
