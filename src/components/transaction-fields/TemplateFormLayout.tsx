@@ -25,13 +25,20 @@ interface TemplateFormLayoutProps {
   title: string;
   menuButton: ReactNode;
   saveButton: ReactNode;
+  isKeypadInitiallyVisible?: boolean;
   children: ReactNode;
 }
 
 /** The frame of a form whose values extend TemplateFormValues: kind, amount, scrolling fields, keypad and Save. */
-export function TemplateFormLayout({ title, menuButton, saveButton, children }: TemplateFormLayoutProps): ReactNode {
+export function TemplateFormLayout({
+  title,
+  menuButton,
+  saveButton,
+  isKeypadInitiallyVisible = true,
+  children,
+}: TemplateFormLayoutProps): ReactNode {
   const { isLargeText } = useTheme();
-  const [isKeypadVisible, setIsKeypadVisible] = useState(true);
+  const [isKeypadVisible, setIsKeypadVisible] = useState(isKeypadInitiallyVisible);
   const hideKeypad = useCallback(() => setIsKeypadVisible(false), []);
   const { hideSnackbar } = useSnackbar();
   // A snackbar from the previous screen would cover the keypad.

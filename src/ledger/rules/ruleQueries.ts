@@ -1,6 +1,7 @@
 import { runReadTransaction } from '../../database/runReadTransaction';
 import type { Database } from '../../database/tables';
-import type { RecurringRule } from '../../domain/recurringRule';
+import type { IsoDate } from '../../domain/dates';
+import { getNextPostingDate, type RecurringRule } from '../../domain/recurringRule';
 
 /** Returns every rule with its split parts. Inflows come first, which is the order of posting within a day. */
 export function getRules(database: Database): Promise<RecurringRule[]> {
@@ -25,6 +26,10 @@ export function getRules(database: Database): Promise<RecurringRule[]> {
 
 export async function getActiveRules(database: Database): Promise<RecurringRule[]> {
   return (await getRules(database)).filter((rule) => rule.isActive);
+}
+
+export async function hasDueRule(database: Database, today: IsoDate): Promise<boolean> {
+  return (await getActiveRules(database)).some((rule) => getNextPostingDate(rule) <= today);
 }
 
 export async function findRule(database: Database, ruleId: string): Promise<RecurringRule | null> {

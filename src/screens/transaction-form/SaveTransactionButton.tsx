@@ -1,30 +1,43 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { describeRuleSave } from '../../components/describeRuleSave';
 import { useProvidedFormExit } from '../../components/transaction-fields/FormExitProvider';
-import { useHideKeypad } from '../../components/transaction-fields/TemplateFormLayout';
+import { useInvalidSubmitHandler } from '../../components/transaction-fields/useInvalidSubmitHandler';
 import { useConfirmReconciledChange } from '../../components/useConfirmReconciledChange';
-import type { TransactionInput } from '../../domain/transaction';
+import type { LedgerContext } from '../../ledger/LedgerContext';
+import { saveRecurringTransaction } from '../../ledger/rules/ruleCommands';
 import { saveTransaction } from '../../ledger/transactions/transactionCommands';
 import { getAccountNamesUnreconciledBySave } from '../../ledger/transactions/transactionQueries';
+import { useFormatter } from '../../state/FormatterProvider';
 import { useSavedTransaction } from '../../state/SavedTransactionProvider';
 import { useServices } from '../../state/ServicesContext';
 import { useLedgerMutation } from '../../state/useLedgerMutation';
 import { Button } from '../../ui/Button';
-import type { TransactionFormValues } from './transactionFormSchema';
+import { useSnackbar } from '../../ui/overlays/SnackbarProvider';
+import type { TransactionFormResult, TransactionFormValues } from './transactionFormSchema';
 
 export function SaveTransactionButton({ isNew }: { isNew: boolean }): ReactNode {
-  const { handleSubmit } = useFormContext<TransactionFormValues, unknown, TransactionInput>();
+  const { handleSubmit } = useFormContext<TransactionFormValues, unknown, TransactionFormResult>();
   const { haptics } = useServices();
   const { reportSave } = useSavedTransaction();
   const confirmReconciledChange = useConfirmReconciledChange();
   const exitForm = useProvidedFormExit();
-  const hideKeypad = useHideKeypad();
+  const handleInvalidSubmit = useInvalidSubmitHandler();
+  const formatter = useFormatter();
+  const { showSnackbar } = useSnackbar();
+
+  async function saveFormResult(context: LedgerContext, { schedule, ...input }: TransactionFormResult): Promise<void> {
+    if (schedule === null) return saveTransaction(context, input);
+    const { rule, postedOccurrences } = await saveRecurringTransaction(context, { ...input, schedule });
+    const addedCount = postedOccurrences.length + (isNew ? 1 : 0);
+    showSnackbar({ message: describeRuleSave(rule, addedCount, formatter) });
+  }
 
   const saving = useLedgerMutation(
-    async (context, input: TransactionInput) => {
+    async (context, input: TransactionFormResult) => {
       const accountNames = await getAccountNamesUnreconciledBySave(context, input);
       const isConfirmed = await confirmReconciledChange(accountNames, 'Save anyway');
-      if (isConfirmed) await saveTransaction(context, input);
+      if (isConfirmed) await saveFormResult(context, input);
       return { isSaved: isConfirmed };
     },
     {
@@ -37,14 +50,6 @@ export function SaveTransactionButton({ isNew }: { isNew: boolean }): ReactNode 
     },
   );
 
-  const submitForm = handleSubmit(
-    (input) => saving.mutate(input),
-    (errors) => {
-      haptics.playError();
-      // On a short screen the keypad can cover the message of another field.
-      if (!errors.amountExpression) hideKeypad();
-    },
-  );
-
+  const submitForm = handleSubmit((result) => saving.mutate(result), handleInvalidSubmit);
   return <Button label="Save" isBusy={saving.isPending} onPress={() => void submitForm()} />;
 }

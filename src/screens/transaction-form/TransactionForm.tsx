@@ -11,6 +11,9 @@ import { useFormatter } from '../../state/FormatterProvider';
 import { RowGroup } from '../../ui/RowGroup';
 import { BalancePreview } from './BalancePreview';
 import { DateAndCheckRow } from './DateAndCheckRow';
+import { MakeRecurringRow } from './MakeRecurringRow';
+import { RecurrenceCatchUpNotice, RecurrenceFields } from './RecurrenceFields';
+import { RuleLinkRow } from './RuleLinkRow';
 import { SaveTransactionButton } from './SaveTransactionButton';
 import { createTransactionFormSchema, toTransactionFormValues } from './transactionFormSchema';
 import { TransactionMenu } from './TransactionMenu';
@@ -19,10 +22,12 @@ import { VoidOrRefundNotice } from './VoidOrRefundNotice';
 interface TransactionFormProps {
   initialInput: TransactionInput;
   isNew: boolean;
+  /** The rule that the stored transaction is an occurrence of. */
+  recurringId: string | null;
 }
 
 /** Each child subscribes to the fields that it shows, so a keypad digit does not re-render this component. */
-export function TransactionForm({ initialInput, isNew }: TransactionFormProps): ReactNode {
+export function TransactionForm({ initialInput, isNew, recurringId }: TransactionFormProps): ReactNode {
   const formatter = useFormatter();
   const form = useForm({
     defaultValues: toTransactionFormValues(initialInput, formatter.currency),
@@ -34,7 +39,12 @@ export function TransactionForm({ initialInput, isNew }: TransactionFormProps): 
       <TemplateFormLayout
         title={isNew ? 'New transaction' : 'Edit transaction'}
         menuButton={<TransactionMenu storedInput={storedInput} />}
-        saveButton={<SaveTransactionButton isNew={isNew} />}
+        saveButton={
+          <>
+            <RecurrenceCatchUpNotice isNew={isNew} />
+            <SaveTransactionButton isNew={isNew} />
+          </>
+        }
       >
         <BalancePreview storedInput={storedInput} />
         <VoidOrRefundNotice />
@@ -44,7 +54,9 @@ export function TransactionForm({ initialInput, isNew }: TransactionFormProps): 
           <CategoryOrAccountRow />
           <DateAndCheckRow />
           <MemoRow />
+          {recurringId === null ? <MakeRecurringRow /> : <RuleLinkRow ruleId={recurringId} />}
         </RowGroup>
+        <RecurrenceFields />
       </TemplateFormLayout>
     </FormProvider>
   );

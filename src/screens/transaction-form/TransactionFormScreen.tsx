@@ -22,10 +22,12 @@ type TransactionFormScreenProps = StaticScreenProps<{
   defaults?: Partial<Omit<TransactionInput, 'id'>>;
 }>;
 
+type InitialTransaction = TransactionInput & { recurringId: string | null };
+
 export function TransactionFormScreen({ route }: TransactionFormScreenProps): ReactNode {
   const { transactionId, defaults } = route.params;
   const { clock, generateId } = useLedger();
-  const query = useLedgerSnapshot(async (database): Promise<TransactionInput | null> => {
+  const query = useLedgerSnapshot(async (database): Promise<InitialTransaction | null> => {
     if (transactionId !== undefined) return getTransaction(database, transactionId);
     const accountId = defaults?.accountId ?? (await getDefaultAccountId(database));
     if (accountId === null) return null;
@@ -38,12 +40,19 @@ export function TransactionFormScreen({ route }: TransactionFormScreenProps): Re
       ...defaults,
       accountId,
       id: generateId(),
+      recurringId: null,
     };
   });
 
   if (query.data === undefined) return <ScreenFallback query={query} />;
   if (query.data === null) return <NoAccountState />;
-  return <TransactionForm initialInput={query.data} isNew={transactionId === undefined} />;
+  return (
+    <TransactionForm
+      initialInput={query.data}
+      isNew={transactionId === undefined}
+      recurringId={query.data.recurringId}
+    />
+  );
 }
 
 function NoAccountState(): ReactNode {

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { AmountText } from '../../components/AmountText';
+import { FREQUENCY_LABELS, useRuleAppearance, useRuleTitle } from '../../components/describeRule';
+import { getNextPostingDate, getRuleEffectMinor, getRuleStatus, type RecurringRule } from '../../domain/recurringRule';
+import { useFormatter } from '../../state/FormatterProvider';
+import { useAccount } from '../../state/useAccounts';
+import { Box } from '../../ui/Box';
+import { Icon } from '../../ui/Icon';
+import { IconTile } from '../../ui/IconTile';
+import { RowContent } from '../../ui/RowContent';
+import { Text } from '../../ui/Text';
+import { MIN_TOUCH_SIZE } from '../../ui/theme/createTheme';
+import { useTheme } from '../../ui/theme/useTheme';
+import { Touchable } from '../../ui/Touchable';
+
+const MIN_WINDOW_WIDTH_FOR_TILE = 360;
+
+/** False where the text of a row needs the width of its category tile. */
+export function useHasRuleTile(): boolean {
+  const { width } = useWindowDimensions();
+  return !useTheme().isLargeText && width >= MIN_WINDOW_WIDTH_FOR_TILE;
+}
+
+interface RuleRowProps {
+  rule: RecurringRule;
+  /** Null for all accounts. The row then names the account of rule. */
+  accountId: string | null;
+  onOpenMenu: () => void;
+}
+
+export function RuleRow({ rule, accountId, onOpenMenu }: RuleRowProps): ReactNode {
+  const navigation = useNavigation();
+  const { formatRelativeDate, formatSignedMoney } = useFormatter();
+  const title = useRuleTitle(rule, accountId ?? rule.accountId);
+  const appearance = useRuleAppearance(rule);
+  const accountName = useAccount(accountId === null ? rule.accountId : null)?.name;
+  const hasTile = useHasRuleTile();
+  const effectMinor = getRuleEffectMinor(rule, accountId ?? rule.accountId);
+  const subtitle = [FREQUENCY_LABELS[rule.frequency], accountName].filter(Boolean).join(' · ');
+  const nextDateText = formatRelativeDate(getNextPostingDate(rule));
+  const statusText = rule.isActive ? `next ${nextDateText}` : getRuleStatus(rule);
+  return (
+    <Box flexDirection="row">
+      <Touchable
+        role="button"
+        aria-label={[title, formatSignedMoney(effectMinor), subtitle, statusText].join(', ')}
+        onPress={() => navigation.navigate('RecurringForm', { ruleId: rule.id })}
+        onLongPress={onOpenMenu}
+        flex={1}
+        paddingStart="l"
+        paddingVertical="m"
+      >
+        <RowContent
+          title={title}
+          titleColor={rule.isActive ? 'text' : 'textSecondary'}
+          subtitle={subtitle}
+          leading={
+            hasTile && <IconTile icon={appearance.icon} tone={rule.isActive ? appearance.tone : 'slate'} size="small" />
+          }
+          trailing={
+            rule.isActive ? (
+              <>
+                <AmountText amountMinor={effectMinor} />
+                <Text variant="detail" color="textSecondary">
+                  {nextDateText}
+                </Text>
+              </>
+            ) : (
+              <AmountText amountMinor={effectMinor} color="textSecondary" />
+            )
+          }
+        />
+      </Touchable>
+      <Touchable
+        role="button"
+        aria-label={`Options for ${title}`}
+        onPress={onOpenMenu}
+        width={MIN_TOUCH_SIZE}
+        alignItems="center"
+        justifyContent="center"
+      >
+        <Icon icon={EllipsisVertical} color="textSecondary" />
+      </Touchable>
+    </Box>
+  );
+}

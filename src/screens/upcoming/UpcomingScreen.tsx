@@ -1,0 +1,68 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState, type ReactNode } from 'react';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Box } from '../../ui/Box';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { UpcomingList } from './UpcomingList';
+import { DEFAULT_DAY_COUNT, MAX_DAY_COUNT, useProjections } from './useProjections';
+
+const PERIOD_OPTIONS = [DEFAULT_DAY_COUNT, 60, MAX_DAY_COUNT].map((dayCount) => ({
+  value: dayCount,
+  label: `${dayCount} days`,
+}));
+
+export function UpcomingScreen({ route }: StaticScreenProps<{ accountId: string }>): ReactNode {
+  const { accountId } = route.params;
+  const navigation = useNavigation();
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const query = useProjections(dayCount);
+  const projection = query.data?.find(({ account }) => account.id === accountId);
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Upcoming"
+        action={
+          <IconButton
+            icon={Repeat}
+            label="Recurring"
+            onPress={() => navigation.navigate('RecurringList', { accountId })}
+          />
+        }
+      />
+      <Box paddingHorizontal="l" paddingBottom="s">
+        <SegmentedControl
+          accessibilityLabel="Period"
+          options={PERIOD_OPTIONS}
+          value={dayCount}
+          onChange={setDayCount}
+        />
+      </Box>
+      {projection === undefined && <QueryFallback query={query} />}
+      {projection?.entries.length === 0 && <NothingUpcomingState accountId={accountId} dayCount={dayCount} />}
+      {projection !== undefined && projection.entries.length > 0 && <UpcomingList projection={projection} />}
+    </Screen>
+  );
+}
+
+function NothingUpcomingState({ accountId, dayCount }: { accountId: string; dayCount: number }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ScrollContent>
+      <EmptyState
+        icon={CalendarClock}
+        title={`Nothing in the next ${dayCount} days`}
+        message="Recurring and future-dated transactions show here, each with the balance it will leave."
+      >
+        <Button label="Add a bill or deposit" onPress={() => navigation.navigate('RecurringForm', { accountId })} />
+      </EmptyState>
+    </ScrollContent>
+  );
+}
