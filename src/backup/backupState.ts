@@ -9,7 +9,7 @@ import { BACKUP_ERROR_KINDS, type BackupErrorKind } from './BackupError';
 const NOTICE_INTERVAL_DAYS = 30;
 
 type AutomaticBackupMode = 'not_offered' | 'off' | 'on';
-export type BackupDestination = 'drive' | 'file';
+type BackupDestination = 'drive' | 'file';
 
 export interface BackupState {
   revision: number;
@@ -79,10 +79,11 @@ export function countDaysSince(timestamp: string, clock: Clock): number {
   return countDaysBetween(getDateInTimeZone(timestamp, clock.getTimeZone()), clock.getToday());
 }
 
-/** True once a change has gone 30 days without a backup, and again 30 days after each dismissal. */
-export function isBackupNoticeDue(state: BackupState, clock: Clock): boolean {
-  if (!state.hasAccounts || state.firstPendingChangeAt === null) return false;
-  return [state.firstPendingChangeAt, state.noticeDismissedAt].every(
-    (timestamp) => timestamp === null || countDaysSince(timestamp, clock) >= NOTICE_INTERVAL_DAYS,
-  );
+/** Returns the age of the oldest pending change once it is 30 days old, else null. A dismissal lasts 30 days. */
+export function getOverdueDayCount(state: BackupState, clock: Clock): number | null {
+  const { hasAccounts, firstPendingChangeAt, noticeDismissedAt } = state;
+  if (!hasAccounts || firstPendingChangeAt === null) return null;
+  const dayCount = countDaysSince(firstPendingChangeAt, clock);
+  const isDismissed = noticeDismissedAt !== null && countDaysSince(noticeDismissedAt, clock) < NOTICE_INTERVAL_DAYS;
+  return dayCount >= NOTICE_INTERVAL_DAYS && !isDismissed ? dayCount : null;
 }

@@ -3,7 +3,6 @@ import type { Database } from '../../database/tables';
 import type { IsoDate } from '../../domain/dates';
 import type { Backup } from '../format/backupSchema';
 
-/** The figures by which the user compares a backup with the ledger that it would replace. */
 export interface LedgerSummary {
   accountCount: number;
   transactionCount: number;
@@ -12,7 +11,14 @@ export interface LedgerSummary {
   latestDate: IsoDate | null;
 }
 
-export function summarizeBackup({ accounts, transactions, recurringRules }: Backup): LedgerSummary {
+/** The figures by which the user compares a backup with the ledger that it would replace. */
+export interface BackupComparison {
+  backupCreatedAt: string;
+  backup: LedgerSummary;
+  ledger: LedgerSummary;
+}
+
+function summarizeBackup({ accounts, transactions, recurringRules }: Backup): LedgerSummary {
   return {
     accountCount: accounts.length,
     transactionCount: transactions.length,
@@ -24,7 +30,7 @@ export function summarizeBackup({ accounts, transactions, recurringRules }: Back
   };
 }
 
-export function getLedgerSummary(database: Database): Promise<LedgerSummary> {
+function getLedgerSummary(database: Database): Promise<LedgerSummary> {
   return database
     .selectNoFrom([
       sql<number>`(SELECT count(*) FROM accounts)`.as('accountCount'),
@@ -33,4 +39,12 @@ export function getLedgerSummary(database: Database): Promise<LedgerSummary> {
       sql<IsoDate | null>`(SELECT max(date) FROM transactions)`.as('latestDate'),
     ])
     .executeTakeFirstOrThrow();
+}
+
+export async function compareWithLedger(database: Database, backup: Backup): Promise<BackupComparison> {
+  return {
+    backupCreatedAt: backup.createdAt,
+    backup: summarizeBackup(backup),
+    ledger: await getLedgerSummary(database),
+  };
 }

@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+import { expect } from '@playwright/test';
+import { test } from '../AppPage';
+
+test('acceptance 10: the CSV has a header and three rows with signed amounts', async ({ app, page }) => {
+  await app.open();
+  await app.addAccount('Checking', '100');
+  await app.addTransaction({ amount: '25.50', payee: 'Cafe' });
+  await app.addTransaction({ amount: '1200', payee: 'Payroll', kind: 'Income' });
+  await app.addTransaction({ amount: '4', payee: 'Bus' });
+  await app.pressControls('Settings', 'Export CSV');
+  await expect(app.getText('3 rows')).toBeVisible();
+
+  const [download] = await Promise.all([page.waitForEvent('download'), app.pressControls('Share CSV file')]);
+
+  expect(download.suggestedFilename()).toBe('all-accounts-2027-01-21.csv');
+  expect(readFileSync(await download.path(), 'utf8').split('\r\n')).toEqual([
+    '\uFEFFDate,Account,Kind,Check Number,Payee,Category,Memo,Amount,Status',
+    '2027-01-21,Checking,expense,,Cafe,,,-25.50,uncleared',
+    '2027-01-21,Checking,income,,Payroll,,,1200.00,uncleared',
+    '2027-01-21,Checking,expense,,Bus,,,-4.00,uncleared',
+    '',
+  ]);
+});
+
+test('acceptance 11: a restore brings back a deleted account and its transactions', async ({ app }) => {
+  await app.open();
+  await app.addAccount('Checking', '100');
+  await app.addTransaction({ amount: '25.50', payee: 'Cafe' });
+  await app.pressControls('Settings', /^Backup & Restore/, 'Sign in', 'Back up now', 'Not now', 'Back');
+  await app.pressControls('Accounts', /^Checking, Balance/, 'More options', 'Edit account', 'Delete account');
+  await app.enterText('Type “Checking” to confirm', 'Checking');
+  await app.pressControls(/^Delete/);
+
+  await app.pressControls('Restore a backup', 'Restore', /Made by you/, 'Restore this backup', 'View accounts');
+
+  await app.pressControls(/^Checking, Balance \$74\.50/);
+  await expect(app.getControl(/^Cafe, expense/)).toBeVisible();
+});
+
+test('acceptance 12: Back up now is disabled while offline', async ({ app, context }) => {
+  await app.open({ data: 'sample' });
+  await app.pressControls('Settings', /^Backup & Restore/, 'Sign in');
+  await expect(app.getControl('Back up now')).toBeEnabled();
+
+  await context.setOffline(true);
+
+  await expect(app.getControl('Back up now')).toBeDisabled();
+  await expect(app.getControl('Restore')).toBeDisabled();
+  await expect(app.getText('No connection')).toBeVisible();
+});
+
+test('a saved backup file restores on an empty ledger', async ({ app, page }) => {
+  await app.open({ data: 'sample' });
+  const expectedText = await app.getControl(/^Everyday Checking, Balance/).textContent();
+  await app.pressControls('Settings', /^Backup & Restore/);
+  const [download] = await Promise.all([page.waitForEvent('download'), app.pressControls(/^Save a backup file/)]);
+  const path = await download.path();
+  await app.open({ data: 'empty' });
+  await app.pressControls('Restore a backup');
+
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.pressControls(/^Restore from a file/)]);
+  await chooser.setFiles(path);
+  await app.pressControls('Restore this backup', 'View accounts');
+
+  await expect(app.getControl(/^Everyday Checking, Balance/)).toHaveText(expectedText);
+});
