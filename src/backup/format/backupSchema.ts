@@ -9,7 +9,19 @@ export const BACKUP_SCHEMA_VERSION = 1;
 
 const MAX_CURRENCY_EXPONENT = 4;
 
+function isJsonText(text: string): boolean {
+  try {
+    JSON.parse(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const id = z.string();
+/** SQLite's length() ends at the first NUL. */
+const name = z.string().regex(/^[^\0]+$/);
+const jsonText = z.string().refine(isJsonText, 'text must be valid JSON');
 const date = z.iso.date();
 const timestamp = z.iso.datetime();
 const sqlBoolean = z.literal([0, 1]);
@@ -43,18 +55,18 @@ export const ROW_SCHEMAS = {
   }),
   accounts: z.object({
     id,
-    name: z.string().min(1).max(MAX_ACCOUNT_NAME_LENGTH),
+    name: name.max(MAX_ACCOUNT_NAME_LENGTH),
     type: z.enum(ACCOUNT_TYPES),
     openingBalanceMinor: z.int(),
     openingDate: date,
     isArchived: sqlBoolean,
     sortOrder: z.int(),
-    csvMappingJson: z.string().nullable(),
+    csvMappingJson: jsonText.nullable(),
     createdAt: timestamp,
   }),
   categories: z.object({
     id,
-    name: z.string().min(1),
+    name,
     parentId: id.nullable(),
     kind: z.enum(CATEGORY_KINDS),
     color: z.enum(CATEGORY_COLORS),
@@ -63,7 +75,7 @@ export const ROW_SCHEMAS = {
   }),
   payees: z.object({
     id,
-    name: z.string().min(1),
+    name,
     lastAmountMinor: z.int(),
     lastCategoryId: id.nullable(),
     lastKind: z.enum(CATEGORY_KINDS),
@@ -85,7 +97,7 @@ export const ROW_SCHEMAS = {
   }),
   ruleSplits: z.object({ ruleId: id, ...splitColumns }),
   reconciliations: z.object({ sequence: z.int(), id, ...statementColumns, completedAt: timestamp }),
-  reconciliationDrafts: z.object({ ...statementColumns, laterChecksJson: z.string() }),
+  reconciliationDrafts: z.object({ ...statementColumns, laterChecksJson: jsonText }),
   transactions: z.object({
     sequence: z.int().positive(),
     id,

@@ -44,7 +44,7 @@ async function serializeTransactions(database: Database, afterSequence = 0): Pro
   return text === null ? [] : [text, ...(await serializeTransactions(database, lastSequence))];
 }
 
-/** Returns the text of a backup file. database must be a transaction, so that the tables are consistent. */
+/** Returns the text of a backup file. The caller must keep writes out, with a transaction or a held connection. */
 export async function serializeLedger(
   database: Database,
   { createdAt, appVersion }: { createdAt: string; appVersion: string },

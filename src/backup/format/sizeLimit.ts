@@ -1,8 +1,8 @@
 import { BackupError } from '../BackupError';
 
-/** A transaction takes about 250 bytes, so 300,000 of them fit with as much again for memos, splits and import keys. */
+/** 300,000 typical transactions take about 90 MB. The rest allows for long memos, splits and import keys. */
 export const MAX_BACKUP_MEGABYTES = 150;
-export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1_000_000;
+const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 export function assertWithinSizeLimit(byteCount: number, errorKind: 'file_too_large' | 'ledger_too_large'): void {
   if (byteCount > MAX_BACKUP_BYTE_COUNT) {

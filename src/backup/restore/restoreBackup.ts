@@ -13,19 +13,17 @@ interface RestoreInput {
   onProgress?: ProgressListener;
 }
 
-/** SQLite ignores the pragma inside a transaction. Holding the connection keeps other statements out meanwhile. */
-function runTransactionWithoutForeignKeys(
-  database: Database,
+/** The caller must hold connection, because SQLite ignores the pragma inside a transaction. */
+async function runTransactionWithoutForeignKeys(
+  connection: Database,
   write: (database: Database) => Promise<void>,
 ): Promise<void> {
-  return database.connection().execute(async (connection) => {
-    await sql`PRAGMA foreign_keys = OFF`.execute(connection);
-    try {
-      await connection.transaction().execute(write);
-    } finally {
-      await sql`PRAGMA foreign_keys = ON`.execute(connection);
-    }
-  });
+  await sql`PRAGMA foreign_keys = OFF`.execute(connection);
+  try {
+    await connection.transaction().execute(write);
+  } finally {
+    await sql`PRAGMA foreign_keys = ON`.execute(connection);
+  }
 }
 
 /** The restored ledger counts as backed up unless it came from a snapshot, which exists only on this device. */
@@ -49,11 +47,14 @@ async function recordRestore(database: Database, { backup, sourceKind }: Restore
  * reminder and automatic backup setting stay. parseBackup has already checked every foreign key.
  */
 export async function restoreBackup(context: BackupContext, input: RestoreInput): Promise<void> {
-  await runTransactionWithoutForeignKeys(context.database, async (database) => {
-    const snapshotName = await saveSnapshot(context, database);
+  // Holding the connection keeps every other write from falling between the snapshot and the replacement.
+  await context.database.connection().execute(async (connection) => {
+    const snapshotName = await saveSnapshot(context, connection);
     try {
-      await replaceLedger(database, input.backup, input.onProgress);
-      await recordRestore(database, input);
+      await runTransactionWithoutForeignKeys(connection, async (database) => {
+        await replaceLedger(database, input.backup, input.onProgress);
+        await recordRestore(database, input);
+      });
     } catch (error) {
       // The rollback makes this snapshot redundant, and keeping it would later displace an older one.
       if (snapshotName !== null) await context.fileStorage.deleteSnapshot(snapshotName);

@@ -5,7 +5,7 @@ import { BackupError } from '../BackupError';
 import { getBackupState } from '../backupState';
 import { serializeLedger } from '../format/serializeLedger';
 
-export const MAX_SNAPSHOT_COUNT = 3;
+const MAX_SNAPSHOT_COUNT = 3;
 const NAME_PATTERN = /^snapshot-(\d+)-(\d+)\.json$/;
 
 /** A local backup file that holds the ledger as it was before a restore. */
