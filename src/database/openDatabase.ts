@@ -7,6 +7,14 @@ import type { Database } from './tables';
 /** The script at index n upgrades user_version n to n + 1. A released script never changes. */
 const MIGRATIONS = [INITIAL_SCHEMA];
 
+/** A page cache of 32 MB holds the indexes that search and charts scan at 100,000 transactions. */
+const PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -32000;
+`;
+
 async function getSchemaVersion(connection: SqlConnection): Promise<number> {
   const [row] = await connection.executeQuery<{ user_version: number }>('PRAGMA user_version', []);
   return row?.user_version ?? 0;
@@ -17,7 +25,7 @@ async function prepareConnection(connection: SqlConnection): Promise<void> {
   if (version > MIGRATIONS.length) {
     throw new DatabaseError('newer_version', `user_version must be at most ${MIGRATIONS.length}, received ${version}`);
   }
-  await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
+  await connection.executeScript(PRAGMAS);
   for (const [index, script] of MIGRATIONS.entries()) {
     if (index < version) continue;
     await connection.executeScript(`BEGIN IMMEDIATE; ${script}; PRAGMA user_version = ${index + 1}; COMMIT`);
