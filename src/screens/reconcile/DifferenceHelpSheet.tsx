@@ -24,19 +24,19 @@ export function DifferenceHelpSheet({
   const actions = [
     {
       label: 'Add something you missed',
-      description: 'Look for a fee, interest or an automatic payment',
+      description: 'Often a fee, interest or autopay',
       icon: Plus,
       onPress: onAddTransaction,
     },
     {
       label: 'Recheck the date and balance',
-      description: 'Compare what you typed with the statement',
+      description: 'One wrong digit is enough',
       icon: FilePen,
       onPress: onEditStatement,
     },
     {
       label: 'Finish with an adjustment',
-      description: 'As a last resort, record the difference and move on',
+      description: 'A last resort that records the difference',
       icon: Scale,
       onPress: onAdjust,
     },

@@ -18,10 +18,11 @@ interface WorksheetListProps {
   worksheet: Worksheet<WorksheetRow>;
   onToggleRows: ToggleRows;
   header: ReactNode;
-  footer: ReactNode;
+  /** Scrolls with the list, below its last row. */
+  children: ReactNode;
 }
 
-export function WorksheetList({ labels, worksheet, onToggleRows, header, footer }: WorksheetListProps): ReactNode {
+export function WorksheetList({ labels, worksheet, onToggleRows, header, children }: WorksheetListProps): ReactNode {
   const { rows, statement } = worksheet;
   const { paddingHorizontal } = useContentPadding();
   const [areLaterRowsShown, setAreLaterRowsShown] = useState(() => rows.some((row) => row.isLater && row.isChecked));
@@ -63,7 +64,11 @@ export function WorksheetList({ labels, worksheet, onToggleRows, header, footer 
           message="If your statement lists something new, such as a fee or interest, tap + to add it."
         />
       }
-      ListFooterComponent={<Box paddingVertical="s">{footer}</Box>}
+      ListFooterComponent={
+        <Box gap="s" paddingTop="m" paddingBottom="s">
+          {children}
+        </Box>
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal }}
     />

@@ -51,8 +51,8 @@ export function WorksheetNotice({ labels, worksheet, onToggleRows, onShowHelp }:
       <Notice
         icon={ListChecks}
         tone="slate"
-        title="Work down your statement"
-        message="Check off each item it lists until the difference is zero."
+        title="Not matching yet"
+        message="Check off each item that appears on your statement."
         action={{ label: 'Help', onPress: onShowHelp }}
       />
     );

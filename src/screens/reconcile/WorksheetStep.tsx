@@ -62,11 +62,10 @@ function LoadedWorksheet({
     navigation.navigate('TransactionForm', { defaults });
   }
 
-  const overview = (
-    <Box gap="s">
-      <DifferenceCard accountType={accountType} worksheet={worksheet} />
-      <WorksheetNotice labels={labels} worksheet={worksheet} onToggleRows={toggleRows} onShowHelp={helpSheet.open} />
-    </Box>
+  const card = <DifferenceCard accountType={accountType} worksheet={worksheet} />;
+  // In a short window the notice follows the rows, because its changing height would shift them as they are checked.
+  const notice = (
+    <WorksheetNotice labels={labels} worksheet={worksheet} onToggleRows={toggleRows} onShowHelp={helpSheet.open} />
   );
   return (
     <Screen>
@@ -76,21 +75,17 @@ function LoadedWorksheet({
         action={<IconButton icon={Plus} label="Add transaction" onPress={addTransaction} />}
       />
       {!isHeightCompact && (
-        <Box paddingHorizontal="l" paddingBottom="xs">
-          {overview}
+        <Box gap="s" paddingHorizontal="l" paddingBottom="xs">
+          {card}
+          {notice}
         </Box>
       )}
-      <WorksheetList
-        labels={labels}
-        worksheet={worksheet}
-        onToggleRows={toggleRows}
-        header={isHeightCompact && overview}
-        footer={
-          differenceMinor !== 0 && (
-            <Button label="Can’t find the difference?" variant="plain" onPress={helpSheet.open} />
-          )
-        }
-      />
+      <WorksheetList labels={labels} worksheet={worksheet} onToggleRows={toggleRows} header={isHeightCompact && card}>
+        {isHeightCompact && notice}
+        {differenceMinor !== 0 && (
+          <Button label="Can’t find the difference?" variant="plain" onPress={helpSheet.open} />
+        )}
+      </WorksheetList>
       <WorksheetFooter
         differenceMinor={differenceMinor}
         isFinishing={isFinishing}
