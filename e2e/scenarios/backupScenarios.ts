@@ -25,6 +25,7 @@ export const BACKUP_SCENARIOS: Record<string, Scenario> = {
     await app.getControl('Back up daily').waitFor();
     await captureState('daily-offer');
     await app.pressControls('Back up daily');
+    await app.page.getByRole('switch', { name: /^Daily backup/, checked: true }).waitFor();
     await captureState('signed-in');
     await app.pressControls('Sign out');
     await captureState('sign-out-dialog');
@@ -38,9 +39,11 @@ export const BACKUP_SCENARIOS: Record<string, Scenario> = {
     await openBackupScreen(app);
     await app.pressControls('Sign in', 'Back up now', 'Not now', 'Back');
     await app.addTransaction({ amount: '12', payee: 'Cafe' });
-    await app.pressControls(/^Backup & Restore/, 'Restore', /^Delete backup:/);
+    await app.pressControls(/^Backup & Restore/, 'Restore', 'Delete backups');
+    await captureState('list-deleting');
+    await app.pressControls(/^Delete backup:/);
     await captureState('delete-dialog');
-    await app.pressControls('Cancel');
+    await app.pressControls('Cancel', 'Done');
     await captureState('list');
     await app.pressControls(/Made by you/);
     await app.getControl('Replace all data').waitFor();

@@ -55,6 +55,22 @@ export async function recordBackup(
     .execute();
 }
 
+/** Records that the drive's newest backup is gone. previousBackupAt is the time of the one before it, if any. */
+export async function recordBackupDeletion(
+  { database, clock }: LedgerContext,
+  previousBackupAt: string | null,
+): Promise<void> {
+  await database
+    .updateTable('backupState')
+    .set({
+      backedUpRevision: 0,
+      lastBackupAt: previousBackupAt,
+      lastDriveBackupAt: previousBackupAt,
+      firstPendingChangeAt: sql`coalesce(firstPendingChangeAt, ${clock.getTimestamp()})`,
+    })
+    .execute();
+}
+
 /** Also clears a recorded failure. */
 export async function setAutomaticBackupMode({ database }: LedgerContext, mode: AutomaticBackupMode): Promise<void> {
   await database

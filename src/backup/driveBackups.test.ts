@@ -4,7 +4,7 @@ import { addDays } from '../domain/dates';
 import { deleteAccount } from '../ledger/accounts/accountCommands';
 import { getBackupState, recordBackup, setAutomaticBackupFailure, setAutomaticBackupMode } from './backupState';
 import { createBackupFile } from './createBackupFile';
-import { backUpToDrive, runAutomaticBackup, signInToDrive, signOutOfDrive } from './driveBackups';
+import { backUpToDrive, deleteDriveBackup, runAutomaticBackup, signInToDrive, signOutOfDrive } from './driveBackups';
 
 /** Returns a signed-in ledger with one account, for which an automatic backup is due. */
 async function createDueLedger() {
@@ -63,6 +63,20 @@ test('backUpToDrive uploads nothing if the UTF-8 size exceeds the limit', async 
 
   await expect(backUpToDrive(context, store)).rejects.toMatchObject({ kind: 'ledger_too_large' });
   expect(await listNames()).toEqual([]);
+});
+
+test.each([
+  ['older', 1, { lastBackupAt: '2026-03-16T12:00:00.000Z', firstPendingChangeAt: null }],
+  ['newest', 0, { lastBackupAt: '2026-03-15T12:00:00.000Z', firstPendingChangeAt: '2026-03-16T12:00:00.000Z' }],
+])('deleteDriveBackup keeps the state true after deleting the %s backup', async (_, index, expectedState) => {
+  const { context, store, getState } = await createDueLedger();
+  await backUpToDrive(context, store);
+  context.clock.setToday('2026-03-16');
+  await backUpToDrive(context, store);
+
+  await deleteDriveBackup(context, store, (await store.list())[index].id);
+
+  expect(await getState()).toMatchObject(expectedState);
 });
 
 test('runAutomaticBackup makes at most one backup per local day', async () => {

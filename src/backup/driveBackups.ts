@@ -6,6 +6,7 @@ import {
   countDaysSince,
   getBackupState,
   recordBackup,
+  recordBackupDeletion,
   setAutomaticBackupFailure,
   setAutomaticBackupMode,
   type BackupState,
@@ -40,6 +41,13 @@ export async function backUpToDrive(
   const { name, json, revision, createdAt } = await createBackupFile(context);
   await store.upload(namePrefix + name, json, onProgress);
   await recordBackup(context, { revision, createdAt, destination: 'drive' });
+}
+
+/** After its newest backup is deleted, the ledger no longer counts as backed up. */
+export async function deleteDriveBackup(context: BackupContext, store: BackupStore, id: string): Promise<void> {
+  const [newestBackup, previousBackup] = await store.list();
+  await store.deleteBackup(id);
+  if (id === newestBackup?.id) await recordBackupDeletion(context, previousBackup?.createdTime ?? null);
 }
 
 function isAutomaticBackupDue(state: BackupState, clock: Clock): boolean {

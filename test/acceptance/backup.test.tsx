@@ -212,7 +212,7 @@ test('a drive backup can be deleted from the restore list', async () => {
   await renderBackupScreen();
   await pressControls('Sign in', 'Back up now', 'Not now', 'Restore');
 
-  await pressControls(/^Delete backup:/, 'Delete backup');
+  await pressControls('Delete backups', /^Delete backup:/, 'Delete backup');
 
   expect(await screen.findByText('No backups in this Drive')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ export function BackupNotice(): ReactNode {
       icon={CloudAlert}
       tone="warning"
       title="Time for a backup"
-      message={`Your changes have gone ${formatCount(dayCount, 'day')} without one.`}
+      message={`None in the last ${formatCount(dayCount, 'day')}.`}
       action={{ label: 'Back up', onPress: () => navigation.navigate('Backup') }}
       onDismiss={() => dismissal.mutate()}
     />

@@ -14,10 +14,11 @@ import { useIsOffline } from './useIsOffline';
 interface DriveBackupListProps {
   store: BackupStore;
   backups: readonly StoredBackup[];
+  isDeletionMode: boolean;
   onReload: () => void;
 }
 
-export function DriveBackupList({ store, backups, onReload }: DriveBackupListProps): ReactNode {
+export function DriveBackupList({ store, backups, isDeletionMode, onReload }: DriveBackupListProps): ReactNode {
   const { formatCount } = useFormatter();
   const contentPadding = useContentPadding();
   const isOffline = useIsOffline();
@@ -32,7 +33,10 @@ export function DriveBackupList({ store, backups, onReload }: DriveBackupListPro
   const header = (
     <Box gap="l">
       {isOffline && <OfflineNotice />}
-      <Section title="Choose a backup" value={formatCount(backups.length, 'backup')} />
+      <Section
+        title={isDeletionMode ? 'Choose one to delete' : 'Choose one to restore'}
+        value={formatCount(backups.length, 'backup')}
+      />
     </Box>
   );
   return (
@@ -48,7 +52,8 @@ export function DriveBackupList({ store, backups, onReload }: DriveBackupListPro
               store={store}
               backup={item}
               isDisabled={isOffline}
-              onPress={() => setSelectedId(item.id)}
+              isDeletionMode={isDeletionMode}
+              onSelect={() => setSelectedId(item.id)}
               onDeleted={onReload}
             />
           </CardSegment>

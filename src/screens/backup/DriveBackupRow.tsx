@@ -3,10 +3,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import type { BackupStore, StoredBackup } from '../../backup/BackupStore';
-import { isAutomaticBackup } from '../../backup/driveBackups';
+import { deleteDriveBackup, isAutomaticBackup } from '../../backup/driveBackups';
 import { useFormatter } from '../../state/FormatterProvider';
-import { Box } from '../../ui/Box';
-import { IconButton } from '../../ui/IconButton';
+import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { useDialogs } from '../../ui/overlays/DialogProvider';
@@ -18,16 +17,26 @@ const MANUAL_APPEARANCE = { label: 'Made by you', icon: CloudUpload, tone: 'blue
 interface DriveBackupRowProps {
   store: BackupStore;
   backup: StoredBackup;
+  /** A press deletes the backup instead of calling onSelect. */
+  isDeletionMode: boolean;
   isDisabled: boolean;
-  onPress: () => void;
+  onSelect: () => void;
   onDeleted: () => void;
 }
 
-/** Offers deletion, because Drive's own apps do not show the files in an app folder. */
-export function DriveBackupRow({ store, backup, isDisabled, onPress, onDeleted }: DriveBackupRowProps): ReactNode {
+export function DriveBackupRow({
+  store,
+  backup,
+  isDeletionMode,
+  isDisabled,
+  onSelect,
+  onDeleted,
+}: DriveBackupRowProps): ReactNode {
   const { formatTimestamp } = useFormatter();
   const { requestConfirmation } = useDialogs();
-  const deletion = useBackupMutation(() => store.deleteBackup(backup.id), { onSuccess: onDeleted });
+  const deletion = useBackupMutation((context) => deleteDriveBackup(context, store, backup.id), {
+    onSuccess: onDeleted,
+  });
   const { label, icon, tone } = isAutomaticBackup(backup) ? AUTOMATIC_APPEARANCE : MANUAL_APPEARANCE;
   const title = formatTimestamp(backup.createdTime);
 
@@ -41,23 +50,19 @@ export function DriveBackupRow({ store, backup, isDisabled, onPress, onDeleted }
     if (isConfirmed) deletion.mutate();
   }
 
+  const rowProps = {
+    title,
+    subtitle: label,
+    leading: <IconTile icon={icon} tone={tone} />,
+    isDisabled: isDisabled || deletion.isPending,
+  };
+  if (!isDeletionMode) return <ListRow {...rowProps} hasChevron onPress={onSelect} />;
   return (
-    <Box flexDirection="row" alignItems="center" paddingEnd="m">
-      <Box flex={1}>
-        <ListRow
-          title={title}
-          subtitle={label}
-          leading={<IconTile icon={icon} tone={tone} />}
-          isDisabled={isDisabled || deletion.isPending}
-          onPress={onPress}
-        />
-      </Box>
-      <IconButton
-        icon={Trash}
-        label={`Delete backup: ${title}`}
-        isDisabled={isDisabled || deletion.isPending}
-        onPress={() => void confirmDeletion()}
-      />
-    </Box>
+    <ListRow
+      {...rowProps}
+      accessibilityLabel={`Delete backup: ${title}, ${label}`}
+      accessory={<Icon icon={Trash} color="expense" />}
+      onPress={() => void confirmDeletion()}
+    />
   );
 }

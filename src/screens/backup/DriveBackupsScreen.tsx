@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
 import Cloud from 'lucide-react-native/icons/cloud';
-import type { ReactNode } from 'react';
-import type { BackupStore } from '../../backup/BackupStore';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import type { BackupStore, StoredBackup } from '../../backup/BackupStore';
 import { useServices } from '../../state/ServicesContext';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -15,17 +19,38 @@ import { FailureState } from './FailureState';
 
 export function DriveBackupsScreen(): ReactNode {
   const { backupStore } = useServices();
+  return backupStore && <DriveBackups store={backupStore} />;
+}
+
+/** Also offers deletion, because Drive's own apps do not show the files in an app folder. */
+function DriveBackups({ store }: { store: BackupStore }): ReactNode {
+  const query = useDriveBackups(store);
+  const [isDeletionMode, setIsDeletionMode] = useState(false);
+  const hasBackups = query.isSuccess && query.data.length > 0;
+  const modeButton = (
+    <IconButton
+      icon={isDeletionMode ? Check : Trash}
+      label={isDeletionMode ? 'Done' : 'Delete backups'}
+      onPress={() => setIsDeletionMode(!isDeletionMode)}
+    />
+  );
   return (
     <Screen>
-      <ScreenHeader title="Restore from Drive" />
-      {backupStore && <DriveBackups store={backupStore} />}
+      <ScreenHeader title="Drive backups" action={hasBackups && modeButton} />
+      <DriveBackupsContent store={store} query={query} isDeletionMode={isDeletionMode} />
     </Screen>
   );
 }
 
-function DriveBackups({ store }: { store: BackupStore }): ReactNode {
+interface DriveBackupsContentProps {
+  store: BackupStore;
+  query: UseQueryResult<StoredBackup[]>;
+  isDeletionMode: boolean;
+}
+
+function DriveBackupsContent({ query, ...listProps }: DriveBackupsContentProps): ReactNode {
   const navigation = useNavigation();
-  const { data: backups, error, isFetching, refetch } = useDriveBackups(store);
+  const { data: backups, error, isFetching, refetch } = query;
   const reloadBackups = (): void => void refetch();
 
   if (error !== null && !isFetching) {
@@ -42,12 +67,12 @@ function DriveBackups({ store }: { store: BackupStore }): ReactNode {
         <EmptyState
           icon={Cloud}
           title="No backups in this Drive"
-          message="If you expected one, check that you signed in with the Google account that you backed up to."
+          message="If you expected one, check that you signed in to the right Google account."
         >
           <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
         </EmptyState>
       </ScrollContent>
     );
   }
-  return <DriveBackupList store={store} backups={backups} onReload={reloadBackups} />;
+  return <DriveBackupList {...listProps} backups={backups} onReload={reloadBackups} />;
 }

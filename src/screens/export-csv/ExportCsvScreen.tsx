@@ -54,8 +54,8 @@ export function ExportCsvScreen({ route }: StaticScreenProps<{ accountId?: strin
         </RowGroup>
         <Box paddingHorizontal="xs">
           <Text variant="detail" color="textSecondary">
-            Opens in any spreadsheet. Each part of a split has its own row. To move to a new phone, use Backup &
-            Restore.
+            Opens in any spreadsheet. Each part of a split has its own row. To move to a new phone, make a backup
+            instead.
           </Text>
         </Box>
       </ScrollContent>
