@@ -6,7 +6,7 @@ import { insertTransactionRecords } from '../../ledger/transactions/transactionR
 import type { ProgressListener } from '../BackupStore';
 import { BACKUP_TABLE_NAMES, type Backup } from '../format/backupSchema';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 10_000;
 
 const CLEARED_TABLE_NAMES = [
   ...BACKUP_TABLE_NAMES.filter((table) => table !== 'settings'),

@@ -7,22 +7,30 @@ import type { BackupSource } from './readBackup';
 import { replaceLedger } from './replaceLedger';
 import { pruneSnapshots, saveSnapshot } from './snapshots';
 
+/** 64 MiB: a negative cache_size counts KiB. */
+const BULK_CACHE_SIZE = -65_536;
+
 interface RestoreInput {
   backup: Backup;
   sourceKind: BackupSource['kind'];
   onProgress?: ProgressListener;
 }
 
-/** The caller must hold connection, because SQLite ignores the pragma inside a transaction. */
-async function runTransactionWithoutForeignKeys(
-  connection: Database,
-  write: (database: Database) => Promise<void>,
-): Promise<void> {
-  await sql`PRAGMA foreign_keys = OFF`.execute(connection);
+/**
+ * Runs write with foreign keys off and a larger page cache. The caller must hold connection, because SQLite ignores
+ * PRAGMA foreign_keys inside a transaction.
+ */
+async function runBulkTransaction(connection: Database, write: (database: Database) => Promise<void>): Promise<void> {
+  const { cacheSize } = await connection
+    .selectNoFrom(sql<number>`(SELECT cache_size FROM pragma_cache_size)`.as('cacheSize'))
+    .executeTakeFirstOrThrow();
   try {
+    await sql`PRAGMA foreign_keys = OFF`.execute(connection);
+    await sql`PRAGMA cache_size = ${sql.lit(BULK_CACHE_SIZE)}`.execute(connection);
     await connection.transaction().execute(write);
   } finally {
     await sql`PRAGMA foreign_keys = ON`.execute(connection);
+    await sql`PRAGMA cache_size = ${sql.lit(cacheSize)}`.execute(connection);
   }
 }
 
@@ -51,7 +59,7 @@ export async function restoreBackup(context: BackupContext, input: RestoreInput)
   await context.database.connection().execute(async (connection) => {
     const snapshotName = await saveSnapshot(context, connection);
     try {
-      await runTransactionWithoutForeignKeys(connection, async (database) => {
+      await runBulkTransaction(connection, async (database) => {
         await replaceLedger(database, input.backup, input.onProgress);
         await recordRestore(database, input);
       });
