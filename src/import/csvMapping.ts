@@ -44,3 +44,25 @@ export function parseCsvMapping(json: string): CsvMapping | null {
     return null;
   }
 }
+
+export function hasAmountColumn({ amount, debit, credit }: ColumnIndexes): boolean {
+  return (amount ?? debit ?? credit) !== undefined;
+}
+
+/** A file has either one amount column or a debit and credit pair. */
+const EXCLUDED_ROLES: Partial<Record<ColumnRole, ColumnRole[]>> = {
+  amount: ['debit', 'credit'],
+  debit: ['amount'],
+  credit: ['amount'],
+};
+
+/** Gives role to the column at columnIndex, which loses any other role. Null leaves role without a column. */
+export function assignColumn(columns: ColumnIndexes, role: ColumnRole, columnIndex: number | null): ColumnIndexes {
+  const assigned: ColumnIndexes = columnIndex === null ? {} : { [role]: columnIndex };
+  for (const otherRole of COLUMN_ROLES) {
+    const otherIndex = columns[otherRole];
+    const isReplaced = otherRole === role || otherIndex === columnIndex || EXCLUDED_ROLES[role]?.includes(otherRole);
+    if (otherIndex !== undefined && !isReplaced) assigned[otherRole] = otherIndex;
+  }
+  return assigned;
+}

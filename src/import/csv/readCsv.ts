@@ -1,4 +1,4 @@
-import type { ColumnIndexes, CsvMapping } from '../csvMapping';
+import { hasAmountColumn, type ColumnIndexes, type CsvMapping } from '../csvMapping';
 import { askQuestion, refuseFile, type ReadOptions, type ReadResult } from '../readResult';
 import { MAX_ROW_COUNT } from '../statement';
 import { isAmountText } from '../values/parseAmount';
@@ -33,10 +33,6 @@ function findOwnExportColumns(columns: ColumnSample[]): ColumnIndexes | null {
   const names = columns.map((column) => column.keywords);
   const entries = Object.entries(OWN_EXPORT_NAMES).map(([role, name]) => [role, names.indexOf(name)] as const);
   return entries.every(([, index]) => index !== -1) ? Object.fromEntries(entries) : null;
-}
-
-export function hasAmountColumn({ amount, debit, credit }: ColumnIndexes): boolean {
-  return (amount ?? debit ?? credit) !== undefined;
 }
 
 function hasNamedColumnPair(columns: ColumnSample[], indexes: ColumnIndexes): boolean {

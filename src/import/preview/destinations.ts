@@ -40,7 +40,7 @@ const TYPE_PATTERNS: [AccountType, RegExp][] = [
 const SUFFIX_LENGTH = 4;
 
 /** Returns the name and type of the account that source would create. The name differs from all of takenNames. */
-export function describeNewAccount(
+function describeNewAccount(
   source: Pick<StatementAccount, 'name' | 'type'>,
   takenNames: readonly string[],
 ): Pick<AccountInput, 'name' | 'type'> {
@@ -58,12 +58,14 @@ export function describeNewAccount(
   return { name, type };
 }
 
-export function getDefaultChoice(
-  source: Pick<StatementAccount, 'name'>,
+/** Returns the one of accounts that has the name of source, or that an earlier import created from it. */
+export function findNamesake(
+  source: Pick<StatementAccount, 'name' | 'type'>,
   accounts: readonly AccountInput[],
-): AccountChoice {
-  const namesake = accounts.find((account) => foldCase(account.name) === foldCase(source.name ?? ''));
-  return namesake ? { kind: 'existing', accountId: namesake.id } : { kind: 'new' };
+): AccountInput | undefined {
+  if (source.name === null) return undefined;
+  const nameKeys = [source.name, describeNewAccount(source, []).name].map(foldCase);
+  return accounts.find((account) => nameKeys.includes(foldCase(account.name)));
 }
 
 /** Reverses a newest-first file before sorting, so that the rows of one day keep their real order. */

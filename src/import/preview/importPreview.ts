@@ -62,6 +62,16 @@ export function getDecision(row: PreviewRow, decisions: RowDecisions): RowDecisi
   return decisions.get(row) ?? { action: DEFAULT_ACTIONS[row.group], categoryId: row.categoryId };
 }
 
+export function changeDecisions(
+  decisions: RowDecisions,
+  rows: readonly PreviewRow[],
+  changes: Partial<RowDecision>,
+): RowDecisions {
+  const changedDecisions = new Map(decisions);
+  for (const row of rows) changedDecisions.set(row, { ...getDecision(row, decisions), ...changes });
+  return changedDecisions;
+}
+
 /** Returns whether pairing row with its candidate marks the candidate cleared. */
 export function isClearedByMatch({ group, candidate, source }: PreviewRow): boolean {
   return group !== 'present' && candidate?.status === 'uncleared' && source.status !== 'uncleared';

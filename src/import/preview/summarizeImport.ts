@@ -22,6 +22,8 @@ export interface BalanceCheck {
 export interface ImportSummary {
   clearedCount: number;
   addedCount: number;
+  /** Rows that pair with a register row and leave its status as it is. */
+  presentCount: number;
   /** Rows to add that precede the opening date of their account, so its opening balance may include them. */
   rowsBeforeOpening: PreviewRow[];
   balanceChecks: BalanceCheck[];
@@ -52,13 +54,14 @@ export function summarizeImport({ accounts }: ImportPreview, decisions: RowDecis
   const summary: ImportSummary = {
     clearedCount: 0,
     addedCount: 0,
+    presentCount: 0,
     rowsBeforeOpening: [],
     balanceChecks: accounts.flatMap((account) => checkBalance(account, decisions)),
   };
   for (const { account, rows } of accounts) {
     for (const row of rows) {
       const { action } = getDecision(row, decisions);
-      if (action === 'match' && isClearedByMatch(row)) summary.clearedCount++;
+      if (action === 'match') summary[isClearedByMatch(row) ? 'clearedCount' : 'presentCount']++;
       if (action === 'add') summary.addedCount++;
       if (action === 'add' && row.source.date < account.openingDate) summary.rowsBeforeOpening.push(row);
     }

@@ -1,0 +1,42 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactNode } from 'react';
+import type { BalanceCheck } from '../../import/preview/summarizeImport';
+import { useFormatter } from '../../state/FormatterProvider';
+import { Notice } from '../../ui/Notice';
+
+interface BalanceNoticeProps {
+  check: BalanceCheck;
+  isAccountNamed: boolean;
+  isCommitted?: boolean;
+  onReconcile?: () => void;
+}
+
+/** Says whether the cleared balance agrees with the closing balance of the file. */
+export function BalanceNotice({ check, isAccountNamed, isCommitted, onReconcile }: BalanceNoticeProps): ReactNode {
+  const { formatMoney, formatDate } = useFormatter();
+  const { account, statement, clearedBalanceMinor, differenceMinor } = check;
+  const prefix = isAccountNamed ? `${account.name} · ` : '';
+  const clearedText = `Cleared balance ${isCommitted ? 'is' : 'will be'} ${formatMoney(clearedBalanceMinor)}`;
+  const action = onReconcile && { label: 'Reconcile', onPress: onReconcile };
+  if (differenceMinor === 0) {
+    return (
+      <Notice
+        icon={BadgeCheck}
+        tone="accent"
+        title={`${prefix}Agrees with your bank`}
+        message={clearedText}
+        action={action}
+      />
+    );
+  }
+  return (
+    <Notice
+      icon={Scale}
+      tone="warning"
+      title={`${prefix}Differs from your bank by ${formatMoney(differenceMinor)}`}
+      message={`${clearedText}. Your bank shows ${formatMoney(statement.statementBalanceMinor)} on ${formatDate(statement.statementDate)}.`}
+      action={action}
+    />
+  );
+}
