@@ -15,9 +15,10 @@ export type ColumnRole = (typeof COLUMN_ROLES)[number];
 export type ColumnIndexes = Partial<Record<ColumnRole, number>>;
 
 const csvMappingSchema = z.object({
-  /** Equal for files that have the same header or, without one, the same column count. */
+  /** Equal for files that have the same header, column count and detected amount columns. */
   signature: z.string(),
-  columns: z.partialRecord(z.enum(COLUMN_ROLES), z.int().nonnegative()),
+  /** Present only if the user has chosen them. Otherwise each file's own are detected. */
+  columns: z.partialRecord(z.enum(COLUMN_ROLES), z.int().nonnegative()).optional(),
   dateOrder: z.enum(DATE_ORDERS).optional(),
   decimalMark: z.enum(DECIMAL_MARKS).optional(),
   /** The direction of a positive amount that nothing else in its row marks. */
@@ -32,6 +33,8 @@ export type ReadAnswers = Partial<Omit<CsvMapping, 'signature'>>;
 
 export interface CsvLayout {
   mapping: CsvMapping;
+  /** The columns that were used, whether chosen or detected. */
+  columns: ColumnIndexes;
   /** One per column. name is empty if the file has no header. */
   columnSamples: { name: string; sampleText: string }[];
 }

@@ -40,6 +40,15 @@ describe('a new bank row', () => {
     });
   });
 
+  test('recognizes a known payee that the bank abbreviates', async () => {
+    const { context, accountId, getNewestRow } = await createRegister();
+    await insertExpense(context, { accountId, payeeName: 'Corner Market', date: '2026-01-01' });
+
+    await importContent(context, accountId, buildOfx(['2026-03-05,POS CORNER MKT,-38.60']));
+
+    expect(await getNewestRow()).toMatchObject({ date: '2026-03-05', payeeName: 'Corner Market' });
+  });
+
   test('takes the payee that the user paired with its description before', async () => {
     const { context, accountId, getNewestRow } = await createRegister();
     await insertExpense(context, { accountId, payeeName: 'Rent', amountMinor: 900_00, date: '2026-02-01' });

@@ -1,13 +1,14 @@
+import { negateAmount } from '../../domain/money';
 import { normalizeName } from '../../domain/text';
 import { TRANSACTION_KINDS, TRANSACTION_STATUSES } from '../../domain/transaction';
 import { mapInBatches, scaleProgress, type ReportProgress } from '../progress';
-import type { StatementAccount, StatementRow } from '../statement';
+import type { ClosingBalance, StatementAccount, StatementRow } from '../statement';
 import { buildStatementRow } from '../values/buildStatementRow';
 import type { Notation } from '../values/resolveNotation';
 import type { CsvRecord } from './csvRecords';
 import type { CsvEntry } from './parseCsvEntry';
 import { findClosingBalance } from './runningBalance';
-import { OPENING_BALANCE_PATTERN, toKeywords } from './vocabulary';
+import { CLOSING_BALANCE_PATTERN, OPENING_BALANCE_PATTERN, toKeywords } from './vocabulary';
 
 interface AccountOptions {
   notation: Notation;
@@ -52,16 +53,18 @@ function buildRow({ record, date, amountMinor }: CsvEntry, isOwnExport: boolean)
   });
 }
 
-function findOpeningBalanceMinor(
-  accountName: string,
-  { summaryRecords, notation, isCard }: AccountOptions,
-): number | null {
+/** Returns the date and balance of the summary line of accountName whose description matches pattern. */
+function findStatedBalance(pattern: RegExp, accountName: string, options: AccountOptions): ClosingBalance | null {
+  const { summaryRecords, notation, isCard } = options;
   const record = summaryRecords.find(
-    (summary) => getAccountName(summary) === accountName && OPENING_BALANCE_PATTERN.test(toKeywords(summary.payeeName)),
+    (summary) => getAccountName(summary) === accountName && pattern.test(toKeywords(summary.payeeName)),
   );
-  const amountMinor = record ? notation.parseAmount(record.getCell('balance') || record.amountText) : null;
-  const isOwed = isCard || (record?.amountRole === 'debit' && record.getCell('balance') === '');
-  return amountMinor && isOwed ? -amountMinor : amountMinor;
+  if (record === undefined) return null;
+  const statementDate = notation.parseDate(record.dateText);
+  const amountMinor = notation.parseAmount(record.getCell('balance') || record.amountText);
+  if (statementDate === null || amountMinor === null) return null;
+  const isDebit = record.amountRole === 'debit' && record.getCell('balance') === '' && amountMinor > 0;
+  return { statementDate, statementBalanceMinor: isCard || isDebit ? negateAmount(amountMinor) : amountMinor };
 }
 
 /** Groups entries, whose money out is negative, by their account column. */
@@ -74,8 +77,8 @@ export async function buildCsvAccounts(entries: CsvEntry[], options: AccountOpti
       name: normalizeName(name) || null,
       type: options.isCard ? 'credit_card' : null,
       rows: await mapInBatches(accountEntries, reportProgress, (entry) => buildRow(entry, options.isOwnExport)),
-      openingBalanceMinor: findOpeningBalanceMinor(name, options),
-      closingBalance: findClosingBalance(accountEntries),
+      openingBalanceMinor: findStatedBalance(OPENING_BALANCE_PATTERN, name, options)?.statementBalanceMinor ?? null,
+      closingBalance: findClosingBalance(accountEntries) ?? findStatedBalance(CLOSING_BALANCE_PATTERN, name, options),
     });
   }
   return accounts;

@@ -8,6 +8,7 @@ import type { CsvRecord } from './csvRecords';
 import { getHeaderCurrency } from './detectColumns';
 import type { BalanceStep } from './runningBalance';
 import {
+  CLOSING_BALANCE_PATTERN,
   DECLINED_PATTERN,
   OPENING_BALANCE_PATTERN,
   PENDING_PATTERN,
@@ -57,7 +58,7 @@ function findStatusFault({ getCell }: CsvRecord): SkipReason | null {
 }
 
 function isSummary(keywords: string): boolean {
-  return OPENING_BALANCE_PATTERN.test(keywords) || TOTAL_PATTERN.test(keywords);
+  return [OPENING_BALANCE_PATTERN, CLOSING_BALANCE_PATTERN, TOTAL_PATTERN].some((pattern) => pattern.test(keywords));
 }
 
 export function parseCsvEntry(record: CsvRecord, options: EntryOptions): CsvEntry | SkipReason {

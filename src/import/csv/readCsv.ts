@@ -9,7 +9,7 @@ import { detectColumns } from './detectColumns';
 import { parseCsvTable, type CsvTable } from './parseCsvTable';
 import { readCsvRecords } from './readCsvRecords';
 import { hasMostly, sampleColumns, type ColumnSample } from './sampleColumns';
-import { HEADER_PATTERNS } from './vocabulary';
+import { HEADER_PATTERNS, INVESTMENT_HEADER_PATTERNS } from './vocabulary';
 
 /** The header of our own export, with the role of each column. */
 const OWN_EXPORT_NAMES = {
@@ -26,6 +26,7 @@ const OWN_EXPORT_NAMES = {
 
 interface CsvFile extends CsvTable {
   columns: ColumnSample[];
+  indexes: ColumnIndexes;
   hasFinalLineEnd: boolean;
 }
 
@@ -63,8 +64,7 @@ async function readWithMapping(
   mapping: CsvMapping,
   options: ReadOptions,
 ): Promise<{ result: ReadResult; settledMapping?: CsvMapping }> {
-  const { columns } = file;
-  const indexes = mapping.columns;
+  const { columns, indexes } = file;
   if (indexes.date === undefined) return { result: refuseFile({ kind: 'missing_column', role: 'date' }) };
   if (!hasAmountColumn(indexes)) {
     const hasNumbers = columns.some(
@@ -112,15 +112,19 @@ export async function readCsv(text: string, options: ReadOptions): Promise<ReadR
   if (table.lines.length === 0) return refuseFile({ kind: 'no_rows', firstSkippedLine: null });
 
   const columns = sampleColumns(table);
-  const signature = columns.map((column) => column.keywords).join('|');
+  if (INVESTMENT_HEADER_PATTERNS.every((pattern) => columns.some(({ keywords }) => pattern.test(keywords)))) {
+    return refuseFile({ kind: 'investment' });
+  }
+  const detected = findOwnExportColumns(columns) ?? detectColumns(columns, options.currency.code);
+  const signature = [...columns.map((column) => column.keywords), detected.amount, detected.debit].join('|');
   const mapping: CsvMapping = {
     signature,
-    columns: findOwnExportColumns(columns) ?? detectColumns(columns, options.currency.code),
     ...options.savedMappings?.find((savedMapping) => savedMapping.signature === signature),
     ...options.answers,
   };
-  const file = { ...table, columns, hasFinalLineEnd: text.endsWith('\n') };
+  const indexes = mapping.columns ?? detected;
+  const file = { ...table, columns, indexes, hasFinalLineEnd: text.endsWith('\n') };
   const { result, settledMapping = mapping } = await readWithMapping(file, mapping, options);
   const columnSamples = columns.map(({ name, values }) => ({ name, sampleText: values[0] ?? '' }));
-  return { ...result, csvLayout: { mapping: settledMapping, columnSamples } };
+  return { ...result, csvLayout: { mapping: settledMapping, columns: indexes, columnSamples } };
 }

@@ -54,6 +54,9 @@ export const HEADER_PATTERNS: Record<ColumnRole, RegExp[]> = {
   ],
 };
 
+/** A brokerage file has a column for each. */
+export const INVESTMENT_HEADER_PATTERNS = [/\b(symbol|ticker|isin|cusip|instrument)\b/, /\b(quantity|shares|units)\b/];
+
 const OUTFLOW_PATTERN =
   /^(d|dr|db|dbit|s|af|out|soll|debet|debito|cargo|expense|sale|check|cheque|fee|charge|atm|pos)$|\b(debit|withdrawal|purchase)\b/;
 const INFLOW_PATTERN =
@@ -75,8 +78,9 @@ export const DECLINED_PATTERN = /^(declined|denied|failed|rejected|reverted|canc
 export const TRUE_PATTERN = /^(true|yes|y|1|pending)$/;
 export const OPENING_BALANCE_PATTERN =
   /^((opening|beginning|starting|previous) balance|balance (brought )?forward|anfangssaldo|saldo (anterior|inicial))($| as | on | \d)/;
-export const TOTAL_PATTERN =
-  /^((closing|ending) balance|balance carried forward|endsaldo|saldo final)($| as | on | \d)|^(sub|grand )?totals?( debits| credits)?$/;
+export const CLOSING_BALANCE_PATTERN =
+  /^((closing|ending) balance|balance carried forward|endsaldo|saldo final)($| as | on | \d)/;
+export const TOTAL_PATTERN = /^(sub|grand )?totals?( debits| credits)?$/;
 
 /** A description that is money in on any account. */
 export const CARD_PAYMENT_PATTERN = /\b(payment|pymt|autopay)\b.*\b(thank|received)/;

@@ -212,6 +212,17 @@ describe('matching a row from an earlier import', () => {
     expect((await previewFile(file)).groups).toEqual(['present']);
   });
 
+  test('a row whose amount the user has changed is unchanged', async () => {
+    const { context, importFile, getRows } = await createRegister();
+    const file = buildCsv('2026-03-03,GARAGE,-60.00');
+    await importFile(file);
+    await context.database.updateTable('transactions').set({ amountMinor: 45_00, status: 'uncleared' }).execute();
+
+    await importFile(file);
+
+    expect(await getRows()).toEqual(['2026-03-03 Garage -4500 uncleared']);
+  });
+
   test('a bank row clears an uncleared row from another app', async () => {
     const { importFile, getRows } = await createRegister();
     await importFile(buildQif('D3/13/2026|T-9.00|PBakery|CX', 'D3/14/2026|T-5.00|PCafe'));

@@ -32,7 +32,8 @@ function isAbbreviation(shortWord: string, word: string): boolean {
   return matchedLength === shortWord.length;
 }
 
-function containsAllWords(words: readonly string[], searchedWords: readonly string[]): boolean {
+/** Returns whether words has each of searchedWords, in full or abbreviated. */
+export function containsAllWords(words: readonly string[], searchedWords: readonly string[]): boolean {
   const joinedWords = words.join('');
   return searchedWords.every(
     (searched) =>

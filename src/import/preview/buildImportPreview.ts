@@ -38,7 +38,8 @@ function getDateRange(rows: readonly { date: IsoDate }[]): DateRange {
 function getRowGroup(row: StatementRow, match: Match | undefined): RowGroup {
   if (match === undefined) return 'new';
   if (match.confidence === 'suggested') return 'suggested';
-  const canClear = match.candidate.status === 'uncleared' && row.status !== 'uncleared';
+  const { status, signedAmountMinor } = match.candidate;
+  const canClear = status === 'uncleared' && row.status !== 'uncleared' && signedAmountMinor === row.amountMinor;
   return canClear ? 'matched' : 'present';
 }
 

@@ -1,14 +1,17 @@
 import type { Database } from '../../database/tables';
+import { foldCase } from '../../domain/text';
+import type { TransactionKind } from '../../domain/transaction';
 import { parseImportKey } from '../matching/importKey';
-import { getPayeeWords } from '../matching/payeeWords';
+import { containsAllWords, getPayeeWords } from '../matching/payeeWords';
 import type { StatementRow } from '../statement';
 
 interface KnownPayee {
   payeeName: string;
   categoryId: string | null;
+  kind: TransactionKind;
 }
 
-export type ResolvePayee = (row: StatementRow) => KnownPayee;
+type ResolvePayee = (row: StatementRow) => Omit<KnownPayee, 'kind'>;
 
 const RECENT_IMPORTED_ROW_COUNT = 1000;
 const MAX_PAYEE_WORD_COUNT = 4;
@@ -32,6 +35,26 @@ function listPhrases(words: readonly string[]): string[] {
   return phrases;
 }
 
+/** Maps the joined words of each recent bank description that the user has renamed to the payee that they gave it. */
+async function getPayeesByDescription(database: Database, accountId: string): Promise<Map<string, KnownPayee>> {
+  const importedRows = await database
+    .selectFrom('transactions')
+    .select(['importKey', 'payeeName', 'categoryId', 'kind', 'checkNumber'])
+    .where('accountId', '=', accountId)
+    .where('importKey', 'is not', null)
+    .orderBy('importKey', 'desc')
+    .limit(RECENT_IMPORTED_ROW_COUNT)
+    .execute();
+  const payeesByDescription = new Map<string, KnownPayee>();
+  for (const row of importedRows.reverse()) {
+    const description = parseImportKey(row.importKey ?? '').payeeName;
+    // Every check has the same description, whoever it is to.
+    if (row.checkNumber !== null || row.kind === 'transfer' || foldCase(row.payeeName) === description) continue;
+    payeesByDescription.set(getPayeeWords(description).join(''), row);
+  }
+  return payeesByDescription;
+}
+
 /**
  * Returns a function that names the payee of a bank row of accountId: as the user named an earlier row with that
  * description, else the saved payee whose name is in the description, else the description itself.
@@ -42,31 +65,23 @@ export async function createPayeeResolver(database: Database, accountId: string)
     .select(['name as payeeName', 'lastCategoryId as categoryId', 'lastKind as kind'])
     .orderBy('recencyRank')
     .execute();
-  const importedRows = await database
-    .selectFrom('transactions')
-    .select(['importKey', 'payeeName', 'categoryId', 'kind', 'checkNumber'])
-    .where('accountId', '=', accountId)
-    .where('importKey', 'is not', null)
-    .orderBy('importKey', 'desc')
-    .limit(RECENT_IMPORTED_ROW_COUNT)
-    .execute();
-  const payeesByPhrase = new Map(payees.map((payee) => [getPayeeWords(payee.payeeName).join(''), payee]));
-  // Every check has the same description, whoever it is to.
-  const payeesByDescription = new Map(
-    importedRows
-      .filter((row) => row.checkNumber === null && row.kind !== 'transfer')
-      .map((row) => [getPayeeWords(parseImportKey(row.importKey ?? '').payeeName).join(''), row] as const)
-      .reverse(),
-  );
+  const savedPayees = payees.map((payee) => ({ ...payee, words: getPayeeWords(payee.payeeName) }));
+  const payeesByPhrase = new Map(savedPayees.map((payee) => [payee.words.join(''), payee]));
+  const payeesByFirstWord = Map.groupBy(savedPayees, (payee) => payee.words[0]);
+  const payeesByDescription = await getPayeesByDescription(database, accountId);
+
+  /** Best first. */
+  function* listKnownPayees(words: string[]): Generator<KnownPayee | undefined> {
+    if (words.length === 0) return;
+    yield payeesByDescription.get(words.join(''));
+    for (const phrase of listPhrases(words)) yield payeesByPhrase.get(phrase);
+    yield payeesByFirstWord.get(words[0])?.findLast((payee) => containsAllWords(words, payee.words));
+  }
 
   return (row) => {
-    const words = getPayeeWords(row.payeeName);
-    const description = words.join('');
-    const knownPayees = [
-      description === '' ? undefined : (payeesByDescription.get(description) ?? payeesByPhrase.get(description)),
-      ...listPhrases(words).map((phrase) => payeesByPhrase.get(phrase)),
-    ];
-    const payee = knownPayees.find((known) => known !== undefined && (known.kind !== 'income' || row.amountMinor > 0));
-    return payee ?? { payeeName: toTitleCase(row.payeeName), categoryId: null };
+    for (const payee of listKnownPayees(getPayeeWords(row.payeeName))) {
+      if (payee && (payee.kind !== 'income' || row.amountMinor > 0)) return payee;
+    }
+    return { payeeName: toTitleCase(row.payeeName), categoryId: null };
   };
 }

@@ -15,7 +15,7 @@ import { ListRow } from '../../ui/ListRow';
 import type { SheetOption } from '../../ui/overlays/OptionSheet';
 import { RowGroup } from '../../ui/RowGroup';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { SelectRow } from './SelectRow';
+import { DestinationSection } from './DestinationSection';
 import { StepHeader } from './StepHeader';
 import { StepPrompt } from './StepPrompt';
 
@@ -71,7 +71,7 @@ function SingleAccountChooser({ fileName, fileAccounts, accounts, onConfirm }: C
   const options = fileAccounts.flatMap((fileAccount) => getOptions(fileAccount, accounts, formatter));
   return (
     <ScrollContent>
-      <StepPrompt title="Which account is this for?" message={`Choose where the transactions in ${fileName} go.`} />
+      <StepPrompt title="Which account is this for?" message={`Choose where ${fileName} goes.`} />
       <RowGroup inset="tile">
         {options.map(({ value, ...rowProps }) => (
           <ListRow key={value} {...rowProps} hasChevron onPress={() => onConfirm([toChoice(value)])} />
@@ -93,18 +93,16 @@ function MultipleAccountChooser({ fileName, fileAccounts, accounts, onConfirm }:
           title="Where does each account go?"
           message={`${fileName} has ${formatter.formatCount(fileAccounts.length, 'account')}.`}
         />
-        <RowGroup>
-          {fileAccounts.map((fileAccount, index) => (
-            <SelectRow
-              key={index}
-              title={fileAccount.name ?? `Account ${index + 1}`}
-              subtitle={formatter.formatCount(fileAccount.rowCount ?? 0, 'transaction')}
-              options={[...getOptions(fileAccount, accounts, formatter), SKIP_OPTION]}
-              value={values[index] ?? null}
-              onChange={(value) => setValues(values.with(index, value))}
-            />
-          ))}
-        </RowGroup>
+        {fileAccounts.map((fileAccount, index) => (
+          <DestinationSection
+            key={index}
+            title={fileAccount.name ?? `Account ${index + 1}`}
+            countText={formatter.formatCount(fileAccount.rowCount ?? 0, 'transaction')}
+            options={[...getOptions(fileAccount, accounts, formatter), SKIP_OPTION]}
+            value={values[index] ?? null}
+            onChange={(value) => setValues(values.with(index, value))}
+          />
+        ))}
       </ScrollContent>
       <Footer>
         <Button

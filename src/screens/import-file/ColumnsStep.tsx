@@ -53,7 +53,7 @@ interface ColumnsStepProps {
 }
 
 export function ColumnsStep({ layout, onConfirm, onBack }: ColumnsStepProps): ReactNode {
-  const [mapping, setMapping] = useState(layout.mapping);
+  const [mapping, setMapping] = useState({ ...layout.mapping, columns: layout.columns });
   const errorMessage = describeMissingColumn(mapping.columns);
   const columnOptions = layout.columnSamples.map(({ name, sampleText }, index) => ({
     value: index,
@@ -79,7 +79,7 @@ export function ColumnsStep({ layout, onConfirm, onBack }: ColumnsStepProps): Re
     <>
       <StepHeader onBack={onBack} />
       <ScrollContent>
-        <StepPrompt title="Which column is which?" message="Your choices are remembered for this account." />
+        <StepPrompt title="Which column is which?" message="This account remembers your choices." />
         <RowGroup>{MAIN_ROLES.map(renderRole)}</RowGroup>
         <NotationSection answers={mapping} onChange={(changes) => setMapping({ ...mapping, ...changes })} />
         <Section title="Optional columns">

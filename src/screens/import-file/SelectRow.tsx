@@ -7,7 +7,7 @@ import { useTheme } from '../../ui/theme/useTheme';
 import { useDisclosure } from '../../ui/useDisclosure';
 
 /** Leaves room for the title on the narrowest phone. */
-const MAX_VALUE_WIDTH = 150;
+const MAX_VALUE_WIDTH = 130;
 
 interface SelectRowProps<Value> {
   title: string;

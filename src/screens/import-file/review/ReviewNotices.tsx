@@ -27,7 +27,7 @@ export function ReviewNotices({ summary, areAccountsNamed, onSkipRows }: ReviewN
           icon={CalendarClock}
           tone="warning"
           title={`${formatCount(rowsBeforeOpening.length, 'transaction')} from before the opening date`}
-          message="Your opening balance may already include them."
+          message={`Your opening balance may already include ${rowsBeforeOpening.length === 1 ? 'it' : 'them'}.`}
           action={{ label: 'Leave out', onPress: () => onSkipRows(rowsBeforeOpening) }}
         />
       )}

@@ -88,7 +88,13 @@ export function ReviewRow({ onOpen, ...props }: RowProps & { onOpen: () => void 
 
   const subtitle = (
     <>
-      <Box flexDirection="row" flexWrap={tag ? 'wrap' : 'nowrap'} alignItems="center" columnGap={tag ? 's' : 'xs'}>
+      <Box
+        flexDirection="row"
+        flexWrap={tag ? 'wrap' : 'nowrap'}
+        alignItems="center"
+        rowGap="xxs"
+        columnGap={tag ? 's' : 'xs'}
+      >
         {isPair && <Icon icon={Link} color="textSecondary" size={13} />}
         <Text variant="detail" color="textSecondary" numberOfLines={isLargeText ? undefined : 2}>
           {detail}
