@@ -4,6 +4,8 @@ import { Text } from './Text';
 import type { ThemeColor } from './theme/createTheme';
 import { useTheme } from './theme/useTheme';
 
+const MIN_TEXT_WIDTH = 104;
+
 export interface RowContentProps {
   title: string;
   titleColor?: ThemeColor;
@@ -15,7 +17,7 @@ export interface RowContentProps {
   subtitleLineCount?: number;
   /** An icon, tile or mark before the text. */
   leading?: ReactNode;
-  /** Amounts. They keep their width, so the title shortens first. With large text they move below the title. */
+  /** Amounts. They keep their width, and move below the title with large text or past MIN_TEXT_WIDTH. */
   trailing?: ReactNode;
   /** A chevron, switch or check that always stays at the end. */
   accessory?: ReactNode;
@@ -37,24 +39,33 @@ export function RowContent({
   return (
     <Box flexDirection="row" alignItems="center" gap="m">
       {leading}
-      <Box flex={1} gap="xxs">
-        <Text
-          color={titleColor}
-          isStruckThrough={isStruckThrough}
-          numberOfLines={isLargeText ? undefined : titleLineCount}
-        >
-          {title}
-        </Text>
-        {typeof subtitle === 'string' ? (
-          <Text variant="detail" color="textSecondary" numberOfLines={isLargeText ? undefined : subtitleLineCount}>
-            {subtitle}
+      <Box
+        flex={1}
+        flexDirection="row"
+        flexWrap="wrap"
+        alignItems="center"
+        justifyContent="flex-end"
+        columnGap="m"
+        rowGap="xxs"
+      >
+        <Box flexGrow={1} flexShrink={1} flexBasis={isLargeText ? '100%' : MIN_TEXT_WIDTH} gap="xxs">
+          <Text
+            color={titleColor}
+            isStruckThrough={isStruckThrough}
+            numberOfLines={isLargeText ? undefined : titleLineCount}
+          >
+            {title}
           </Text>
-        ) : (
-          subtitle
-        )}
-        {isLargeText && <Trailing>{trailing}</Trailing>}
+          {typeof subtitle === 'string' ? (
+            <Text variant="detail" color="textSecondary" numberOfLines={isLargeText ? undefined : subtitleLineCount}>
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+        </Box>
+        <Trailing>{trailing}</Trailing>
       </Box>
-      {!isLargeText && <Trailing>{trailing}</Trailing>}
       {accessory}
     </Box>
   );
