@@ -5,6 +5,8 @@ export default {
   name: 'Check Register (dev)',
   slug: 'check-register-dev',
   version,
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: '../assets/icon.png',
   web: { bundler: 'metro', output: 'single' },
 } satisfies ExpoConfig;
