@@ -13,7 +13,6 @@ import { FakeClock } from './FakeClock';
 import { FakeFilePicker } from './FakeFilePicker';
 import { FakeReviewPrompter } from './FakeReviewPrompter';
 import { FakeSecureStorage } from './FakeSecureStorage';
-import { FakeTimePicker } from './FakeTimePicker';
 import { nodeCryptography } from './nodeCryptography';
 
 const rootDirectory = mkdtempSync(join(tmpdir(), 'check-register-'));
@@ -54,6 +53,6 @@ export function createTestServices(locale: Partial<Locale> = {}) {
     reviewPrompter: new FakeReviewPrompter(),
     secureStorage: new FakeSecureStorage(),
     textSize: { getFontScale: () => 1, subscribe: () => () => undefined },
-    TimePicker: FakeTimePicker,
+    TimePicker: () => null,
   };
 }

@@ -1,5 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { createBackupFile } from '../../src/backup/createBackupFile';
+import { parseBackup } from '../../src/backup/format/parseBackup';
+import { restoreBackup } from '../../src/backup/restore/restoreBackup';
 import type { PinRecord } from '../../src/lock/pinRecord';
 import { createTestApp } from '../createTestApp';
 import { insertAccount } from '../ledgerFixtures';
@@ -144,6 +147,26 @@ test('a secure store that cannot be read offers a retry', async () => {
   expect(getHeadings()).toEqual(['Enter your PIN']);
 });
 
+test('a backup contains neither the hash nor the salt', async () => {
+  const { services, context } = await createLockedApp({ hash: 'pin-hash', salt: 'pin-salt' });
+
+  const { json } = await createBackupFile({ ...services, ...context });
+
+  expect(json).toContain('Checking');
+  expect(json).not.toMatch(/pin-hash|pin-salt/);
+});
+
+test('restoring the backup of a locked app does not lock an app without a PIN', async () => {
+  const lockedApp = await createLockedApp();
+  const { json } = await createBackupFile({ ...lockedApp.services, ...lockedApp.context });
+  const { services, context, renderApp } = await createTestApp();
+
+  await restoreBackup({ ...services, ...context }, { backup: parseBackup(json), sourceKind: 'file' });
+  await renderApp();
+
+  expect(await findControl(CHECKING_ROW)).toBeOnTheScreen();
+});
+
 test('a reinstall deletes the PIN and the drive sign-in that the keychain kept', async () => {
   const { services, renderApp } = await createLockedApp();
   await services.secureStorage.setItem('driveRefreshToken', 'token');
@@ -184,14 +207,16 @@ describe('Erase all data', () => {
 
   test('deletes the database, files, reminder, PIN and drive sign-in', async () => {
     const { services, renderApp } = await createLockedApp({ failureCount: 10 });
-    const deleteAllFiles = jest.spyOn(services.fileStorage, 'deleteAllFiles');
+    await services.fileStorage.writeSnapshot('snapshot.json', '{}');
+    await services.backupStore.signIn();
     await renderApp();
     await services.reminders.scheduleReminder({ time: '20:00', title: 'Title', body: 'Body' });
 
     await confirmErasure();
 
     expect(await findControl('Add your first account')).toBeOnTheScreen();
-    expect(deleteAllFiles).toHaveBeenCalledTimes(1);
+    expect(await services.fileStorage.listSnapshotNames()).toEqual([]);
+    await expect(services.backupStore.list()).rejects.toMatchObject({ kind: 'unauthorized' });
     expect(services.reminders.scheduledReminder).toBeNull();
     expect(services.secureStorage.items.size).toBe(0);
   });

@@ -45,11 +45,7 @@ function CurrencyList({ searchText, hasAccounts }: { searchText: string; hasAcco
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
       ListEmptyComponent={
-        <EmptyState
-          icon={SearchX}
-          title="No matching currency"
-          message="Try its name or its three-letter code, such as EUR."
-        />
+        <EmptyState icon={SearchX} title="No matching currency" message="Try its name, or a code such as EUR." />
       }
       renderItem={({ item: option, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === options.length - 1}>

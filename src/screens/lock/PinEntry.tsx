@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Box } from '../../ui/Box';
 import { FieldMessage } from '../../ui/FieldMessage';
 import { IconTile } from '../../ui/IconTile';
+import { useSnackbar } from '../../ui/overlays/SnackbarProvider';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/useTheme';
@@ -44,6 +45,9 @@ export function PinEntry({
 }: PinEntryProps): ReactNode {
   const { isLargeText, textVariants } = useTheme();
   const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON && !isLargeText;
+  const { hideSnackbar } = useSnackbar();
+  // A snackbar would cover the bottom row of keys.
+  useEffect(() => hideSnackbar(), [hideSnackbar]);
 
   function appendDigit(digit: string): void {
     if (pin.length < maxLength) onChange(pin + digit);

@@ -15,7 +15,7 @@ export function UnreadableLockScreen(): ReactNode {
           icon={Lock}
           tone="warning"
           title="Couldn’t check your passcode"
-          message="Your phone’s secure storage didn’t answer, so the app stays locked. Your records are safe. Restart your phone if this keeps happening."
+          message="The app stays locked, and your records are safe. Try again, and restart your phone if this keeps happening."
         >
           <Button label="Try again" onPress={() => lockActor.send({ type: 'record.retry' })} />
         </EmptyState>

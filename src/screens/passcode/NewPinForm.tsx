@@ -1,5 +1,5 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../lock/pinRecord';
 import { useLockStatus } from '../../state/LockProvider';
 import { useServices } from '../../state/ServicesContext';
@@ -23,15 +23,13 @@ const CONFIRMATION_STEP = {
 export function NewPinForm({ onClose }: { onClose: () => void }): ReactNode {
   const { haptics } = useServices();
   const { isEnabled, isBusy } = useLockStatus();
-  const { showSnackbar, hideSnackbar } = useSnackbar();
+  const { showSnackbar } = useSnackbar();
   const saveChange = useLockChange();
   const [pin, setPin] = useState('');
   const [chosenPin, setChosenPin] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
   const step = chosenPin === null ? CHOICE_STEP : CONFIRMATION_STEP;
   useBackButton(onClose);
-  // A snackbar would cover the bottom row of keys.
-  useEffect(() => hideSnackbar(), [hideSnackbar]);
 
   function changePin(nextPin: string): void {
     setPin(nextPin);

@@ -13,7 +13,7 @@ export function PasscodeOffState({ onTurnOn }: { onTurnOn: () => void }): ReactN
         <EmptyState
           icon={Lock}
           title="Lock your register"
-          message="The app asks for your PIN when it opens, and when you come back after a minute or more."
+          message="The app asks for your PIN when it opens, and after you’ve been away for a minute."
         />
         <NoRecoveryNotice />
       </ScrollContent>

@@ -1,8 +1,44 @@
-import { act, screen } from '@testing-library/react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createTestApp } from '../../../test/createTestApp';
 import { insertAccount, insertExpense } from '../../../test/ledgerFixtures';
+import { insertPin, simulateBackground } from '../../../test/lockFixtures';
 import { addTransaction, enterText, findControl, flushUpdates, pressControls } from '../../../test/userActions';
 import { updateSettings } from '../../ledger/settings';
+import { DeviceTimePicker } from '../reminder/DeviceTimePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+/** The options of Android's native time dialog while it is open. */
+let androidDialog = null;
+
+beforeEach(() => {
+  jest.mocked(DateTimePickerAndroid.open).mockImplementation((options) => (androidDialog = options));
+  jest.mocked(DateTimePickerAndroid.dismiss).mockImplementation(async () => (androidDialog = null));
+});
+
+function isTimePickerOpen() {
+  return Platform.OS === 'android' ? androidDialog !== null : screen.queryByText('Reminder time') !== null;
+}
+
+/** Sends the event that the platform's native picker sends for time. */
+async function pickTime(time: string) {
+  const date = new Date(`2000-01-01T${time}:00Z`);
+  const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
+  if (Platform.OS === 'android') {
+    await act(() => androidDialog.onValueChange(event, date));
+    await flushUpdates();
+  } else {
+    const [picker] = screen.container.queryAll((element) => element.type === 'DateTimePicker');
+    await fireEvent(picker, 'valueChange', event, date);
+    await pressControls('Done');
+  }
+}
 
 describe('daily reminder', () => {
   test('turning it on schedules a notification without figures', async () => {
@@ -20,14 +56,26 @@ describe('daily reminder', () => {
 
   test('picking a time reschedules it', async () => {
     const { services, renderApp } = await createTestApp();
+    services.TimePicker = DeviceTimePicker;
     await renderApp();
     await pressControls('Settings', 'Daily reminder', /^Reminder time, 8:00\sPM/);
 
-    await enterText('Time', '07:30');
-    await pressControls('Done');
+    await pickTime('07:30');
 
     expect(await findControl(/^Reminder time, 7:30\sAM/)).toBeOnTheScreen();
     expect(services.reminders.scheduledReminder?.time).toBe('07:30');
+  });
+
+  test('the time picker does not stay above the lock screen', async () => {
+    const { services, renderApp } = await createTestApp();
+    services.TimePicker = DeviceTimePicker;
+    await insertPin(services.secureStorage, '1234');
+    await renderApp();
+    await pressControls(...'1234', 'Settings', 'Daily reminder', /^Reminder time/);
+    expect(isTimePickerOpen()).toBe(true);
+
+    await act(() => simulateBackground(services, 60_000));
+    expect(isTimePickerOpen()).toBe(false);
   });
 
   test('turning it off cancels it', async () => {
