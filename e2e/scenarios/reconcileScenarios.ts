@@ -25,6 +25,7 @@ export const RECONCILE_SCENARIOS: Record<string, Scenario> = {
     await submitStatement(app, (clearedBalance - 120).toFixed(2));
     await captureState('worksheet');
     await app.pressControls('Yes');
+    await app.getText('You match the statement').waitFor();
     await captureState('balanced');
     await app.pressControls('Finish');
     await app.getControl('Done').waitFor();
@@ -47,13 +48,16 @@ export const RECONCILE_SCENARIOS: Record<string, Scenario> = {
     await captureState('worksheet-empty');
     await app.addTransaction({ amount: '64.18', payee: 'Corner Market' });
     await app.addTransaction({ amount: '12.75', payee: 'Rebate' });
+    await app.getText('Is Corner Market $46.18?').scrollIntoViewIfNeeded();
     await captureState('transposed');
     await app.pressControls('Back');
     await submitStatement(app, '448.57');
+    await app.getText('Is Rebate a deposit?').scrollIntoViewIfNeeded();
     await captureState('reversed');
     await app.pressControls('Back');
     await submitStatement(app, '423.07');
     await app.pressControls('Uncheck all payments');
+    await app.getText('Two items would explain it').scrollIntoViewIfNeeded();
     await captureState('pair');
     await app.pressControls('Dismiss', 'Help');
     await captureState('help');
@@ -67,11 +71,15 @@ export const RECONCILE_SCENARIOS: Record<string, Scenario> = {
     await captureState('statement-warnings');
   },
 
-  async 'reconcile-card'(app, captureState) {
+  async 'reconcile-currencies'(app, captureState) {
     await app.open({ data: 'sample', locale: 'de-DE', currency: 'EUR' });
     await app.pressControls(/^Rewards Card, Balance/, 'Reconcile');
     await submitStatement(app, '612,41', 'Amount owed');
-    await captureState('worksheet');
+    await captureState('euro-card');
+    await app.open({ data: 'sample', locale: 'ja-JP', currency: 'JPY' });
+    await app.pressControls(/^Vacation, Balance/, 'Reconcile');
+    await submitStatement(app, '83500');
+    await captureState('yen-savings');
   },
 
   async 'reconcile-extreme'(app, captureState) {

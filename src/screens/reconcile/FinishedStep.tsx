@@ -21,22 +21,21 @@ const TITLE = 'You agree with the bank';
 
 export function FinishedStep({ account, summary }: { account: Account; summary: ReconciliationSummary }): ReactNode {
   const navigation = useNavigation();
-  const { formatDate, formatInteger, formatMoney, formatSignedMoney } = useFormatter();
+  const { formatDate, formatInteger, formatMoney } = useFormatter();
   const labels = getStatementLabels(account.type);
+  const adjustmentText = `Includes an adjustment of ${formatMoney(Math.abs(summary.adjustmentMinor))}`;
   useAnnouncement(TITLE);
   return (
     <Screen>
       <ScrollContent>
-        <Box flexGrow={1} justifyContent="center" gap="l">
+        <Box flexGrow={1} justifyContent="center" gap="l" paddingTop="s">
           <Box alignItems="center" gap="s" paddingHorizontal="s" paddingBottom="s">
             <SuccessBadge />
             <Text role="heading" variant="title" textAlign="center">
               {TITLE}
             </Text>
             <Text variant="paragraph" color="textSecondary" textAlign="center">
-              {account.name} is reconciled{'\n'}through {formatDate(summary.statementDate, 'monthDayYear')}
-              {summary.adjustmentMinor !== 0 && `, with an adjustment of ${formatSignedMoney(summary.adjustmentMinor)}`}
-              .
+              {account.name} is reconciled{'\n'}through {formatDate(summary.statementDate, 'monthDayYear')}.
             </Text>
           </Box>
           <RowGroup>
@@ -45,6 +44,7 @@ export function FinishedStep({ account, summary }: { account: Account; summary: 
                 key={direction}
                 title={`${labels.headings[direction]} · ${formatInteger(rowCount)}`}
                 titleColor="textSecondary"
+                subtitle={Math.sign(summary.adjustmentMinor) === Math.sign(totalMinor) && adjustmentText}
                 trailing={<AmountText variant="body" amountMinor={totalMinor} />}
               />
             ))}

@@ -48,7 +48,7 @@ export function StatementForm({ account, initialFigures, latest, isSaving, onSub
             {initialFigures === null ? 'Start with your statement' : 'Continue with this statement'}
           </Text>
           <Text variant="paragraph" color="textSecondary">
-            Use the closing date and balance for {account.name}. Next, you’ll check off what the statement lists.
+            Use the closing date and balance that it shows for {account.name}.
           </Text>
         </Box>
         <Card>

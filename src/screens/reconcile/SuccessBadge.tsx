@@ -14,7 +14,7 @@ const RAY_STEP_DEGREES = 360 / RAY_COLORS.length;
 /** A check mark that appears, followed by a burst of rays. */
 export function SuccessBadge(): ReactNode {
   return (
-    <Box aria-hidden width={BADGE_SIZE} height={BADGE_SIZE}>
+    <Box aria-hidden width={BADGE_SIZE} height={BADGE_SIZE} marginBottom="s">
       <Animated.View
         entering={ZoomIn.delay(ANIMATION_DURATION_MS / 2).duration(ANIMATION_DURATION_MS)}
         style={styles.layer}

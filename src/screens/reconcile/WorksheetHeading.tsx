@@ -6,6 +6,7 @@ import { Box } from '../../ui/Box';
 import { useSnackbar } from '../../ui/overlays/SnackbarProvider';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme/createTheme';
+import { useTheme } from '../../ui/theme/useTheme';
 import { Touchable } from '../../ui/Touchable';
 import type { ToggleRows } from './useWorksheet';
 
@@ -18,6 +19,7 @@ interface WorksheetHeadingProps {
 /** The count and total of the checked rows of a section, with a button that checks or unchecks them all. */
 export function WorksheetHeading({ title, rows, onToggleRows }: WorksheetHeadingProps): ReactNode {
   const { formatCount, formatInteger, formatSignedMoney } = useFormatter();
+  const { isLargeText } = useTheme();
   const { showSnackbar } = useSnackbar();
   const uncheckedRows = rows.filter((row) => !row.isChecked);
   const areAllChecked = uncheckedRows.length === 0;
@@ -33,8 +35,15 @@ export function WorksheetHeading({ title, rows, onToggleRows }: WorksheetHeading
   }
 
   return (
-    <Box flexDirection="row" alignItems="center" gap="m" paddingHorizontal="xs">
-      <Box flex={1} flexDirection="row" flexWrap="wrap" columnGap="m" paddingVertical="xs">
+    <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="m" paddingHorizontal="xs">
+      <Box
+        flexGrow={1}
+        flexBasis={isLargeText ? '100%' : 0}
+        flexDirection="row"
+        flexWrap="wrap"
+        columnGap="m"
+        paddingTop={isLargeText ? 'l' : 'none'}
+      >
         <Text role="heading" variant="detailStrong" color="textSecondary">
           {title} · {formatInteger(rows.length - uncheckedRows.length)} of {formatInteger(rows.length)}
         </Text>

@@ -36,6 +36,7 @@ export const WorksheetListRow = memo(function WorksheetListRow({
         <Box flex={1} style={{ marginEnd: -spacing.l }}>
           <CheckboxRow
             {...describeStatementRow(row, formatter)}
+            subtitleLineCount={2}
             trailing={<AmountText amountMinor={row.signedAmountMinor} />}
             isChecked={row.isChecked}
             onChange={() => onToggleRows([row])}

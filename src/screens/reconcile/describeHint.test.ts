@@ -33,7 +33,7 @@ const CAFE: WorksheetRow = {
 test('describeHint names a check by its number', () => {
   const { title } = describeHint({ kind: 'single_row', rows: [{ ...CAFE, checkNumber: '1042' }] }, LABELS, FORMATTER);
 
-  expect(title).toBe('Check #1042 is exactly\u00A0$12.75');
+  expect(title).toBe('Check #1042 is exactly $12.75');
 });
 
 test('describeHint asks whether a checked row is missing from the statement', () => {

@@ -21,7 +21,7 @@ function getRowName({ checkNumber, direction, payeeName }: WorksheetRow): string
 
 function describeSingleRow(row: WorksheetRow, { formatMoney, formatDate }: Formatter): HintText {
   return {
-    title: `${getRowName(row)} is exactly\u00A0${formatMoney(row.amountMinor)}`,
+    title: `${getRowName(row)} is exactly ${formatMoney(row.amountMinor)}`,
     message: `${formatDate(row.date)} · Is it ${row.isChecked ? 'missing from' : 'on'} the statement?`,
     actionLabel: 'Yes',
   };
