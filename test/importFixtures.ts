@@ -3,7 +3,7 @@ import { commitImport } from '../src/import/commit/commitImport';
 import type { ReadAnswers } from '../src/import/csvMapping';
 import { getImportStep } from '../src/import/getImportStep';
 import type { AccountChoice } from '../src/import/preview/destinations';
-import type { RowDecision } from '../src/import/preview/importPreview';
+import { getDecision, type RowDecision } from '../src/import/preview/importPreview';
 import { readStatement } from '../src/import/readStatement';
 import type { LedgerContext } from '../src/ledger/LedgerContext';
 import { getRegisterRows } from './ledgerFixtures';
@@ -23,10 +23,10 @@ export function joinLines(...lines: string[]) {
 /** Each transaction is `date,name,amount` with an optional `,FITID`. */
 export function buildOfx(transactions: string[], { currencyCode = 'USD', closingBalance = '' } = {}) {
   const elements = transactions.map((transaction) => {
-    const [date, name, amount, bankId = ''] = transaction.split(',');
+    const [date = '', name, amount, bankId = ''] = transaction.split(',');
     return `<STMTTRN><DTPOSTED>${date.replaceAll('-', '')}<TRNAMT>${amount}<FITID>${bankId}<NAME>${name}</STMTTRN>`;
   });
-  const [balanceDate, balance = ''] = closingBalance.split(',');
+  const [balanceDate = '', balance = ''] = closingBalance.split(',');
   return joinLines(
     'OFXHEADER:100',
     `<OFX><STMTRS><CURDEF>${currencyCode}<BANKACCTFROM><ACCTID>000123456<ACCTTYPE>CHECKING</BANKACCTFROM><BANKTRANLIST>`,
@@ -74,10 +74,7 @@ export async function previewImport(
   /** changesByIndex overrides the default decision of the row at each index. */
   function commit(changesByIndex: Record<number, Partial<RowDecision>> = {}) {
     const decisions = new Map(
-      Object.entries(changesByIndex).map(([index, changes]) => [
-        rows[index],
-        { action: 'add', categoryId: null, ...changes },
-      ]),
+      rows.map((row, index) => [row, { ...getDecision(row, new Map()), ...changesByIndex[index] }]),
     );
     return commitImport(context, { fileName: 'statement', preview, decisions, csvMapping: step.csvLayout?.mapping });
   }

@@ -6,8 +6,8 @@ import { DATE_ORDERS } from './values/parseDate';
 /** In the order in which roles claim columns. */
 // prettier-ignore
 export const COLUMN_ROLES = [
-  'date', 'balance', 'fee', 'debit', 'credit', 'amount', 'checkNumber', 'currency', 'status', 'pending', 'account',
-  'category', 'direction', 'payee', 'memo',
+  'date', 'postingDate', 'balance', 'fee', 'debit', 'credit', 'amount', 'checkNumber', 'currency', 'status', 'pending',
+  'account', 'category', 'direction', 'payer', 'payee', 'memo',
 ] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
@@ -17,6 +17,7 @@ export type ColumnIndexes = Partial<Record<ColumnRole, number>>;
 const csvMappingSchema = z.object({
   /** Equal for files that have the same header, column count and detected amount columns. */
   signature: z.string(),
+  hasAccountColumn: z.boolean(),
   /** Present only if the user has chosen them. Otherwise each file's own are detected. */
   columns: z.partialRecord(z.enum(COLUMN_ROLES), z.int().nonnegative()).optional(),
   dateOrder: z.enum(DATE_ORDERS).optional(),
@@ -29,7 +30,7 @@ const csvMappingSchema = z.object({
 export type CsvMapping = z.infer<typeof csvMappingSchema>;
 
 /** What the user has answered or corrected. */
-export type ReadAnswers = Partial<Omit<CsvMapping, 'signature'>>;
+export type ReadAnswers = Omit<CsvMapping, 'signature' | 'hasAccountColumn'>;
 
 export interface CsvLayout {
   mapping: CsvMapping;

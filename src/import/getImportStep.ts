@@ -39,7 +39,7 @@ async function getSavedMappings(database: Database, choices: readonly AccountCho
   return accounts.flatMap(({ id, csvMappingJson }) => {
     const mapping = csvMappingJson === null ? null : parseCsvMapping(csvMappingJson);
     const isChosen = choices.some((choice) => choice.kind === 'existing' && choice.accountId === id);
-    return mapping !== null && (isChosen || mapping.columns.account !== undefined) ? mapping : [];
+    return mapping !== null && (isChosen || mapping.hasAccountColumn) ? mapping : [];
   });
 }
 
@@ -58,8 +58,7 @@ export async function getImportStep(
   if (result.outcome === 'refuse') return { kind: 'refusal', refusal: result.refusal, csvLayout };
   if (result.outcome === 'ask') {
     // The account comes first, because its saved mapping may hold the answer.
-    const needsAccount =
-      choices.length === 0 && csvLayout !== undefined && csvLayout.mapping.columns.account === undefined;
+    const needsAccount = choices.length === 0 && csvLayout?.mapping.hasAccountColumn === false;
     if (needsAccount) return { kind: 'accounts', fileAccounts: [{ name: null, type: null, rowCount: null }] };
     return { kind: 'question', question: result.question, csvLayout };
   }

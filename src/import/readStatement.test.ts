@@ -49,9 +49,9 @@ test('readStatement refuses a file over 20 MB without reading it', async () => {
 });
 
 test('readStatement decodes UTF-8 that first appears late in a file', async () => {
-  const rows = await readRowTexts(`${HEADER}${LINE.repeat(3000)}2026-03-05,Café Müller,-1.00,\n`);
+  const rows = await readRowTexts(`${HEADER}${LINE.repeat(3000)}2026-03-05,Crêperie Café Müller Zürich,-1.00,\n`);
 
-  expect(rows.at(-1)).toBe('2026-03-05 Café Müller -100');
+  expect(rows.at(-1)).toBe('2026-03-05 Crêperie Café Müller Zürich -100');
 });
 
 test('readStatement cuts the payee and memo to the limits of a register row', async () => {

@@ -37,7 +37,9 @@ export function isVoidRecord(record: CsvRecord): boolean {
 
 function buildRow({ record, date, amountMinor }: CsvEntry, isOwnExport: boolean): StatementRow {
   const { getCell } = record;
-  const payeeName = unescapeFormula(record.payeeName);
+  const payerName = amountMinor > 0 ? getCell('payer') : '';
+  // Some banks put an apostrophe before all text.
+  const payeeName = isOwnExport ? unescapeFormula(record.payeeName) : (payerName || record.payeeName).replace(/^'/, '');
   const kindText = isOwnExport ? getCell('direction').toLowerCase() : '';
   const statusText = getCell('status').toLowerCase();
   return buildStatementRow({

@@ -30,7 +30,7 @@ export function toCsvRecord(line: CsvLine, columns: ColumnIndexes): CsvRecord {
     line,
     amountRole,
     getCell,
-    dateText: getCell('date'),
+    dateText: getCell('date') || getCell('postingDate'),
     amountText: getCell(amountRole),
     payeeName: getCell('payee') || getCell('memo'),
   };

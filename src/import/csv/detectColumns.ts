@@ -4,7 +4,14 @@ import { isAmountText } from '../values/parseAmount';
 import { DATE_ORDERS, isDateText, parseDate } from '../values/parseDate';
 import { inferAmountColumns } from './inferAmountColumns';
 import { hasMostly, type ColumnSample } from './sampleColumns';
-import { HEADER_PATTERNS, parseDirectionWord } from './vocabulary';
+import {
+  HEADER_PATTERNS,
+  isDirectionMark,
+  parseDirectionWord,
+  PENDING_PATTERN,
+  POSTED_PATTERN,
+  toKeywords,
+} from './vocabulary';
 
 /** A column with more distinct accounts than this lists counterparties. */
 const MAX_ACCOUNT_COUNT = 40;
@@ -15,14 +22,20 @@ export function getHeaderCurrency(name: string): string {
   return name.match(/\b[A-Z]{3}\b|\p{Sc}/gu)?.find(isCurrencyLabel) ?? '';
 }
 
-/** Counts the cells that state a direction. Outside a type column, only a cell of one word does. */
-function countDirections({ keywords, cells }: ColumnSample): number {
+/** Counts the cells that state a direction, an indicator twice. Outside a type column, only one word can. */
+function scoreDirections({ keywords, cells }: ColumnSample): number {
   const isTypeColumn = TYPE_HEADER_PATTERN.test(keywords);
   const words = cells.filter((cell) => (isTypeColumn || !cell.includes(' ')) && parseDirectionWord(cell) !== null);
   const isPlaceholder = words.every((word) => word === '-');
   const isMajority = words.length * 2 >= cells.filter((cell) => cell !== '').length;
   const isSignificant = isTypeColumn || isMajority || new Set(words.map(parseDirectionWord)).size > 1;
-  return isSignificant && !isPlaceholder ? words.length : 0;
+  return isSignificant && !isPlaceholder ? words.length + words.filter(isDirectionMark).length : 0;
+}
+
+function hasOnlyStatuses({ values }: ColumnSample): boolean {
+  const isStatus = (value: string): boolean =>
+    [PENDING_PATTERN, POSTED_PATTERN].some((pattern) => pattern.test(toKeywords(value)));
+  return values.length > 0 && values.every(isStatus);
 }
 
 /** Favors long and varied text. */
@@ -98,12 +111,13 @@ export function detectColumns(columns: ColumnSample[], currencyCode: string): Co
       role === 'direction'
         ? findBestColumn(
             freeColumns.filter((freeColumn) => !isPayeeColumn(freeColumn)),
-            countDirections,
+            scoreDirections,
           )
         : findNamedColumn(freeColumns, role, currencyCode);
     assignRole(role, column);
   }
 
+  assignRole('status', freeColumns.find(hasOnlyStatuses));
   const dateColumns = freeColumns.filter((column) => hasMostly(column, isDateText));
   assignRole('date', dateColumns[0]);
   freeColumns = freeColumns.filter((column) => !dateColumns.includes(column));

@@ -85,6 +85,25 @@ const LINES_BY_LAYOUT = {
     '2026-03-14, "Acme", "2,140.00"',
     '2026-03-20, "Landlord", "-1,800.00"',
   ],
+  'a type column before its indicator': [
+    'Date,Type,Payee,Amount,Dr/Cr',
+    '2026-03-02,POS,Café Rémy,4.50,DR',
+    '2026-03-14,POS,Acme,2140,CR',
+    '2026-03-20,Check,Landlord,1800,DR',
+  ],
+  'a blank transaction date': [
+    'Posting Date,Transaction Date,Payee,Amount',
+    '3/3/26,3/2/26,Café Rémy,-4.5',
+    '3/14/26,,Acme,2140',
+    '3/20/26,,Landlord,-1800',
+  ],
+  'a payer column and an unnamed status': [
+    'Date,Payer,Payee,Amount,',
+    '2026-03-02,Me,Café Rémy,-4.5,Posted',
+    '2026-03-14,Acme,Me,2140,Posted',
+    '2026-03-20,Me,Landlord,-1800,Posted',
+    '2026-03-21,Me,Tram,-3,Pending',
+  ],
   'spreadsheet serial dates': ['Date,Payee,Amount', '46083,Café Rémy,-4.5', '46095,Acme,2140', '46101,Landlord,-1800'],
 };
 
@@ -137,6 +156,12 @@ describe('an ambiguous file', () => {
     expect(await readContent(buildCsv(...lines))).toMatchObject({ question: { kind: 'sign' } });
   });
 
+  test('asks for the sign if a growing balance may be an amount owed', async () => {
+    const file = joinLines('Date,Payee,Amount,Balance', '2026-03-04,Cafe,5.00,105.00', '2026-03-05,Shoes,50.00,155.00');
+
+    expect(await readContent(file)).toMatchObject({ question: { kind: 'sign' } });
+  });
+
   test('follows the answered sign', async () => {
     expect(await readRowTexts(buildCsv('2026-03-04,Cafe,5.00'), { positiveDirection: 'outflow' })).toEqual([
       '2026-03-04 Cafe -500',
@@ -172,6 +197,21 @@ test('a negative amount among positive debits is a reversal', async () => {
   );
 
   expect((await readRowTexts(file))[2]).toBe('2026-03-06 Shoes 5000');
+});
+
+test('unsigned amounts after the first follow the running balance', async () => {
+  const file = joinLines(
+    'Date,Payee,Amount,Balance',
+    '2026-03-04,Cafe,5.00,95.00',
+    '2026-03-05,Acme,50.00,145.00',
+    '2026-03-06,Tram,3.00,142.00',
+  );
+
+  expect(await readRowTexts(file, { positiveDirection: 'outflow' })).toEqual([
+    '2026-03-04 Cafe -500',
+    '2026-03-05 Acme 5000',
+    '2026-03-06 Tram -300',
+  ]);
 });
 
 test('a fee column is subtracted from its row', async () => {

@@ -86,7 +86,7 @@ async function readWithMapping(
   const notation = resolveNotation(datedRecords, { ...options, answers: mapping }, otherTexts);
   if ('kind' in notation) return { result: askQuestion(notation) };
 
-  const { result, positiveDirection = mapping.positiveDirection } = await readCsvRecords(records, {
+  const { result, positiveDirection } = await readCsvRecords(records, {
     notation,
     currencyCode: options.currency.code,
     header: file.header && toCsvRecord(file.header, indexes),
@@ -117,12 +117,12 @@ export async function readCsv(text: string, options: ReadOptions): Promise<ReadR
   }
   const detected = findOwnExportColumns(columns) ?? detectColumns(columns, options.currency.code);
   const signature = [...columns.map((column) => column.keywords), detected.amount, detected.debit].join('|');
-  const mapping: CsvMapping = {
-    signature,
+  const answers = {
     ...options.savedMappings?.find((savedMapping) => savedMapping.signature === signature),
     ...options.answers,
   };
-  const indexes = mapping.columns ?? detected;
+  const indexes = answers.columns ?? detected;
+  const mapping = { ...answers, signature, hasAccountColumn: indexes.account !== undefined };
   const file = { ...table, columns, indexes, hasFinalLineEnd: text.endsWith('\n') };
   const { result, settledMapping = mapping } = await readWithMapping(file, mapping, options);
   const columnSamples = columns.map(({ name, values }) => ({ name, sampleText: values[0] ?? '' }));

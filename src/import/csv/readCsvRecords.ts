@@ -14,7 +14,7 @@ interface RecordOptions extends EntryOptions {
   reportProgress: ReportProgress | undefined;
 }
 
-/** Turns records into a statement. Also returns the positiveDirection that it applied, if any. */
+/** Turns records into a statement. Also returns the positiveDirection to remember, if any. */
 export async function readCsvRecords(
   records: CsvRecord[],
   options: RecordOptions,

@@ -3,14 +3,14 @@ import { getSignedAmountMinor, reverseDirection, type Direction } from '../../do
 import { SAMPLE_ROW_COUNT, type Question } from '../readResult';
 import { splitAmountText } from '../values/parseAmount';
 import type { CsvEntry } from './parseCsvEntry';
-import { countConfirmedSteps } from './runningBalance';
+import { countConfirmedSteps, findBalanceDirections } from './runningBalance';
 import { findStatedDirection, hasUsualSigns } from './signEvidence';
 import { parseDirectionWord } from './vocabulary';
 
 interface SignedEntries {
   /** Money out is negative. */
   entries: CsvEntry[];
-  /** Undefined if every entry states its own direction. */
+  /** Undefined if no one direction holds for the bank's later files. */
   positiveDirection: Direction | undefined;
 }
 
@@ -28,7 +28,7 @@ function mergeColumnPair(entries: CsvEntry[]): CsvEntry[] {
 }
 
 /** In a file that has no minus sign, a plus sign and the type column also state the direction of their row. */
-function getOwnDirection({ record }: CsvEntry, isUnsigned: boolean): Direction | null {
+function getMarkedDirection({ record }: CsvEntry, isUnsigned: boolean): Direction | null {
   if (record.amountRole !== 'amount') return null;
   const parts = splitAmountText(record.amountText);
   if (parts?.markedDirection) return parts.markedDirection;
@@ -72,7 +72,9 @@ export function resolveSigns(
 ): SignedEntries | Question {
   const entries = mergeColumnPair(writtenEntries);
   const isUnsigned = entries.every((entry) => entry.amountMinor >= 0);
-  const ownDirections = entries.map((entry) => getOwnDirection(entry, isUnsigned));
+  const markedDirections = entries.map((entry) => getMarkedDirection(entry, isUnsigned));
+  const balanceDirections = isUnsigned && !markedDirections.some(Boolean) ? findBalanceDirections(entries) : null;
+  const ownDirections = balanceDirections ?? markedDirections;
   const openEntries = entries
     .filter((entry, index) => ownDirections[index] === null && entry.amountMinor !== 0)
     .slice(0, MAX_EVIDENCE_COUNT);
@@ -86,5 +88,5 @@ export function resolveSigns(
     const amountMinor = ownDirection ? Math.abs(entry.amountMinor) : entry.amountMinor;
     return { ...entry, amountMinor: getSignedAmountMinor({ direction, amountMinor }) };
   });
-  return { entries: applyFees(signedEntries), positiveDirection };
+  return { entries: applyFees(signedEntries), positiveDirection: balanceDirections ? undefined : positiveDirection };
 }

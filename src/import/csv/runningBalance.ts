@@ -1,5 +1,6 @@
 import type { IsoDate } from '../../domain/dates';
 import { negateAmount } from '../../domain/money';
+import type { Direction } from '../../domain/transaction';
 import type { ClosingBalance } from '../statement';
 
 export interface BalanceStep {
@@ -23,6 +24,23 @@ function countForwardSteps(steps: readonly BalanceStep[], sign: 1 | -1): number 
 /** Counts the steps that the balance confirms, whether the file lists the oldest or the newest row first. */
 export function countConfirmedSteps(steps: readonly BalanceStep[], sign: 1 | -1 = 1): number {
   return Math.max(countForwardSteps(steps, sign), countForwardSteps(steps.toReversed(), sign));
+}
+
+function listForwardDirections(steps: readonly BalanceStep[]): (Direction | null)[] {
+  return steps.map(({ amountMinor, balanceMinor }, index) => {
+    const previousMinor = steps[index - 1]?.balanceMinor ?? null;
+    if (previousMinor === null || amountMinor === 0) return null;
+    if (balanceMinor === previousMinor + amountMinor) return 'inflow';
+    return balanceMinor === previousMinor - amountMinor ? 'outflow' : null;
+  });
+}
+
+/** Returns the direction in which each unsigned step moves the balance, or null unless the balance moves both ways. */
+export function findBalanceDirections(steps: readonly BalanceStep[]): (Direction | null)[] | null {
+  const forward = listForwardDirections(steps);
+  const backward = listForwardDirections(steps.toReversed()).reverse();
+  const directions = backward.filter(Boolean).length > forward.filter(Boolean).length ? backward : forward;
+  return directions.includes('inflow') && directions.includes('outflow') ? directions : null;
 }
 
 /** Returns the balance after the newest of rows, which are in file order with money out negative. */

@@ -13,7 +13,7 @@ function pickWinner(inflowCount: number, outflowCount: number): Direction | null
 }
 
 /** Each entry whose direction is known votes on what a positive amount means. */
-function countVotes(entries: CsvEntry[], getDirection: (entry: CsvEntry) => Direction | null): Direction | null {
+function inferFromVotes(entries: CsvEntry[], getDirection: (entry: CsvEntry) => Direction | null): Direction | null {
   const voteCounts = { inflow: 0, outflow: 0 };
   for (const entry of entries) {
     const direction = getDirection(entry);
@@ -22,26 +22,42 @@ function countVotes(entries: CsvEntry[], getDirection: (entry: CsvEntry) => Dire
   return pickWinner(voteCounts.inflow, voteCounts.outflow);
 }
 
-/**
- * Returns the direction of a positive amount according to the type column, a card payment or the running balance.
- * The balance comes last because a card can state it as the amount owed.
- */
+function inferFromDescriptions(entries: CsvEntry[], inflowPattern: RegExp): Direction | null {
+  return inferFromVotes(entries, ({ payeeKeywords }) => (inflowPattern.test(payeeKeywords) ? 'inflow' : null));
+}
+
+/** A type column counts only if it states the direction of at least half of the entries. */
+function inferFromTypes(entries: CsvEntry[]): Direction | null {
+  const getDirection = ({ record }: CsvEntry): Direction | null => parseDirectionWord(record.getCell('direction'));
+  return entries.filter(getDirection).length * 2 >= entries.length ? inferFromVotes(entries, getDirection) : null;
+}
+
+/** Returns whether positiveDirection makes at least half of entries money out, as on most accounts. */
+function isMostlyOutflow(entries: CsvEntry[], positiveDirection: Direction): boolean {
+  const outflowSign = positiveDirection === 'outflow' ? 1 : -1;
+  return entries.filter((entry) => Math.sign(entry.amountMinor) === outflowSign).length * 2 >= entries.length;
+}
+
+/** The balance of a card can be the amount owed, so a running balance counts only with a second signal. */
+function inferFromBalance(entries: CsvEntry[]): Direction | null {
+  const direction = pickWinner(countConfirmedSteps(entries, 1), countConfirmedSteps(entries, -1));
+  if (direction === null) return null;
+  return isMostlyOutflow(entries, direction) || inferFromDescriptions(entries, DEPOSIT_PATTERN) === direction
+    ? direction
+    : null;
+}
+
+/** Returns the direction of a positive amount according to the type column, a card payment or the running balance. */
 export function findStatedDirection(entries: CsvEntry[]): Direction | null {
-  return (
-    countVotes(entries, ({ record }) => parseDirectionWord(record.getCell('direction'))) ??
-    countVotes(entries, ({ payeeKeywords }) => (CARD_PAYMENT_PATTERN.test(payeeKeywords) ? 'inflow' : null)) ??
-    pickWinner(countConfirmedSteps(entries, 1), countConfirmedSteps(entries, -1))
-  );
+  return inferFromTypes(entries) ?? inferFromDescriptions(entries, CARD_PAYMENT_PATTERN) ?? inferFromBalance(entries);
 }
 
 /** Returns whether entries look like a bank account's, where spending is negative, and unlike a card's. */
 export function hasUsualSigns(entries: CsvEntry[]): boolean {
-  const depositVote = countVotes(entries, ({ payeeKeywords }) =>
-    DEPOSIT_PATTERN.test(payeeKeywords) ? 'inflow' : null,
-  );
-  const negatives = entries.filter((entry) => entry.amountMinor < 0);
-  const isMostlyNegative = negatives.length * 2 >= entries.length;
-  const hasNegativePurchase = negatives.some((entry) => !PAYMENT_OR_REFUND_PATTERN.test(entry.payeeKeywords));
-  const signals = [depositVote === 'inflow', isMostlyNegative, hasNegativePurchase];
+  const signals = [
+    inferFromDescriptions(entries, DEPOSIT_PATTERN) === 'inflow',
+    isMostlyOutflow(entries, 'inflow'),
+    entries.some((entry) => entry.amountMinor < 0 && !PAYMENT_OR_REFUND_PATTERN.test(entry.payeeKeywords)),
+  ];
   return signals.filter(Boolean).length >= 2;
 }

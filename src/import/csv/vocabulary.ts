@@ -19,6 +19,7 @@ export const HEADER_PATTERNS: Record<ColumnRole, RegExp[]> = {
     /^(post|book|complet|process).*date/,
     /date\b|datum|fecha|\bdata\b|dato\b|posted|\btime|日付|取引日|日期|дата/,
   ],
+  postingDate: [/^(post|book|clear|settle|complet|process).*date|^date (posted|processed)/],
   balance: [/balance|\bbal$|saldo|solde|kontostand|egyenleg|残高|余额/],
   fee: [/^fees?$/],
   debit: [
@@ -42,8 +43,9 @@ export const HEADER_PATTERNS: Record<ColumnRole, RegExp[]> = {
   account: [/^account ?name$/, /^account( ?number| no)?$/],
   category: [/^category group category$/, /^(category( name)?|kategorie|categorie|categoria)$/],
   direction: [],
+  payer: [/^(payer|sender)( name)?$|^zahlungspflichtige|^auftraggeber$/],
   payee: [
-    /^(payee|merchant|counter ?party|beneficiary|vendor|partner)( name| nev)?$|^name$|empfanger|begunstigter|^naam/,
+    /^(payee|merchant|counter ?party|beneficiary|vendor|partner)( name| nev)?$|^name$|empfanger|begue?nstigter|^naam/,
     /^(transaction )?description( 1)?$/,
     /descri|beschreibung|omschrijving|libelle|concepto|narrati|particulars|\bname$|摘要|内容|описание/,
     /details|buchungstext|^te[xk]s?t$|historico|^transaction$/,
@@ -57,10 +59,15 @@ export const HEADER_PATTERNS: Record<ColumnRole, RegExp[]> = {
 /** A brokerage file has a column for each. */
 export const INVESTMENT_HEADER_PATTERNS = [/\b(symbol|ticker|isin|cusip|instrument)\b/, /\b(quantity|shares|units)\b/];
 
-const OUTFLOW_PATTERN =
-  /^(d|dr|db|dbit|s|af|out|soll|debet|debito|cargo|expense|sale|check|cheque|fee|charge|atm|pos)$|\b(debit|withdrawal|purchase)\b/;
-const INFLOW_PATTERN =
-  /^(c|cr|crdt|h|bij|in|haben|credito|abono|income|dep|dslip)$|\b(credit(?! card)|deposit|refund|return)\b/;
+const DEBIT_MARK_PATTERN = /^(d|dr|db|dbit|debit|debet|debito|s|soll|af|out|cargo)$/;
+const CREDIT_MARK_PATTERN = /^(c|cr|crdt|credit|credito|h|haben|bij|in|abono)$/;
+const OUTFLOW_TYPE_PATTERN = /^(expense|sale|check|cheque|fee|atm|pos)$|\b(debit|withdrawal|purchase)\b/;
+const INFLOW_TYPE_PATTERN = /^(income|dep|dslip)$|\b(credit(?! card)|deposit|refund|return)\b/;
+
+/** Returns whether text is a debit or credit indicator, as opposed to a transaction type that implies one. */
+export function isDirectionMark(text: string): boolean {
+  return [DEBIT_MARK_PATTERN, CREDIT_MARK_PATTERN].some((pattern) => pattern.test(toKeywords(text)));
+}
 
 /** Returns the direction that a cell of a type column states. `Payment` states none: it is money in on a card. */
 export function parseDirectionWord(text: string): Direction | null {
@@ -68,12 +75,13 @@ export function parseDirectionWord(text: string): Direction | null {
   if (text === '+') return 'inflow';
   if (text === '-') return 'outflow';
   const keywords = toKeywords(text);
-  if (INFLOW_PATTERN.test(keywords)) return 'inflow';
-  return OUTFLOW_PATTERN.test(keywords) ? 'outflow' : null;
+  if (CREDIT_MARK_PATTERN.test(keywords) || INFLOW_TYPE_PATTERN.test(keywords)) return 'inflow';
+  return DEBIT_MARK_PATTERN.test(keywords) || OUTFLOW_TYPE_PATTERN.test(keywords) ? 'outflow' : null;
 }
 
 export const PENDING_PATTERN =
-  /^(pending|processing|authori[sz](ed|ation)|(on )?hold|vorgemerkt|en attente|pendiente)\b/;
+  /^(pending|processing|authori[sz](ed|ation)|(on )?hold|en attente|pendiente)\b|\b(pending|vorgemerkt)$/;
+export const POSTED_PATTERN = /\b(posted|booked|completed|gebucht)$/;
 export const DECLINED_PATTERN = /^(declined|denied|failed|rejected|reverted|cancell?ed)$/;
 export const TRUE_PATTERN = /^(true|yes|y|1|pending)$/;
 export const OPENING_BALANCE_PATTERN =

@@ -34,11 +34,14 @@ const ROLE_LABELS: Record<ColumnRole, string> = {
   pending: 'Pending',
   currency: 'Currency',
   account: 'Account',
+  payer: 'Payer',
+  postingDate: 'Posting date',
 };
 const MAIN_ROLES: ColumnRole[] = ['date', 'payee', 'amount', 'debit', 'credit'];
 // prettier-ignore
 const OPTIONAL_ROLES: ColumnRole[] = [
   'memo', 'checkNumber', 'category', 'balance', 'direction', 'fee', 'status', 'pending', 'currency', 'account',
+  'payer', 'postingDate',
 ];
 
 function describeMissingColumn(columns: ColumnIndexes): string | undefined {
