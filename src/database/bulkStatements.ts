@@ -3,7 +3,7 @@ import type { Database, Tables } from './tables';
 
 /**
  * Inserts rows in array order with one statement. Every row must have the keys of the first.
- * On Hermes, one JSON parameter is about 18 times as fast to build as Kysely's values().
+ * On Hermes, one JSON parameter is far cheaper to build than Kysely's values().
  */
 export async function insertRows<Table extends keyof Tables>(
   database: Database,
@@ -13,10 +13,11 @@ export async function insertRows<Table extends keyof Tables>(
   const [firstRow] = rows;
   if (firstRow === undefined) return;
   const columns = Object.keys(firstRow);
+  const valueRows = rows.map((row: Record<string, unknown>) => columns.map((column) => row[column]));
   await sql`
     INSERT INTO ${sql.table(table)} (${sql.join(columns.map((column) => sql.id(column)))})
-    SELECT ${sql.join(columns.map((column) => sql`value ->> ${sql.lit(column)}`))}
-    FROM jsonb_each(${JSON.stringify(rows)})
+    SELECT ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(`$[${index}]`)}`))}
+    FROM jsonb_each(${JSON.stringify(valueRows)})
   `.execute(database);
 }
 
