@@ -73,6 +73,20 @@ export const RECURRING_SCENARIOS: Record<string, Scenario> = {
     await captureState('empty');
   },
 
+  async 'recurring-extreme'(app, captureState) {
+    await app.open({ data: 'extreme', locale: 'de-DE', currency: 'EUR' });
+    await app.pressControls(/^Wellington-Montgomery/, 'Recurring', 'Add recurring transaction');
+    await app.enterAmount('999999999');
+    await app.enterPayee('Metropolitan Water and Sewerage Services');
+    await app.pressControls(/^Frequency/, 'Yearly');
+    await captureState('form');
+    await app.pressControls(/^Frequency/, 'Every two weeks', 'Save');
+    await app.getControl(/^Options for/).waitFor();
+    await captureState('list');
+    await app.pressControls('Back', /^Warning/);
+    await captureState('upcoming');
+  },
+
   async posting(app, captureState) {
     await app.open({ data: 'sample' });
     await app.open({ data: 'sample', today: '2027-02-12', fail: 'database:full' });

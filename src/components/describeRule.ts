@@ -15,11 +15,15 @@ export const FREQUENCY_LABELS: Record<Frequency, string> = {
   yearly: 'Yearly',
 };
 
+/** Returns the name of the side of a transfer that is not accountId, or an empty string for another kind. */
+export function useOtherAccountName(rule: RuleInput, accountId: string): string {
+  return useAccount(accountId === rule.peerAccountId ? rule.accountId : rule.peerAccountId)?.name ?? '';
+}
+
 /** Returns the payee that the rule's rows have in accountId, which can be either side of a transfer. */
 export function useRuleTitle(rule: RuleInput, accountId: string): string {
-  const isPeerSide = accountId === rule.peerAccountId;
-  const otherAccountName = useAccount(isPeerSide ? rule.accountId : rule.peerAccountId)?.name ?? '';
-  return isPeerSide ? otherAccountName : rule.payeeName || otherAccountName;
+  const otherAccountName = useOtherAccountName(rule, accountId);
+  return accountId === rule.peerAccountId ? otherAccountName : rule.payeeName || otherAccountName;
 }
 
 export function useRuleAppearance({ kind, categoryId, splits }: RuleInput): TagProps {

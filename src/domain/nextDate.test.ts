@@ -21,7 +21,19 @@ test('getNextDateAfterSave does not repeat an occurrence that was shifted to tod
   const schedule = { ...createSchedule('monthly', '2026-03-14'), weekendShift: 'next_monday' as const };
   const stored = { ...schedule, nextDate: '2026-04-14', isActive: true };
 
-  expect(getNextDateAfterSave(createSchedule('monthly', '2026-03-16'), stored, '2026-03-16')).toBe('2026-04-16');
+  expect(getNextDateAfterSave(createSchedule('weekly', '2026-03-16'), stored, '2026-03-16')).toBe('2026-03-23');
+});
+
+test('getNextDateAfterSave does not repeat the month of a rule that moves to a later day', () => {
+  const stored = { ...createSchedule('monthly', '2026-01-01'), nextDate: '2026-04-01', isActive: true };
+
+  expect(getNextDateAfterSave(createSchedule('monthly', '2026-01-05'), stored, '2026-03-03')).toBe('2026-04-05');
+});
+
+test('getNextDateAfterSave restarts on a startDate that moves to the future', () => {
+  const stored = { ...createSchedule('monthly', '2026-03-01'), nextDate: '2026-04-01', isActive: true };
+
+  expect(getNextDateAfterSave(createSchedule('monthly', '2026-03-05'), stored, '2026-03-03')).toBe('2026-03-05');
 });
 
 test('getNextDateAfterSave keeps a skipped occurrence skipped across a pause', () => {

@@ -1,6 +1,12 @@
-import { countDaysBetween, type IsoDate } from './dates';
+import { countDaysBetween, getMonthKey, getMonthRange, type IsoDate } from './dates';
 import { getNextDateFrom, type ScheduleCursor } from './occurrences';
-import { applyWeekendShift, getScheduledDateAfter, getScheduledDateOnOrAfter, type Schedule } from './schedule';
+import {
+  applyWeekendShift,
+  getScheduledDateAfter,
+  getScheduledDateOnOrAfter,
+  hasMonthlyPattern,
+  type Schedule,
+} from './schedule';
 
 /** The fields that determine the scheduled dates. */
 const TIMING_FIELDS = ['frequency', 'startDate', 'anchorDay', 'secondAnchorDay', 'monthlyPattern'] as const;
@@ -10,6 +16,29 @@ function isDateConsumed(cursor: ScheduleCursor, date: IsoDate): boolean {
   if (date < cursor.nextDate && getScheduledDateOnOrAfter(cursor, date) === date) return true;
   const scheduledDate = getNextDateFrom({ ...cursor, nextDate: cursor.startDate }, date);
   return scheduledDate < cursor.nextDate && applyWeekendShift(scheduledDate, cursor.weekendShift) === date;
+}
+
+/** True if schedule has the months of stored, and can differ only in the day within each. */
+function hasSameMonths(schedule: Schedule, stored: Schedule): boolean {
+  return (
+    hasMonthlyPattern(schedule.frequency) &&
+    schedule.frequency === stored.frequency &&
+    getMonthKey(schedule.startDate) === getMonthKey(stored.startDate)
+  );
+}
+
+function getNextDateAfterTimingChange(schedule: Schedule, stored: ScheduleCursor, today: IsoDate): IsoDate {
+  // A running rule that moves to a later day must not post a second time in the current month.
+  const isDayMoved = hasSameMonths(schedule, stored) && schedule.startDate <= today;
+  const earliestDate = isDayMoved ? getMonthRange(stored.nextDate).from : schedule.startDate;
+  let nextDate = getNextDateFrom({ ...schedule, nextDate: earliestDate }, today);
+  while (
+    isDateConsumed(stored, nextDate) ||
+    isDateConsumed(stored, applyWeekendShift(nextDate, schedule.weekendShift))
+  ) {
+    nextDate = getScheduledDateAfter(schedule, nextDate);
+  }
+  return nextDate;
 }
 
 /**
@@ -22,17 +51,9 @@ export function getNextDateAfterSave(
   today: IsoDate,
 ): IsoDate {
   if (stored === null) return getScheduledDateOnOrAfter(schedule, schedule.startDate);
-  if (TIMING_FIELDS.every((field) => schedule[field] === stored[field])) {
-    return stored.isActive ? stored.nextDate : getNextDateFrom({ ...schedule, nextDate: stored.nextDate }, today);
-  }
-  let nextDate = getNextDateFrom({ ...schedule, nextDate: schedule.startDate }, today);
-  while (
-    isDateConsumed(stored, nextDate) ||
-    isDateConsumed(stored, applyWeekendShift(nextDate, schedule.weekendShift))
-  ) {
-    nextDate = getScheduledDateAfter(schedule, nextDate);
-  }
-  return nextDate;
+  const hasTimingChanged = TIMING_FIELDS.some((field) => schedule[field] !== stored[field]);
+  if (hasTimingChanged) return getNextDateAfterTimingChange(schedule, stored, today);
+  return stored.isActive ? stored.nextDate : getNextDateFrom({ ...schedule, nextDate: stored.nextDate }, today);
 }
 
 /**

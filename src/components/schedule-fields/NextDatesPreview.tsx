@@ -4,8 +4,8 @@ import { getNextDateFrom, listOccurrences, type ScheduleCursor } from '../../dom
 import { useFormatter } from '../../state/FormatterProvider';
 import { useToday } from '../../state/TodayProvider';
 import { Box } from '../../ui/Box';
-import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { useIsHeightCompact } from '../../ui/useIsHeightCompact';
 
 const PREVIEW_DATE_COUNT = 3;
 
@@ -13,28 +13,34 @@ const PREVIEW_DATE_COUNT = 3;
 export function NextDatesPreview({ cursor }: { cursor: ScheduleCursor }): ReactNode {
   const today = useToday();
   const { formatDate } = useFormatter();
+  const isCompact = useIsHeightCompact();
   const nextDate = getNextDateFrom(cursor, addDays(today, 1));
   const dates = listOccurrences({ ...cursor, nextDate }, PREVIEW_DATE_COUNT).map(({ date }) => date);
-  const dateStyle = dates.every((date) => getYear(date) === getYear(today)) ? 'weekdayMonthDay' : 'monthDayYear';
-  const labels = dates.length > 0 ? dates.map((date) => formatDate(date, dateStyle)) : ['None before the end date'];
+  const hasWeekdays = !isCompact && dates.every((date) => getYear(date) === getYear(today));
+  const dateLabels = dates.map((date) => formatDate(date, hasWeekdays ? 'weekdayMonthDay' : undefined));
+  const labels = dateLabels.length > 0 ? dateLabels : ['None before the end date'];
   return (
-    <Section title="Next dates">
-      <Box flexDirection="row" flexWrap="wrap" gap="xs">
-        {labels.map((label, index) => (
-          <Box
-            key={index}
-            flexGrow={1}
-            paddingHorizontal="xs"
-            paddingVertical="m"
-            borderRadius="control"
-            backgroundColor="accentFill"
-          >
-            <Text variant="label" color="accent" textAlign="center">
-              {label}
-            </Text>
-          </Box>
-        ))}
+    <Box
+      accessible
+      role="group"
+      aria-label={`Next dates: ${labels.join('; ')}`}
+      flexDirection="row"
+      flexWrap="wrap"
+      alignItems="center"
+      gap="xs"
+    >
+      <Box paddingHorizontal="xs">
+        <Text variant="note" color="textSecondary">
+          Next
+        </Text>
       </Box>
-    </Section>
+      {labels.map((label, index) => (
+        <Box key={index} flexGrow={1} padding="xs" borderRadius="small" backgroundColor="accentFill">
+          <Text variant="note" color="accent" textAlign="center">
+            {label}
+          </Text>
+        </Box>
+      ))}
+    </Box>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Box } from '../../ui/Box';
 import { Footer } from '../../ui/Footer';
@@ -13,18 +13,23 @@ import { AmountKeypad } from './AmountKeypad';
 import { FormExitProvider } from './FormExitProvider';
 import { KindControl } from './KindControl';
 
-const HideKeypadContext = createContext<(() => void) | null>(null);
+const KeypadContext = createContext<{ isKeypadVisible: boolean; hideKeypad: () => void } | null>(null);
 
 /** Returns a function that hides the keypad until the user taps the amount. */
 export function useHideKeypad(): () => void {
-  return useRequiredContext(HideKeypadContext, 'HideKeypadContext');
+  return useRequiredContext(KeypadContext, 'KeypadContext').hideKeypad;
+}
+
+export function useIsKeypadVisible(): boolean {
+  return useRequiredContext(KeypadContext, 'KeypadContext').isKeypadVisible;
 }
 
 interface TemplateFormLayoutProps {
   /** Shown where large text moves the kind control out of the header. */
   title: string;
   menuButton: ReactNode;
-  saveButton: ReactNode;
+  /** Save, and anything that stays in view above it. */
+  footer: ReactNode;
   isKeypadInitiallyVisible?: boolean;
   children: ReactNode;
 }
@@ -33,13 +38,13 @@ interface TemplateFormLayoutProps {
 export function TemplateFormLayout({
   title,
   menuButton,
-  saveButton,
+  footer,
   isKeypadInitiallyVisible = true,
   children,
 }: TemplateFormLayoutProps): ReactNode {
   const { isLargeText } = useTheme();
   const [isKeypadVisible, setIsKeypadVisible] = useState(isKeypadInitiallyVisible);
-  const hideKeypad = useCallback(() => setIsKeypadVisible(false), []);
+  const keypad = useMemo(() => ({ isKeypadVisible, hideKeypad: () => setIsKeypadVisible(false) }), [isKeypadVisible]);
   const { hideSnackbar } = useSnackbar();
   // A snackbar from the previous screen would cover the keypad.
   useEffect(() => hideSnackbar(), [hideSnackbar]);
@@ -50,7 +55,7 @@ export function TemplateFormLayout({
   }
 
   return (
-    <HideKeypadContext value={hideKeypad}>
+    <KeypadContext value={keypad}>
       <FormExitProvider>
         <Screen>
           <ScreenHeader title={isLargeText ? title : <KindControl />} exitKind="close" action={menuButton} />
@@ -63,10 +68,10 @@ export function TemplateFormLayout({
           </ScrollContent>
           <Footer>
             {isKeypadVisible && <AmountKeypad />}
-            {saveButton}
+            {footer}
           </Footer>
         </Screen>
       </FormExitProvider>
-    </HideKeypadContext>
+    </KeypadContext>
   );
 }

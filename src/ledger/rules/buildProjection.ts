@@ -14,7 +14,7 @@ export type UpcomingEntry = EntrySource & { date: IsoDate; effectMinor: number }
 /** balanceMinor is the balance after the entry. */
 export type ProjectedEntry = UpcomingEntry & { balanceMinor: number };
 
-export interface BalancePoint {
+interface BalancePoint {
   date: IsoDate;
   balanceMinor: number;
 }

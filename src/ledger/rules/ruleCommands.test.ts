@@ -3,6 +3,7 @@ import { buildRuleInput, createCheckingLedger, getRegisterDates, insertRule } fr
 import { createSchedule } from '../../domain/schedule';
 import { archiveAccount, deleteAccount } from '../accounts/accountCommands';
 import type { LedgerContext } from '../LedgerContext';
+import { getRecentPayees } from '../payees/payeeSuggestions';
 import { postDueOccurrences } from './posting';
 import { deleteRule, pauseRule, resumeRule, saveRecurringTransaction, saveRule } from './ruleCommands';
 import { getRules } from './ruleQueries';
@@ -35,6 +36,14 @@ test('a repeated saveRule adds no second rule or row', async () => {
 
   expect(await getRules(context.database)).toHaveLength(1);
   expect(await getRegisterDates(context, accountId)).toEqual(['2026-03-15']);
+});
+
+test('saveRule records the payee for autocomplete', async () => {
+  const { context, accountId } = await createCheckingLedger();
+
+  await saveRule(context, buildRuleInput(context, { accountId, payeeName: 'Gym', amountMinor: 42_00 }));
+
+  expect(await getRecentPayees(context.database, 'expense')).toMatchObject([{ name: 'Gym', lastAmountMinor: 42_00 }]);
 });
 
 test('saveRule posts nothing for an inactive rule', async () => {

@@ -5,14 +5,14 @@ import type { Schedule } from '../../domain/schedule';
 import type { TransactionInput } from '../../domain/transaction';
 import type { LedgerContext } from '../LedgerContext';
 import { runCommand } from '../runCommand';
-import { writeTransaction } from '../transactions/transactionCommands';
+import { recordPayee, writeTransaction } from '../transactions/transactionCommands';
 import { getTransaction } from '../transactions/transactionQueries';
 import type { ScheduledOccurrence } from './getScheduledOccurrences';
 import { writeDueOccurrences } from './posting';
 import { findRule, getRule } from './ruleQueries';
 import { linkTransactionToRule, writeRule } from './ruleRecords';
 
-export interface RuleSaveResult {
+interface RuleSaveResult {
   /** As stored after posting. */
   rule: RecurringRule;
   postedOccurrences: ScheduledOccurrence[];
@@ -32,6 +32,7 @@ async function writeAndPostRule(
 export function saveRule(context: LedgerContext, input: RuleInput): Promise<RuleSaveResult> {
   return runCommand(context, async (database) => {
     const nextDate = getNextDateAfterSave(input, await findRule(database, input.id), context.clock.getToday());
+    await recordPayee(context, database, input);
     return writeAndPostRule(context, database, { ...input, nextDate });
   });
 }

@@ -38,7 +38,7 @@ export function PostingTask(): ReactNode {
 
   function reportFailure(): void {
     showSnackbar({
-      message: 'Your recurring transactions couldn’t be added. None is lost.',
+      message: 'Couldn’t add the recurring transactions that are due.',
       action: { label: 'Retry', onPress: startPosting },
     });
   }

@@ -36,7 +36,7 @@ export function RecurringListScreen({ route }: StaticScreenProps<{ accountId: st
         title="Recurring"
         action={<IconButton icon={Plus} label="Add recurring transaction" onPress={openNewRule} />}
       />
-      <Box flexDirection="row" justifyContent="center" paddingHorizontal="l">
+      <Box flexDirection="row" justifyContent="center" paddingHorizontal="l" paddingBottom="s">
         <Chip label={filterLabel} accessibilityLabel={`Account, ${filterLabel}`} hasMenu onPress={filterSheet.open} />
       </Box>
       {rules === undefined && <QueryFallback query={query} />}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useRuleTitle } from '../../components/describeRule';
-import type { RecurringRule } from '../../domain/recurringRule';
+import { useOtherAccountName } from '../../components/describeRule';
+import { getRuleEffectMinor, type RecurringRule } from '../../domain/recurringRule';
 import { ActionSheet } from '../../ui/overlays/ActionSheet';
 import { useDeleteRuleAction } from './useDeleteRuleAction';
 import { useNextOccurrenceActions } from './useNextOccurrenceActions';
@@ -19,7 +19,9 @@ interface RuleActionSheetProps {
 
 export function RuleActionSheet({ rule, accountId, hasOccurrenceActions, onClose }: RuleActionSheetProps): ReactNode {
   const navigation = useNavigation();
-  const title = useRuleTitle(rule, accountId);
+  const otherAccountName = useOtherAccountName(rule, accountId);
+  const preposition = getRuleEffectMinor(rule, accountId) > 0 ? 'from' : 'to';
+  const title = rule.kind === 'transfer' ? `Transfer ${preposition} ${otherAccountName}` : rule.payeeName;
   const occurrenceActions = useNextOccurrenceActions(rule, title);
   const pauseAction = usePauseAction(rule, title);
   const deleteAction = useDeleteRuleAction(rule.id);

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { ScheduleFields } from '../../components/schedule-fields/ScheduleFields';
 import { AccountSelector } from '../../components/transaction-fields/AccountSelector';
 import { CategoryOrAccountRow } from '../../components/transaction-fields/CategoryOrAccountRow';
 import { useProvidedFormExit } from '../../components/transaction-fields/FormExitProvider';
@@ -11,9 +12,11 @@ import { TemplateFormLayout } from '../../components/transaction-fields/Template
 import { TemplateMenu } from '../../components/transaction-fields/TemplateMenu';
 import type { RecurringRule } from '../../domain/recurringRule';
 import { useFormatter } from '../../state/FormatterProvider';
+import { Box } from '../../ui/Box';
 import { RowGroup } from '../../ui/RowGroup';
+import { ActiveSwitch } from './ActiveSwitch';
 import { createRuleFormSchema, toRuleFormValues } from './ruleFormSchema';
-import { RuleCatchUpNotice, RuleScheduleFields } from './RuleScheduleFields';
+import { RulePreview } from './RulePreview';
 import { SaveRuleButton } from './SaveRuleButton';
 import { useDeleteRuleAction } from './useDeleteRuleAction';
 
@@ -23,28 +26,30 @@ export function RuleForm({ initialRule, isNew }: { initialRule: RecurringRule; i
     defaultValues: toRuleFormValues(initialRule, formatter.currency),
     resolver: zodResolver(createRuleFormSchema(formatter)),
   });
-  const storedRule = isNew ? null : initialRule;
   return (
     <FormProvider {...form}>
       <TemplateFormLayout
         title="Recurring"
         isKeypadInitiallyVisible={isNew}
         menuButton={<RuleMenu ruleId={initialRule.id} isNew={isNew} />}
-        saveButton={
+        footer={
           <>
-            <RuleCatchUpNotice storedRule={storedRule} />
+            <RulePreview initialRule={initialRule} isNew={isNew} />
             <SaveRuleButton />
           </>
         }
       >
-        <AccountSelector />
+        <AccountSelector detail="Recurring" />
         <RefundNotice />
         <RowGroup inset="icon">
           <PayeeRow />
           <CategoryOrAccountRow />
           <MemoRow />
         </RowGroup>
-        <RuleScheduleFields storedRule={storedRule} />
+        <Box gap="m" paddingTop="s">
+          <ScheduleFields hasStartDate />
+          <ActiveSwitch isNew={isNew} />
+        </Box>
       </TemplateFormLayout>
     </FormProvider>
   );

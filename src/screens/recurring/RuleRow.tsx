@@ -39,14 +39,14 @@ export function RuleRow({ rule, accountId, onOpenMenu }: RuleRowProps): ReactNod
   const accountName = useAccount(accountId === null ? rule.accountId : null)?.name;
   const hasTile = useHasRuleTile();
   const effectMinor = getRuleEffectMinor(rule, accountId ?? rule.accountId);
-  const subtitle = [FREQUENCY_LABELS[rule.frequency], accountName].filter(Boolean).join(' · ');
+  const details = [FREQUENCY_LABELS[rule.frequency], accountName].filter((text) => text !== undefined);
   const nextDateText = formatRelativeDate(getNextPostingDate(rule));
   const statusText = rule.isActive ? `next ${nextDateText}` : getRuleStatus(rule);
   return (
     <Box flexDirection="row">
       <Touchable
         role="button"
-        aria-label={[title, formatSignedMoney(effectMinor), subtitle, statusText].join(', ')}
+        aria-label={[title, formatSignedMoney(effectMinor), ...details, statusText].join(', ')}
         onPress={() => navigation.navigate('RecurringForm', { ruleId: rule.id })}
         onLongPress={onOpenMenu}
         flex={1}
@@ -56,7 +56,8 @@ export function RuleRow({ rule, accountId, onOpenMenu }: RuleRowProps): ReactNod
         <RowContent
           title={title}
           titleColor={rule.isActive ? 'text' : 'textSecondary'}
-          subtitle={subtitle}
+          subtitle={details.join('\n')}
+          subtitleLineCount={2}
           leading={
             hasTile && <IconTile icon={appearance.icon} tone={rule.isActive ? appearance.tone : 'slate'} size="small" />
           }

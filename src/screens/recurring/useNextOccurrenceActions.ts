@@ -27,10 +27,10 @@ export function useNextOccurrenceActions(rule: RecurringRule, title: string): Sh
   }
 
   const posting = useLedgerMutation(postNextOccurrence, {
-    onSuccess: (advance) => reportAdvance(advance, `Added ${title} to your register`),
+    onSuccess: (advance) => reportAdvance(advance, `${title} added to your register`),
   });
   const skipping = useLedgerMutation(skipNextOccurrence, {
-    onSuccess: (advance) => reportAdvance(advance, `Skipped ${title} on ${dateText}`),
+    onSuccess: (advance) => reportAdvance(advance, `${title} skipped for ${dateText}`),
   });
 
   return [

@@ -12,10 +12,11 @@ import { useSnackbar } from '../../ui/overlays/SnackbarProvider';
 export function usePauseAction(rule: RecurringRule, title: string): SheetAction {
   const formatter = useFormatter();
   const { showSnackbar } = useSnackbar();
-  const pausing = useLedgerMutation(pauseRule, { onSuccess: () => showSnackbar({ message: `Paused ${title}` }) });
+  const pausing = useLedgerMutation(pauseRule, { onSuccess: () => showSnackbar({ message: `${title} paused` }) });
   const resuming = useLedgerMutation(resumeRule, {
     onSuccess(result) {
-      const outcome = result.postedOccurrences.length > 0 ? `Resumed ${title} and added today’s.` : `Resumed ${title}.`;
+      const outcome =
+        result.postedOccurrences.length > 0 ? `${title} resumed and added for today.` : `${title} resumed.`;
       showSnackbar({ message: `${outcome} ${describeNextPosting(result.rule, formatter)}` });
     },
   });

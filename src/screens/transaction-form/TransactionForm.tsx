@@ -12,7 +12,7 @@ import { RowGroup } from '../../ui/RowGroup';
 import { BalancePreview } from './BalancePreview';
 import { DateAndCheckRow } from './DateAndCheckRow';
 import { MakeRecurringRow } from './MakeRecurringRow';
-import { RecurrenceCatchUpNotice, RecurrenceFields } from './RecurrenceFields';
+import { RecurrenceFields, RecurrencePreview } from './RecurrenceFields';
 import { RuleLinkRow } from './RuleLinkRow';
 import { SaveTransactionButton } from './SaveTransactionButton';
 import { createTransactionFormSchema, toTransactionFormValues } from './transactionFormSchema';
@@ -39,9 +39,9 @@ export function TransactionForm({ initialInput, isNew, recurringId }: Transactio
       <TemplateFormLayout
         title={isNew ? 'New transaction' : 'Edit transaction'}
         menuButton={<TransactionMenu storedInput={storedInput} />}
-        saveButton={
+        footer={
           <>
-            <RecurrenceCatchUpNotice isNew={isNew} />
+            <RecurrencePreview isNew={isNew} />
             <SaveTransactionButton isNew={isNew} />
           </>
         }

@@ -59,7 +59,7 @@ function NothingUpcomingState({ accountId, dayCount }: { accountId: string; dayC
       <EmptyState
         icon={CalendarClock}
         title={`Nothing in the next ${dayCount} days`}
-        message="Recurring and future-dated transactions show here, each with the balance it will leave."
+        message="Add your pay and regular bills to see where your balance is heading."
       >
         <Button label="Add a bill or deposit" onPress={() => navigation.navigate('RecurringForm', { accountId })} />
       </EmptyState>

@@ -28,7 +28,7 @@ export function UpcomingSummary({ account }: { account: Account }): ReactNode {
       {overdraftDate === null ? (
         <SummaryCard title={title} projection={projection} />
       ) : (
-        <OverdraftCard title={`${title} · May be overdrawn on ${formatDate(overdraftDate)}`} projection={projection} />
+        <OverdraftCard title={`May be overdrawn on ${formatDate(overdraftDate)}`} projection={projection} />
       )}
     </Box>
   );
