@@ -10,7 +10,7 @@ test('acceptance 5: a monthly rule from three months ago posts four uncleared ro
   await app.pressControls(/^Start date/, 'Previous month', 'Previous month', 'Previous month', 'Wednesday, October 21');
   await expect(app.getText('Adds 4 transactions now')).toBeVisible();
   await app.pressControls('Save');
-  await expect(app.getText('Added 4 transactions. Next on Feb 21.')).toBeVisible();
+  await expect(app.getText('Added 4 transactions · Next on Feb 21')).toBeVisible();
 
   await app.open({ today: '2027-01-21' });
 

@@ -29,7 +29,7 @@ export const RECURRING_SCENARIOS: Record<string, Scenario> = {
     await captureState('new');
     await app.pressControls(/^Start date/, 'Previous month', 'Tuesday, December 15', /^Day,/);
     await captureState('pattern-sheet');
-    await app.pressControls('Third Tuesday', /^Frequency/);
+    await app.pressControls('Third Tuesday', /^Repeat,/);
     await captureState('frequency-sheet');
     await app.pressControls('Twice a month', /^Second day/);
     await captureState('day-sheet');
@@ -49,7 +49,7 @@ export const RECURRING_SCENARIOS: Record<string, Scenario> = {
     await captureState('off');
     await app.pressControls('Make recurring');
     await captureState('on');
-    await app.pressControls(/^Frequency/, 'Weekly', 'Save');
+    await app.pressControls(/^Repeat,/, 'Weekly', 'Save');
     await app.getControl(/^Warning/).waitFor();
     await captureState('overdraft-accounts');
     await app.pressControls(/^Everyday Checking, Balance/);
@@ -78,9 +78,9 @@ export const RECURRING_SCENARIOS: Record<string, Scenario> = {
     await app.pressControls(/^Wellington-Montgomery/, 'Recurring', 'Add recurring transaction');
     await app.enterAmount('999999999');
     await app.enterPayee('Metropolitan Water and Sewerage Services');
-    await app.pressControls(/^Frequency/, 'Yearly');
+    await app.pressControls(/^Repeat,/, 'Yearly');
     await captureState('form');
-    await app.pressControls(/^Frequency/, 'Every two weeks', 'Save');
+    await app.pressControls(/^Repeat,/, 'Every two weeks', 'Save');
     await app.getControl(/^Options for/).waitFor();
     await captureState('list');
     await app.pressControls('Back', /^Warning/);

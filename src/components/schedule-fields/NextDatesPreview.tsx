@@ -20,22 +20,22 @@ export function NextDatesPreview({ cursor }: { cursor: ScheduleCursor }): ReactN
   const dateLabels = dates.map((date) => formatDate(date, hasWeekdays ? 'weekdayMonthDay' : undefined));
   const labels = dateLabels.length > 0 ? dateLabels : ['None before the end date'];
   return (
-    <Box
-      accessible
-      role="group"
-      aria-label={`Next dates: ${labels.join('; ')}`}
-      flexDirection="row"
-      flexWrap="wrap"
-      alignItems="center"
-      gap="xs"
-    >
-      <Box paddingHorizontal="xs">
+    <Box accessible role="group" aria-label={`Next dates: ${labels.join('; ')}`} flexDirection="row" gap="xs">
+      <Box justifyContent="center" paddingHorizontal="xs">
         <Text variant="note" color="textSecondary">
           Next
         </Text>
       </Box>
       {labels.map((label, index) => (
-        <Box key={index} flexGrow={1} padding="xs" borderRadius="small" backgroundColor="accentFill">
+        <Box
+          key={index}
+          flex={1}
+          justifyContent="center"
+          paddingHorizontal="xxs"
+          paddingVertical="xs"
+          borderRadius="small"
+          backgroundColor="accentFill"
+        >
           <Text variant="note" color="accent" textAlign="center">
             {label}
           </Text>

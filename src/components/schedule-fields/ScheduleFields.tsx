@@ -25,7 +25,7 @@ export function ScheduleFields({ hasStartDate }: ScheduleFieldsProps): ReactNode
     <RowGroup inset="icon">
       <ChoiceRow
         icon={CalendarSync}
-        label="Frequency"
+        label="Repeat"
         sheetTitle="Frequency"
         choices={FREQUENCIES}
         getLabel={(frequency) => FREQUENCY_LABELS[frequency]}

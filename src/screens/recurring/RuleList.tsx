@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { GroupedCardList } from '../../components/GroupedCardList';
+import { useHasRowIcon } from '../../components/useHasRowIcon';
 import { getNextPostingDate, getRuleStatus, type RecurringRule, type RuleStatus } from '../../domain/recurringRule';
 import { compareText } from '../../domain/text';
 import { MonthlyAveragesCard } from './MonthlyAveragesCard';
 import { RuleActionSheet } from './RuleActionSheet';
-import { RuleRow, useHasRuleTile } from './RuleRow';
+import { RuleRow } from './RuleRow';
 
 const STATUS_ORDER: RuleStatus[] = ['active', 'paused', 'ended'];
 const STATUS_TITLES: Record<RuleStatus, string> = { active: 'Active', paused: 'Paused', ended: 'Ended' };
@@ -24,7 +25,7 @@ interface RuleListProps {
 
 export function RuleList({ rules, accountId }: RuleListProps): ReactNode {
   const [menuRule, setMenuRule] = useState<RecurringRule | null>(null);
-  const hasTile = useHasRuleTile();
+  const hasIcon = useHasRowIcon();
   return (
     <>
       <GroupedCardList
@@ -32,7 +33,7 @@ export function RuleList({ rules, accountId }: RuleListProps): ReactNode {
         getGroupTitle={(rule) => STATUS_TITLES[getRuleStatus(rule)]}
         getKey={(rule) => rule.id}
         renderRow={(rule) => <RuleRow rule={rule} accountId={accountId} onOpenMenu={() => setMenuRule(rule)} />}
-        inset={hasTile ? 'smallTile' : 'text'}
+        inset={hasIcon ? 'smallTile' : 'text'}
         header={<MonthlyAveragesCard rules={rules} accountId={accountId} />}
       />
       {menuRule && (

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { FREQUENCY_LABELS, useRuleAppearance, useRuleTitle } from '../../components/describeRule';
+import { useHasRowIcon } from '../../components/useHasRowIcon';
 import { getNextPostingDate, getRuleEffectMinor, getRuleStatus, type RecurringRule } from '../../domain/recurringRule';
 import { useFormatter } from '../../state/FormatterProvider';
 import { useAccount } from '../../state/useAccounts';
@@ -13,16 +13,7 @@ import { IconTile } from '../../ui/IconTile';
 import { RowContent } from '../../ui/RowContent';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme/createTheme';
-import { useTheme } from '../../ui/theme/useTheme';
 import { Touchable } from '../../ui/Touchable';
-
-const MIN_WINDOW_WIDTH_FOR_TILE = 360;
-
-/** False where the text of a row needs the width of its category tile. */
-export function useHasRuleTile(): boolean {
-  const { width } = useWindowDimensions();
-  return !useTheme().isLargeText && width >= MIN_WINDOW_WIDTH_FOR_TILE;
-}
 
 interface RuleRowProps {
   rule: RecurringRule;
@@ -37,7 +28,7 @@ export function RuleRow({ rule, accountId, onOpenMenu }: RuleRowProps): ReactNod
   const title = useRuleTitle(rule, accountId ?? rule.accountId);
   const appearance = useRuleAppearance(rule);
   const accountName = useAccount(accountId === null ? rule.accountId : null)?.name;
-  const hasTile = useHasRuleTile();
+  const hasIcon = useHasRowIcon();
   const effectMinor = getRuleEffectMinor(rule, accountId ?? rule.accountId);
   const details = [FREQUENCY_LABELS[rule.frequency], accountName].filter((text) => text !== undefined);
   const nextDateText = formatRelativeDate(getNextPostingDate(rule));
@@ -59,7 +50,7 @@ export function RuleRow({ rule, accountId, onOpenMenu }: RuleRowProps): ReactNod
           subtitle={details.join('\n')}
           subtitleLineCount={2}
           leading={
-            hasTile && <IconTile icon={appearance.icon} tone={rule.isActive ? appearance.tone : 'slate'} size="small" />
+            hasIcon && <IconTile icon={appearance.icon} tone={rule.isActive ? appearance.tone : 'slate'} size="small" />
           }
           trailing={
             rule.isActive ? (

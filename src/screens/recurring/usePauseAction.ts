@@ -15,9 +15,8 @@ export function usePauseAction(rule: RecurringRule, title: string): SheetAction 
   const pausing = useLedgerMutation(pauseRule, { onSuccess: () => showSnackbar({ message: `${title} paused` }) });
   const resuming = useLedgerMutation(resumeRule, {
     onSuccess(result) {
-      const outcome =
-        result.postedOccurrences.length > 0 ? `${title} resumed and added for today.` : `${title} resumed.`;
-      showSnackbar({ message: `${outcome} ${describeNextPosting(result.rule, formatter)}` });
+      const outcome = result.postedOccurrences.length > 0 ? `${title} resumed and added for today` : `${title} resumed`;
+      showSnackbar({ message: `${outcome} · ${describeNextPosting(result.rule, formatter)}` });
     },
   });
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { GroupedCardList } from '../../components/GroupedCardList';
+import { useHasRowIcon } from '../../components/useHasRowIcon';
 import type { IsoDate } from '../../domain/dates';
 import type { RecurringRule } from '../../domain/recurringRule';
 import type { ProjectedEntry, Projection } from '../../ledger/rules/buildProjection';
@@ -19,6 +20,7 @@ export function UpcomingList({ projection }: { projection: Projection }): ReactN
   const navigation = useNavigation();
   const { formatDate } = useFormatter();
   const { firstWeekday } = useServices().locale;
+  const hasIcon = useHasRowIcon();
   const [menuOccurrence, setMenuOccurrence] = useState<{ rule: RecurringRule; scheduledDate: IsoDate } | null>(null);
   const { account, range, entries } = projection;
 
@@ -34,7 +36,7 @@ export function UpcomingList({ projection }: { projection: Projection }): ReactN
         getGroupTitle={({ date }) => getPeriodTitle(date, { today: range.from, firstWeekday, formatDate })}
         getKey={getEntryKey}
         renderRow={(entry) => <UpcomingRow entry={entry} accountId={account.id} onPress={() => openEntry(entry)} />}
-        inset="smallTile"
+        inset={hasIcon ? 'smallTile' : 'text'}
         header={<LowestBalanceCard projection={projection} />}
       />
       {menuOccurrence && (

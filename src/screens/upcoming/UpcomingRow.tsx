@@ -4,6 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { AmountText, BalanceText } from '../../components/AmountText';
 import { FREQUENCY_LABELS, useRuleTitle } from '../../components/describeRule';
+import { useHasRowIcon } from '../../components/useHasRowIcon';
 import type { RecurringRule } from '../../domain/recurringRule';
 import type { ProjectedEntry } from '../../ledger/rules/buildProjection';
 import { useFormatter } from '../../state/FormatterProvider';
@@ -40,6 +41,7 @@ interface EntryRowProps extends Omit<UpcomingRowProps, 'accountId'> {
 
 function EntryRow({ entry, icon, title, detail, onPress }: EntryRowProps): ReactNode {
   const { formatDate, formatMoney, formatSignedMoney } = useFormatter();
+  const hasIcon = useHasRowIcon();
   const { effectMinor, balanceMinor } = entry;
   const dateText = formatDate(entry.date, 'weekdayMonthDay');
   const spokenParts = [title, formatSignedMoney(effectMinor), dateText, detail, `balance ${formatMoney(balanceMinor)}`];
@@ -48,7 +50,8 @@ function EntryRow({ entry, icon, title, detail, onPress }: EntryRowProps): React
       title={title}
       titleLineCount={1}
       subtitle={`${dateText} · ${detail}`}
-      leading={<ScheduledMark icon={icon} />}
+      subtitleLineCount={2}
+      leading={hasIcon && <ScheduledMark icon={icon} />}
       trailing={
         <>
           <AmountText amountMinor={effectMinor} />

@@ -2,15 +2,20 @@ import { addDays, getMonthKey, getWeekday, type IsoDate } from '../../domain/dat
 import type { Projection } from '../../ledger/rules/buildProjection';
 import type { Formatter } from '../../state/FormatterProvider';
 
+/** Adds a word joiner after the minus sign, because a line can otherwise break between it and a currency symbol. */
+function preventSignBreak(moneyText: string): string {
+  return moneyText.replace('−', '−\u2060');
+}
+
 export function describeLowestBalance({ lowestPoint }: Projection, { formatMoney, formatDate }: Formatter): string {
-  return `Lowest balance ${formatMoney(lowestPoint.balanceMinor)} on ${formatDate(lowestPoint.date)}`;
+  return `Lowest balance ${preventSignBreak(formatMoney(lowestPoint.balanceMinor))} on ${formatDate(lowestPoint.date)}`;
 }
 
 export function describeEndingBalance(
   { endingBalanceMinor, range }: Projection,
   { formatMoney, formatDate }: Formatter,
 ): string {
-  return `Balance ${formatMoney(endingBalanceMinor)} by ${formatDate(range.to)}`;
+  return `Balance ${preventSignBreak(formatMoney(endingBalanceMinor))} by ${formatDate(range.to)}`;
 }
 
 interface PeriodOptions extends Pick<Formatter, 'formatDate'> {
