@@ -1,5 +1,5 @@
 import { useId, useState, type ReactNode } from 'react';
-import Svg, { Circle, ClipPath, Defs, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, ClipPath, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { Projection } from '../../ledger/rules/buildProjection';
 import { useFormatter } from '../../state/FormatterProvider';
 import { Box } from '../../ui/Box';
@@ -55,7 +55,7 @@ function ChartDrawing({ projection, width }: { projection: Projection; width: nu
         </LinearGradient>
         {zeroY !== null && (
           <ClipPath id={clipId}>
-            <Rect y={zeroY + LINE_WIDTH / 2} width={width} height={HEIGHT} />
+            <Path d={`M0 ${zeroY + LINE_WIDTH / 2} H${width} V${HEIGHT} H0 Z`} />
           </ClipPath>
         )}
       </Defs>
