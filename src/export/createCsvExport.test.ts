@@ -3,6 +3,7 @@ import { createTestContext } from '../../test/createTestContext';
 import { getCategoryId, insertAccount, insertExpense, insertIncome, insertTransfer } from '../../test/ledgerFixtures';
 import { archiveAccount } from '../ledger/accounts/accountCommands';
 import type { LedgerContext } from '../ledger/LedgerContext';
+import { getRecordsWithPeers, insertTransactionRecords } from '../ledger/transactions/transactionRecords';
 import { createCsvExport } from './createCsvExport';
 import { countExportRows, type ExportFilter } from './exportRows';
 
@@ -133,6 +134,19 @@ test('createCsvExport includes archived accounts', async () => {
   await archiveAccount(context, { accountId, shouldPauseRules: false });
 
   expect(await getColumns(context, ['Account'])).toEqual([['Checking']]);
+});
+
+test('createCsvExport writes each row once if one day spans two pages', async () => {
+  const { context, accountId } = await createLedger();
+  const [firstMemo, ...laterMemos] = Array.from({ length: 10_002 }, (_, index) => String(index));
+  const { id } = await insertExpense(context, { accountId, memo: firstMemo });
+  const [record] = await getRecordsWithPeers(context.database, [id]);
+  await insertTransactionRecords(
+    context.database,
+    laterMemos.map((memo) => ({ ...record, id: memo, sequence: null, memo })),
+  );
+
+  expect((await getColumns(context, ['Memo'])).flat()).toEqual([firstMemo, ...laterMemos]);
 });
 
 test('countExportRows counts each split part', async () => {

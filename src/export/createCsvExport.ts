@@ -5,7 +5,7 @@ import { toDecimalText } from '../domain/money';
 import { getAccountNamesById } from '../ledger/accounts/accountQueries';
 import { getCategories } from '../ledger/categories/getCategories';
 import { getSettings } from '../ledger/settings';
-import { getExportRows, type ExportFilter } from './exportRows';
+import { getExportPage, type ExportFilter, type ExportRow } from './exportRows';
 
 const CSV_HEADER = ['Date', 'Account', 'Kind', 'Check Number', 'Payee', 'Category', 'Memo', 'Amount', 'Status'];
 
@@ -31,23 +31,38 @@ async function getCategoryPathsById(database: Database): Promise<Map<string | nu
   );
 }
 
+/** Returns a function that gives the cells of a row in the order of CSV_HEADER. */
+async function createCellFormatter(database: Database): Promise<(row: ExportRow) => string[]> {
+  const { currency } = await getSettings(database);
+  const accountNamesById = await getAccountNamesById(database);
+  const categoryPathsById = await getCategoryPathsById(database);
+  return (row) => [
+    row.date,
+    escapeFormula(accountNamesById.get(row.accountId)),
+    row.kind,
+    row.checkNumber ?? '',
+    escapeFormula(row.payeeName),
+    escapeFormula(categoryPathsById.get(row.categoryId)),
+    escapeFormula(row.memo),
+    toDecimalText(row.signedAmountMinor, currency),
+    row.status,
+  ];
+}
+
+function formatLines(records: string[][]): string {
+  return Papa.unparse(records, { newline: LINE_END }) + LINE_END;
+}
+
 /** Returns the rows that match filter as RFC 4180 text, oldest first, after a header line. */
 export function createCsvExport(database: Database, filter: ExportFilter): Promise<string> {
   return runReadTransaction(database, async (snapshot) => {
-    const { currency } = await getSettings(snapshot);
-    const accountNamesById = await getAccountNamesById(snapshot);
-    const categoryPathsById = await getCategoryPathsById(snapshot);
-    const records = (await getExportRows(snapshot, filter)).map((row) => [
-      row.date,
-      escapeFormula(accountNamesById.get(row.accountId)),
-      row.kind,
-      row.checkNumber,
-      escapeFormula(row.payeeName),
-      escapeFormula(categoryPathsById.get(row.categoryId)),
-      escapeFormula(row.memo),
-      toDecimalText(row.signedAmountMinor, currency),
-      row.status,
-    ]);
-    return BYTE_ORDER_MARK + Papa.unparse([CSV_HEADER, ...records], { newline: LINE_END }) + LINE_END;
+    const formatCells = await createCellFormatter(snapshot);
+    const parts = [BYTE_ORDER_MARK, formatLines([CSV_HEADER])];
+    let page = await getExportPage(snapshot, filter);
+    while (page.length > 0) {
+      parts.push(formatLines(page.map(formatCells)));
+      page = await getExportPage(snapshot, filter, page.at(-1));
+    }
+    return parts.join('');
   });
 }

@@ -3,6 +3,9 @@ import type { Database } from '../database/tables';
 import type { DateRange, IsoDate } from '../domain/dates';
 import type { TransactionKind, TransactionStatus } from '../domain/transaction';
 
+/** Bounds the number of rows that native code holds at once. */
+const PAGE_SIZE = 10_000;
+
 export interface ExportFilter {
   /** Null for every account, archived ones included. */
   accountId: string | null;
@@ -12,6 +15,7 @@ export interface ExportFilter {
 
 /** One register row, or one part of a split row. */
 export interface ExportRow {
+  sequence: number;
   date: IsoDate;
   accountId: string;
   kind: TransactionKind;
@@ -25,30 +29,40 @@ export interface ExportRow {
   status: TransactionStatus;
 }
 
-function buildRowSource({ accountId, range }: ExportFilter): RawBuilder<unknown> {
-  return sql`
-    transactions LEFT JOIN splits ON transactions.categoryId IS NULL AND splits.transactionId = transactions.id
-    WHERE ${accountId === null ? sql`TRUE` : sql`accountId = ${accountId}`}
-      AND ${range === null ? sql`TRUE` : sql`date BETWEEN ${range.from} AND ${range.to}`}
-  `;
+function buildCondition({ accountId, range }: ExportFilter): RawBuilder<boolean> {
+  const accountCondition = accountId === null ? sql`TRUE` : sql`accountId = ${accountId}`;
+  const dateCondition = range === null ? sql`TRUE` : sql`date BETWEEN ${range.from} AND ${range.to}`;
+  return sql`${accountCondition} AND ${dateCondition}`;
 }
 
+/** Counts the register rows, then adds each split part after the first. */
 export async function countExportRows(database: Database, filter: ExportFilter): Promise<number> {
-  const { rowCount } = await database
-    .selectNoFrom(sql<number>`(SELECT count(*) FROM ${buildRowSource(filter)})`.as('rowCount'))
-    .executeTakeFirstOrThrow();
-  return rowCount;
+  const condition = buildCondition(filter);
+  const count = sql<number>`
+    (SELECT count(*) FROM transactions WHERE ${condition}) +
+    (SELECT count(*) FROM splits CROSS JOIN transactions ON id = transactionId WHERE partIndex > 0 AND ${condition})
+  `;
+  return (await database.selectNoFrom(count.as('rowCount')).executeTakeFirstOrThrow()).rowCount;
 }
 
-/** Returns the rows that match filter, ordered by (date, sequence, partIndex). */
-export async function getExportRows(database: Database, filter: ExportFilter): Promise<ExportRow[]> {
+/** Returns the rows of the next transactions after cursor, ordered by (date, sequence, partIndex). */
+export async function getExportPage(
+  database: Database,
+  filter: ExportFilter,
+  cursor?: ExportRow,
+): Promise<ExportRow[]> {
   const { rows } = await sql<ExportRow>`
     SELECT
-      date, accountId, kind, checkNumber, payeeName, status,
-      coalesce(splits.categoryId, transactions.categoryId) AS categoryId,
-      concat_ws('; ', transactions.memo, splits.memo) AS memo,
+      sequence, date, accountId, kind, checkNumber, payeeName, status,
+      coalesce(splits.categoryId, page.categoryId) AS categoryId,
+      concat_ws('; ', page.memo, splits.memo) AS memo,
       coalesce(splits.amountMinor * sign(signedAmountMinor), signedAmountMinor) AS signedAmountMinor
-    FROM ${buildRowSource(filter)}
+    FROM (
+      SELECT * FROM transactions
+      WHERE (date, sequence) > (${cursor?.date ?? ''}, ${cursor?.sequence ?? 0}) AND ${buildCondition(filter)}
+      ORDER BY date, sequence LIMIT ${PAGE_SIZE}
+    ) AS page
+    LEFT JOIN splits ON page.categoryId IS NULL AND splits.transactionId = page.id
     ORDER BY date, sequence, partIndex
   `.execute(database);
   return rows;

@@ -18,7 +18,7 @@ function describeStatus(state: BackupState, { formatTimestamp }: Formatter): Sta
   }
   const message = `Last backup: ${formatTimestamp(state.lastBackupAt)}`;
   return state.firstPendingChangeAt === null
-    ? { icon: ShieldCheck, tone: 'accent', title: 'Everything is backed up', message }
+    ? { icon: ShieldCheck, tone: 'accent', title: 'All backed up', message }
     : { icon: CloudUpload, tone: 'accent', title: 'You have new changes', message };
 }
 

@@ -2,7 +2,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import type { BackupComparison, LedgerSummary } from '../../backup/restore/compareWithLedger';
 import { useFormatter } from '../../state/FormatterProvider';
-import { Box } from '../../ui/Box';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { RowGroup } from '../../ui/RowGroup';
