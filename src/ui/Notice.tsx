@@ -22,7 +22,7 @@ interface NoticeProps {
 
 /** A tinted card for a hint, warning, error or confirmation inside a screen. */
 export function Notice({ icon, tone, title, message, action, onDismiss }: NoticeProps): ReactNode {
-  const { spacing } = useTheme();
+  const { spacing, isLargeText } = useTheme();
   return (
     <Box
       flexDirection="row"
@@ -36,7 +36,7 @@ export function Notice({ icon, tone, title, message, action, onDismiss }: Notice
       <Icon icon={icon} color={tone} size={22} />
       <Box flex={1} flexDirection="row" flexWrap="wrap" alignItems="center" gap="s">
         <Box flexGrow={1} flexShrink={1} flexBasis={MIN_TEXT_WIDTH}>
-          <Text variant="label" color={tone}>
+          <Text variant={isLargeText ? 'detailStrong' : 'label'} color={tone}>
             {title}
           </Text>
           {message !== undefined && (
