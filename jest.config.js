@@ -37,6 +37,9 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ROOTS,
     testMatch: ['**/*.test.tsx'],
+    // Skia's environment loads CanvasKit, so chart paths are computed by the real library.
+    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     resolver: 'react-native-reanimated/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/setUpNativeMocks.ts'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },

@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup';
+import '@shopify/react-native-skia/jestSetup';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
