@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import {
@@ -9,6 +10,7 @@ import {
 } from '../domain/category';
 import { useCategories } from '../state/CategoriesProvider';
 import { Box } from '../ui/Box';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
@@ -16,21 +18,26 @@ import { IconTile } from '../ui/IconTile';
 import { OptionRow } from '../ui/OptionRow';
 import { SheetFrame, SheetPortal } from '../ui/overlays/Sheet';
 import { SearchField } from '../ui/SearchField';
+import { useDisclosure } from '../ui/useDisclosure';
+import { CategoryFormSheet } from './category-form/CategoryFormSheet';
 import { getCategoryAppearance } from './categoryAppearance';
 import { CATEGORY_ICONS } from './categoryIcons';
 
 interface CategorySelection {
-  /** Null is "Uncategorized". */
-  value: string | null;
+  /** Null is "Uncategorized". Undefined selects nothing. */
+  value?: string | null;
   onChange: (categoryId: string | null) => void;
 }
 
 interface CategorySheetProps extends CategorySelection {
+  title?: string;
   kind: CategoryKind;
+  /** Left out with its subcategories. */
+  excludedCategoryId?: string;
   onClose: () => void;
 }
 
-/** A searchable picker over the category tree. */
+/** A searchable picker over the category tree. A category that is added from it becomes the selection. */
 export function CategorySheet(props: CategorySheetProps): ReactNode {
   return (
     <SheetPortal>
@@ -39,22 +46,45 @@ export function CategorySheet(props: CategorySheetProps): ReactNode {
   );
 }
 
-function CategorySearch({ kind, value, onChange, onClose }: CategorySheetProps): ReactNode {
-  const { categories } = useCategories();
+function CategorySearch({
+  title = 'Category',
+  kind,
+  excludedCategoryId,
+  value,
+  onChange,
+  onClose,
+}: CategorySheetProps): ReactNode {
+  const categories = useCategories().categories.filter(({ id }) => id !== excludedCategoryId);
   const [searchText, setSearchText] = useState('');
+  const formSheet = useDisclosure();
   const parents = filterCategoryTree(buildCategoryTree(categories, kind), searchText);
+  const hasNoMatch = parents.length === 0 && searchText !== '';
+  // A new category could be filed under the excluded one.
+  const canAdd = excludedCategoryId === undefined;
 
   function selectCategory(categoryId: string | null): void {
     onClose();
     onChange(categoryId);
   }
 
+  const addButton = (
+    <Button label="New category" icon={Plus} variant={hasNoMatch ? 'primary' : 'plain'} onPress={formSheet.open} />
+  );
+
   return (
     <SheetFrame
-      title="Category"
+      title={title}
       isFullHeight
       onClose={onClose}
-      header={<SearchField label="Search categories" value={searchText} onChangeText={setSearchText} />}
+      header={
+        <SearchField
+          label="Search categories"
+          autoCapitalize="sentences"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+      footer={canAdd ? addButton : undefined}
     >
       <Box gap="s">
         {parents.map((parent) => (
@@ -66,8 +96,21 @@ function CategorySearch({ kind, value, onChange, onClose }: CategorySheetProps):
           </Card>
         )}
       </Box>
-      {parents.length === 0 && searchText !== '' && (
-        <EmptyState icon={SearchX} title="No matching category" message="Check the spelling, or try a shorter word." />
+      {hasNoMatch && (
+        <EmptyState
+          icon={SearchX}
+          title="No matching category"
+          message={
+            canAdd ? 'Check the spelling, or add it as a new category.' : 'Check the spelling, or try a shorter word.'
+          }
+        />
+      )}
+      {formSheet.isOpen && (
+        <CategoryFormSheet
+          draft={searchText === '' ? { kind } : { kind, name: searchText }}
+          onSaved={selectCategory}
+          onClose={formSheet.close}
+        />
       )}
     </SheetFrame>
   );

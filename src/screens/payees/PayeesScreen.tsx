@@ -1,11 +1,104 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Store from 'lucide-react-native/icons/store';
+import { useState, type ReactNode } from 'react';
+import { getCategoryAppearance } from '../../components/categoryAppearance';
+import { QueryFallback } from '../../components/QueryFallback';
+import type { Payee } from '../../domain/payee';
+import { searchPayees } from '../../ledger/payees/payeeQueries';
+import { useCategories } from '../../state/CategoriesProvider';
+import { useFormatter } from '../../state/FormatterProvider';
+import { useLedgerQuery } from '../../state/useLedgerQuery';
+import { Box } from '../../ui/Box';
+import { Button } from '../../ui/Button';
+import { CardSegment } from '../../ui/CardSegment';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { SearchField } from '../../ui/SearchField';
+import { useContentPadding } from '../../ui/useContentPadding';
+import { PayeeFormSheet } from './PayeeFormSheet';
 
 export function PayeesScreen(): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const [editedPayee, setEditedPayee] = useState<Payee | null>(null);
   return (
     <Screen>
       <ScreenHeader title="Payees" />
+      <Box paddingHorizontal="l" paddingBottom="s">
+        <SearchField label="Search payees" value={searchText} onChangeText={setSearchText} />
+      </Box>
+      <PayeeList searchText={searchText} onEdit={setEditedPayee} />
+      {editedPayee && <PayeeFormSheet payee={editedPayee} onClose={() => setEditedPayee(null)} />}
     </Screen>
+  );
+}
+
+function PayeeList({ searchText, onEdit }: { searchText: string; onEdit: (payee: Payee) => void }): ReactNode {
+  const contentPadding = useContentPadding();
+  const query = useLedgerQuery(['payees', searchText], (database) => searchPayees(database, searchText), {
+    shouldKeepPreviousData: true,
+  });
+  const payees = query.data;
+  if (payees === undefined || query.isError) return <QueryFallback query={query} />;
+  if (payees.length === 0) {
+    // Placeholder data is the result of the previous search text.
+    return (
+      <ScrollContent>
+        {searchText !== '' || query.isPlaceholderData ? <NoMatchState /> : <NoPayeesState />}
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <FlashList
+      data={payees}
+      keyExtractor={(payee) => payee.id}
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === payees.length - 1} inset="tile">
+          <PayeeListRow payee={item} onPress={() => onEdit(item)} />
+        </CardSegment>
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={contentPadding}
+    />
+  );
+}
+
+function PayeeListRow({ payee, onPress }: { payee: Payee; onPress: () => void }): ReactNode {
+  const appearance = getCategoryAppearance(useCategories().findCategory(payee.lastCategoryId));
+  const lastAmountText = useFormatter().formatMoney(payee.lastAmountMinor);
+  return (
+    <ListRow
+      title={payee.name}
+      subtitle={`${appearance.label} · Last ${lastAmountText}`}
+      accessibilityLabel={`${payee.name}, ${appearance.label}, last amount ${lastAmountText}`}
+      leading={<IconTile {...appearance} />}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
+
+function NoMatchState(): ReactNode {
+  return <EmptyState icon={SearchX} title="No matching payee" message="Check the spelling, or try a shorter word." />;
+}
+
+function NoPayeesState(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={Store}
+      title="No payees yet"
+      message="Each name you enter on a transaction is saved here and suggested next time."
+    >
+      <Button label="Add a transaction" onPress={() => navigation.navigate('TransactionForm', {})} />
+    </EmptyState>
   );
 }
