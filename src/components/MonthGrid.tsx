@@ -6,6 +6,7 @@ import { useToday } from '../state/TodayProvider';
 import { Box } from '../ui/Box';
 import { Text } from '../ui/Text';
 import { MIN_TOUCH_SIZE, type ThemeColor } from '../ui/theme/createTheme';
+import { useTheme } from '../ui/theme/useTheme';
 import { Touchable } from '../ui/Touchable';
 
 interface MonthGridProps {
@@ -39,7 +40,8 @@ export function MonthGrid({ month, ...dayProps }: MonthGridProps): ReactNode {
         <Box key={weekIndex} flexDirection="row">
           {week.map((date, dayIndex) => (
             <Box key={dayIndex} flex={1}>
-              {date !== null && <DayCell date={date} {...dayProps} />}
+              {/* The key keeps a press that began in one month from ending on a day of another. */}
+              {date !== null && <DayCell key={date} date={date} {...dayProps} />}
             </Box>
           ))}
         </Box>
@@ -62,7 +64,10 @@ function DayCell({
   describeMarkers,
 }: Omit<MonthGridProps, 'month'> & { date: IsoDate }): ReactNode {
   const { formatDate } = useFormatter();
+  const { isLargeText } = useTheme();
   const { background, foreground } = getDayColors(date === selectedDate, date === useToday());
+  // The smaller circle keeps markers nearer to their own number than to the one below.
+  const circleSize = renderMarkers && !isLargeText ? 30 : 34;
   return (
     <Touchable
       role="radio"
@@ -74,8 +79,8 @@ function DayCell({
       justifyContent="center"
     >
       <Box
-        width={34}
-        height={34}
+        width={circleSize}
+        height={circleSize}
         alignItems="center"
         justifyContent="center"
         borderRadius="pill"

@@ -1,1 +1,6 @@
-export const REPORT_SCREENS = {};
+import { CategoryReportScreen } from '../screens/charts/CategoryReportScreen';
+
+export const REPORT_SCREENS = {
+  CategoryReport: CategoryReportScreen,
+  SubcategoryReport: CategoryReportScreen,
+};

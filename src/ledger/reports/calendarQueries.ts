@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/tables';
 import type { DateRange, IsoDate } from '../../domain/dates';
 import { sumAmounts } from '../../domain/money';
-import type { RecurringRule } from '../../domain/recurringRule';
+import { isRuleOfAccount, type RecurringRule } from '../../domain/recurringRule';
 import { TRANSACTION_KINDS, type TransactionKind } from '../../domain/transaction';
 import { getScheduledOccurrences, type ScheduledOccurrence } from '../rules/getScheduledOccurrences';
 import { TRANSACTION_SUMMARY_COLUMNS, type TransactionSummary } from '../transactions/transactionSummary';
@@ -39,7 +39,7 @@ async function getAccountOccurrences(
 ): Promise<ScheduledOccurrence[]> {
   const occurrences = await getScheduledOccurrences(database, range);
   if (accountId === null) return occurrences;
-  return occurrences.filter(({ rule }) => rule.accountId === accountId || rule.peerAccountId === accountId);
+  return occurrences.filter(({ rule }) => isRuleOfAccount(rule, accountId));
 }
 
 /** Returns at most one marker per date and kind, in the order of TRANSACTION_KINDS. Void rows have none. */

@@ -1,11 +1,53 @@
-import type { ReactNode } from 'react';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { AccountFilterChip } from '../../components/AccountFilterChip';
+import { QueryFallback } from '../../components/QueryFallback';
+import { getMonthRange, type IsoDate } from '../../domain/dates';
+import { getCalendarDay, getCalendarMarkers } from '../../ledger/reports/calendarQueries';
+import { useToday } from '../../state/TodayProvider';
+import { useAccount } from '../../state/useAccounts';
+import { useLedgerQuery } from '../../state/useLedgerQuery';
 import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { TabHeader } from '../../ui/TabHeader';
+import { DayList } from './DayList';
+import { MonthCard } from './MonthCard';
 
-export function CalendarScreen(): ReactNode {
+/** date is the selected day, and absent for today. It is a param so that the tab bar can add a transaction on it. */
+type CalendarScreenProps = StaticScreenProps<{ date?: IsoDate } | undefined>;
+
+export function CalendarScreen({ route }: CalendarScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const date = route.params?.date ?? today;
+  const [selectedAccountId, setSelectedAccountId] = useState<string | null>(null);
+  // The filter returns to all accounts if the selected one is deleted.
+  const accountId = useAccount(selectedAccountId)?.id ?? null;
+  const query = useLedgerQuery(
+    ['calendar', date, accountId],
+    async (database) => ({
+      markersByDate: await getCalendarMarkers(database, getMonthRange(date), accountId),
+      day: await getCalendarDay(database, date, accountId),
+    }),
+    { shouldKeepPreviousData: true },
+  );
+
+  function selectDate(nextDate: IsoDate): void {
+    navigation.dispatch(CommonActions.replaceParams(nextDate === today ? {} : { date: nextDate }));
+  }
+
   return (
     <Screen>
-      <ScreenHeader title="Calendar" />
+      <TabHeader title="Calendar" action={<AccountFilterChip value={accountId} onChange={setSelectedAccountId} />} />
+      {query.data === undefined || query.isError ? (
+        <ScrollContent>
+          <QueryFallback query={query} />
+        </ScrollContent>
+      ) : (
+        <DayList day={query.data.day} accountId={accountId}>
+          <MonthCard selectedDate={date} markersByDate={query.data.markersByDate} onSelectDate={selectDate} />
+        </DayList>
+      )}
     </Screen>
   );
 }

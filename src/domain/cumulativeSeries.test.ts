@@ -1,0 +1,24 @@
+import { buildCumulativeSeries } from './cumulativeSeries';
+
+test('buildCumulativeSeries carries the total across days without rows', () => {
+  const dailyTotals = [
+    { date: '2026-03-02', totalMinor: 10_00 },
+    { date: '2026-03-04', totalMinor: -3_00 },
+  ];
+
+  const series = buildCumulativeSeries(dailyTotals, { from: '2026-03-01', to: '2026-03-05' });
+
+  expect(series.map((point) => point.totalMinor)).toEqual([0, 10_00, 10_00, 7_00, 7_00]);
+});
+
+test('buildCumulativeSeries samples ten years at 366 points without losing an amount', () => {
+  const dailyTotals = [
+    { date: '2017-01-02', totalMinor: 10_00 },
+    { date: '2026-12-31', totalMinor: 5_00 },
+  ];
+
+  const series = buildCumulativeSeries(dailyTotals, { from: '2017-01-01', to: '2026-12-31' });
+
+  expect(series).toHaveLength(366);
+  expect(series.at(-1)).toEqual({ date: '2026-12-31', totalMinor: 15_00 });
+});
