@@ -22,3 +22,11 @@ export async function updatePinRecord(app: AppPage, fields: { failureCount?: num
     localStorage.setItem(key, JSON.stringify({ ...JSON.parse(localStorage.getItem(key)), ...changes }));
   }, fields);
 }
+
+/** react-native-web reports a hidden page as the background state. */
+export async function setPageVisibility(app: AppPage, visibilityState: 'hidden' | 'visible') {
+  await app.page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../AppPage';
-import { enterWrongPins, setPin, updatePinRecord } from '../lockActions';
+import { enterWrongPins, setPageVisibility, setPin, updatePinRecord } from '../lockActions';
 
 test('acceptance 9: five wrong PINs disable input for 30 s', async ({ app, page }) => {
   await page.clock.setFixedTime('2027-01-21T17:00:00Z');
@@ -18,6 +18,24 @@ test('acceptance 9: five wrong PINs disable input for 30 s', async ({ app, page 
   await page.clock.setFixedTime('2027-01-21T17:00:30Z');
   await app.pressControls(...'1234');
   await expect(app.getControl('Add your first account')).toBeVisible();
+});
+
+test('a form is hidden after 60 s in the background and intact after the unlock', async ({ app, page }) => {
+  await page.clock.setFixedTime('2027-01-21T17:00:00Z');
+  await app.open();
+  await app.addAccount('Checking', '100');
+  await setPin(app, '1234');
+  await app.pressControls('Back', 'Add transaction');
+  await app.enterPayee('Cafe');
+
+  await setPageVisibility(app, 'hidden');
+  await page.clock.setFixedTime('2027-01-21T17:01:00Z');
+  await setPageVisibility(app, 'visible');
+  await expect(app.getText('Enter your PIN')).toBeVisible();
+  await expect(app.getText('Cafe')).toHaveCount(0);
+
+  await app.pressControls(...'1234');
+  await expect(app.getControl('Payee, Cafe')).toBeVisible();
 });
 
 test('keyboard focus starts at the keypad while locked', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import { enterWrongPins, setPin, updatePinRecord } from '../lockActions';
+import { enterWrongPins, setPageVisibility, setPin, updatePinRecord } from '../lockActions';
 import type { Scenario } from './Scenario';
 
 export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
@@ -51,6 +51,8 @@ export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
   async lock(app, captureState) {
     await app.open();
     await setPin(app, '1234');
+    await setPageVisibility(app, 'hidden');
+    await captureState('app-switcher');
     await updatePinRecord(app, { isBiometricsEnabled: true });
     await app.open();
     await enterWrongPins(app, 2);

@@ -27,8 +27,11 @@ type LockEvent =
   | { type: 'attempt.accepted' }
   | { type: 'background.timeout' };
 
+/** setup uses only the type of this value. */
+const types: { context?: LockContext; events?: LockEvent; input?: LockServices } = {};
+
 const lockSetup = setup({
-  types: {} as { context: LockContext; events: LockEvent; input: LockServices },
+  types,
   actors: {
     observeLifecycle: fromCallback<LockEvent, LockServices>(({ input, sendBack }) =>
       input.appLifecycle.subscribe((state) => sendBack({ type: `app.${state}` })),

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { Box } from '../../ui/Box';
+import { useTheme } from '../../ui/theme/useTheme';
 
-const DOT_SIZE = 14;
 const SHAKE_OFFSETS = [-10, 10, -6, 6, 0];
 const SHAKE_STEP_DURATION_MS = 55;
 
@@ -14,6 +14,7 @@ interface PinDotsProps {
 }
 
 export function PinDots({ dotCount, filledCount, errorMessage }: PinDotsProps): ReactNode {
+  const dotSize = useTheme().textVariants.label.fontSize;
   const offsetX = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
   useEffect(() => {
@@ -28,8 +29,8 @@ export function PinDots({ dotCount, filledCount, errorMessage }: PinDotsProps): 
         {Array.from({ length: dotCount }, (_, index) => (
           <Box
             key={index}
-            width={DOT_SIZE}
-            height={DOT_SIZE}
+            width={dotSize}
+            height={dotSize}
             borderRadius="pill"
             borderWidth={1.5}
             borderColor={index < filledCount ? 'accent' : 'outline'}
