@@ -29,7 +29,7 @@ export function describeQuestion(question: Question): string {
     case 'decimalMark':
       return `How much is ${question.sampleRows[0]?.amountText ?? 'this'}?`;
     case 'sign':
-      return 'Is this money out or money in?';
+      return 'Money out or money in?';
     case 'columns':
       return 'Which column has the amount?';
   }

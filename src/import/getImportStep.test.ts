@@ -1,6 +1,7 @@
 import { createTestContext } from '../../test/createTestContext';
 import { createStatementFile, getRegisterTexts, importContent, joinLines } from '../../test/importFixtures';
 import { insertAccount } from '../../test/ledgerFixtures';
+import { undoImport } from './commit/latestImport';
 import { getImportStep } from './getImportStep';
 
 const AMBIGUOUS_FILE = joinLines('Date,Payee,Amount', '03/04/2026,Cafe,5.00');
@@ -62,6 +63,15 @@ test('a direction column that an earlier file left empty is still detected', asy
   await importContent(context, accountId, joinLines(header, '2026-04-04,Shoes,3.00,CR'));
 
   expect((await getRegisterTexts(context, accountId))[1]).toBe('2026-04-04 Shoes 300 cleared');
+});
+
+test('undoing an import forgets its answers', async () => {
+  const { context, accountId, getStep } = await createRegister();
+  await importContent(context, accountId, AMBIGUOUS_FILE, { dateOrder: 'DMY', positiveDirection: 'outflow' });
+
+  await undoImport(context);
+
+  expect(await getStep(AMBIGUOUS_FILE, [accountId])).toMatchObject({ kind: 'question' });
 });
 
 test('the answers of one account do not apply to another', async () => {

@@ -48,6 +48,26 @@ async function applyRowChanges(database: Database, changes: readonly RowChange[]
   `.execute(database);
 }
 
+/** Returns the mappings that csvMapping replaces. */
+async function saveCsvMapping(
+  database: Database,
+  preview: ImportPreview,
+  csvMapping: CsvMapping,
+): Promise<UndoRecord['previousMappings']> {
+  const accountIds = preview.accounts.map(({ account }) => account.id);
+  const previousMappings = await database
+    .selectFrom('accounts')
+    .select(['id', 'csvMappingJson'])
+    .where('id', 'in', accountIds)
+    .execute();
+  await database
+    .updateTable('accounts')
+    .set({ csvMappingJson: JSON.stringify(csvMapping) })
+    .where('id', 'in', accountIds)
+    .execute();
+  return previousMappings;
+}
+
 async function isCommitted(database: Database, preview: ImportPreview): Promise<boolean> {
   const query = database
     .selectFrom('latestImport')
@@ -66,14 +86,7 @@ export function commitImport(context: LedgerContext, input: ImportInput): Promis
     if (await isCommitted(database, preview)) return;
     const newAccounts = preview.accounts.filter(({ isNew }) => isNew).map(({ account }) => account);
     await insertAccounts(context, database, newAccounts);
-    if (csvMapping) {
-      const accountIds = preview.accounts.map(({ account }) => account.id);
-      await database
-        .updateTable('accounts')
-        .set({ csvMappingJson: JSON.stringify(csvMapping) })
-        .where('id', 'in', accountIds)
-        .execute();
-    }
+    const previousMappings = csvMapping ? await saveCsvMapping(database, preview, csvMapping) : [];
 
     const rowChanges = preview.accounts
       .flatMap(({ rows }) => rows.filter((row) => getDecision(row, decisions).action === 'match'))
@@ -88,6 +101,7 @@ export function commitImport(context: LedgerContext, input: ImportInput): Promis
       ...additions,
       clearedCount: rowChanges.filter(({ before, after }) => before.status !== after.status).length,
       rowChanges,
+      previousMappings,
       createdAccountIds: newAccounts.map(({ id }) => id),
     };
     const importedAt = context.clock.getTimestamp();

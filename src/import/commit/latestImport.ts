@@ -110,5 +110,8 @@ export function undoImport(context: LedgerContext): Promise<void> {
     await deleteAddedRows(database, record);
     await revertRowChanges(database, record);
     await deleteUnusedRecords(database, record);
+    for (const { id, csvMappingJson } of record.previousMappings) {
+      await database.updateTable('accounts').set({ csvMappingJson }).where('id', '=', id).execute();
+    }
   });
 }

@@ -16,6 +16,7 @@ const undoRecordSchema = z.object({
   addedCount: z.int(),
   clearedCount: z.int(),
   rowChanges: z.array(z.object({ before: matchColumnsSchema, after: matchColumnsSchema })),
+  previousMappings: z.array(z.object({ id: z.string(), csvMappingJson: z.string().nullable() })),
   createdAccountIds: z.array(z.string()),
   createdCategoryIds: z.array(z.string()),
   createdPayeeIds: z.array(z.string()),

@@ -20,7 +20,7 @@ export function DestinationSection({ countText, ...sheetProps }: DestinationSect
   const sheet = useDisclosure();
   const chosenOption = options.find((option) => option.value === value);
   return (
-    <Section title={`“${title}” goes to`} value={countText}>
+    <Section title={`From “${title}”`} value={countText}>
       <Card>
         <ListRow
           title={chosenOption?.title ?? ''}

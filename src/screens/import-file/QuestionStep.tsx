@@ -15,7 +15,7 @@ import { StepPrompt } from './StepPrompt';
 const MESSAGES_BY_KIND: Record<RowQuestion['kind'], string> = {
   dateOrder: 'The dates in this file can be read more than one way.',
   decimalMark: 'The amounts in this file can be read two ways.',
-  sign: 'Banks write amounts differently, and this file doesn’t say which way the money went.',
+  sign: 'The file doesn’t say which way the money went.',
 };
 
 interface QuestionStepProps {

@@ -21,15 +21,15 @@ const CHOOSE_CATEGORY_TAG: TagProps = { label: 'Choose category', icon: Plus, to
 /** A matched row leads with the user's words and a suggested one with the file's. detail gives the other side. */
 function describeRow(
   { row, action }: RowProps,
-  { formatDate, formatSignedMoney }: Formatter,
+  { formatDate, formatMoney }: Formatter,
 ): { title: string; detail: string; isPair: boolean } {
   const { source, candidate } = row;
   if (candidate && row.group === 'suggested') {
     const difference =
       candidate.signedAmountMinor === source.amountMinor
         ? formatDate(candidate.date)
-        : formatSignedMoney(candidate.signedAmountMinor);
-    return { title: row.payeeName, detail: `${candidate.payeeName} · ${difference}`, isPair: true };
+        : formatMoney(candidate.amountMinor);
+    return { title: row.payeeName, detail: `Yours: ${candidate.payeeName} · ${difference}`, isPair: true };
   }
   if (candidate && action !== 'add') {
     return {
