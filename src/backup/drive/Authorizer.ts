@@ -1,4 +1,4 @@
-export interface Tokens {
+interface Tokens {
   accessToken: string;
   refreshToken: string;
 }
