@@ -27,6 +27,6 @@ export function createCategoryFormSchema(categories: readonly Category[]): z.Zod
     })
     .refine((category) => !hasDuplicateName(categories, category), {
       path: ['name'],
-      message: 'You already have a category with this name here.',
+      error: 'You already have a category with this name here.',
     });
 }

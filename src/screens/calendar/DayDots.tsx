@@ -39,9 +39,8 @@ export function DotLegend(): ReactNode {
       aria-hidden
       flexDirection="row"
       flexWrap="wrap"
-      justifyContent="center"
-      columnGap="m"
-      paddingHorizontal="s"
+      justifyContent="space-evenly"
+      columnGap="xs"
       paddingVertical="s"
     >
       {LEGEND_ITEMS.map(({ label, ...dotProps }) => (

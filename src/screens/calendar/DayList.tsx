@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
-import type { CalendarDay } from '../../ledger/reports/calendarQueries';
+import type { ReactNode, Ref } from 'react';
+import type { RecurringRule } from '../../domain/recurringRule';
+import type { CalendarDay, CalendarRow } from '../../ledger/reports/calendarQueries';
 import { useFormatter } from '../../state/FormatterProvider';
 import { Box } from '../../ui/Box';
 import { CardSegment } from '../../ui/CardSegment';
@@ -12,7 +13,12 @@ import { Section } from '../../ui/Section';
 import { useContentPadding } from '../../ui/useContentPadding';
 import { PostedRow, ScheduledRow } from './DayRows';
 
+type DayItem = { type: 'posted'; row: CalendarRow } | { type: 'scheduled'; rule: RecurringRule };
+
+export type DayListRef = FlashListRef<DayItem>;
+
 interface DayListProps {
+  ref: Ref<DayListRef>;
   day: CalendarDay;
   /** Null while all accounts are selected. */
   accountId: string | null;
@@ -20,11 +26,11 @@ interface DayListProps {
   children: ReactNode;
 }
 
-export function DayList({ day, accountId, children }: DayListProps): ReactNode {
+export function DayList({ ref, day, accountId, children }: DayListProps): ReactNode {
   const navigation = useNavigation();
   const { formatDate, formatSignedMoney } = useFormatter();
   const contentPadding = useContentPadding();
-  const items = [
+  const items: DayItem[] = [
     ...day.rows.map((row) => ({ type: 'posted' as const, row })),
     ...day.scheduledRules.map((rule) => ({ type: 'scheduled' as const, rule })),
   ];
@@ -54,6 +60,7 @@ export function DayList({ day, accountId, children }: DayListProps): ReactNode {
 
   return (
     <FlashList
+      ref={ref}
       data={items}
       getItemType={(item) => item.type}
       renderItem={({ item, index }) => (

@@ -16,9 +16,9 @@ import { IconButton } from '../../ui/IconButton';
 import { Separator } from '../../ui/Separator';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme/createTheme';
-import { useTheme } from '../../ui/theme/useTheme';
 import { Touchable } from '../../ui/Touchable';
 import { useDisclosure } from '../../ui/useDisclosure';
+import { useIsHeightCompact } from '../../ui/useIsHeightCompact';
 import { DayDots, describeMarker, DotLegend } from './DayDots';
 import { useMonthSwipe } from './useMonthSwipe';
 
@@ -72,8 +72,9 @@ export function MonthCard({ selectedDate, markersByDate, onSelectDate }: MonthCa
 
 /** Opens a date picker, which can move by years. */
 function MonthTitle({ selectedDate, onSelectDate }: Omit<MonthCardProps, 'markersByDate'>): ReactNode {
-  const { isLargeText } = useTheme();
-  const title = useFormatter().formatDate(selectedDate, isLargeText ? 'shortMonthYear' : 'monthYear');
+  // A short screen is also a narrow one.
+  const isCompact = useIsHeightCompact();
+  const title = useFormatter().formatDate(selectedDate, isCompact ? 'shortMonthYear' : 'monthYear');
   const sheet = useDisclosure();
   return (
     <>
