@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getReconciliations } from '../../src/ledger/reconciliations/reconciliationQueries';
 import { createTestApp } from '../createTestApp';
 import { getRegisterRows, insertAccount, insertExpense, insertIncome, insertTransfer } from '../ledgerFixtures';
@@ -154,4 +154,20 @@ test('undoing the last statement from step 1 loads its balance into the form', a
   await pressControls(/^Mar 15, 2026/, 'Undo reconciliation', 'Undo it');
 
   expect(await screen.findByDisplayValue('100.00')).toBeOnTheScreen();
+});
+
+test('a past statement loads the rows beyond its initial limit of 200 on scrolling', async () => {
+  const { context, accountId, openWorksheet } = await createAppWithAccount();
+  for (let rowNumber = 1; rowNumber <= 201; rowNumber++) {
+    await insertExpense(context, { accountId, payeeName: `Payee ${rowNumber}`, amountMinor: 1, status: 'cleared' });
+  }
+  await openWorksheet('97.99');
+  await pressControls('Finish', 'Past statements', /^Mar 15, 2026/);
+  await screen.findByText('Payee 1');
+  const list = screen.container.queryAll((element) => element.type === 'RCTScrollView').at(-1);
+
+  // FlashList's Jest setup measures each row as 100 points high.
+  await fireEvent.scroll(list, { nativeEvent: { contentOffset: { x: 0, y: 19_500 } } });
+
+  expect(await screen.findByText('Payee 201')).toBeOnTheScreen();
 });
