@@ -24,7 +24,7 @@ const CODE_PATTERNS_BY_SYMBOL = new Map([
   ['KČ', /CZK/],
 ]);
 
-export function isCurrencyCode(label: string): boolean {
+function isCurrencyCode(label: string): boolean {
   return ISO_CODES.has(label);
 }
 
