@@ -2,7 +2,7 @@ import { isRefund, type TransactionStatus } from '../domain/transaction';
 import type { TransactionSummary } from '../ledger/transactions/transactionSummary';
 import type { Formatter } from '../state/FormatterProvider';
 
-export const STATUS_LABELS: Record<TransactionStatus, string> = {
+const STATUS_LABELS: Record<TransactionStatus, string> = {
   uncleared: 'not cleared',
   cleared: 'cleared',
   reconciled: 'reconciled',

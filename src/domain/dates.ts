@@ -13,7 +13,7 @@ export interface DateRange {
 }
 
 /** Returns midnight UTC of date, as a Date whose getters and setters use UTC. */
-export function toUtcDate(date: IsoDate): Date {
+function toUtcDate(date: IsoDate): Date {
   return new UTCDateMini(Date.parse(date));
 }
 

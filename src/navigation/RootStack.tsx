@@ -1,19 +1,32 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { AccountFormScreen } from '../screens/account-form/AccountFormScreen';
 import { ReorderAccountsScreen } from '../screens/accounts/ReorderAccountsScreen';
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { DriveBackupsScreen } from '../screens/backup/DriveBackupsScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
+import { CurrencyScreen } from '../screens/currency/CurrencyScreen';
+import { ExportCsvScreen } from '../screens/export-csv/ExportCsvScreen';
 import { ImportScreen } from '../screens/import-file/ImportScreen';
+import { PasscodeScreen } from '../screens/passcode/PasscodeScreen';
 import { PayeesScreen } from '../screens/payees/PayeesScreen';
+import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import { ReconcileScreen } from '../screens/reconcile/ReconcileScreen';
+import { PastStatementScreen } from '../screens/reconciliation-history/PastStatementScreen';
+import { ReconciliationHistoryScreen } from '../screens/reconciliation-history/ReconciliationHistoryScreen';
+import { RecurringFormScreen } from '../screens/recurring/RecurringFormScreen';
+import { RecurringListScreen } from '../screens/recurring/RecurringListScreen';
 import { RegisterScreen } from '../screens/register/RegisterScreen';
 import { TransactionFormScreen } from '../screens/transaction-form/TransactionFormScreen';
-import { BACKUP_SCREENS } from './backupScreens';
-import { FORM_SCREEN_OPTIONS } from './formScreenOptions';
-import { RECONCILE_SCREENS } from './reconcileScreens';
-import { RECURRING_SCREENS } from './recurringScreens';
+import { UpcomingScreen } from '../screens/upcoming/UpcomingScreen';
 import { REPORT_SCREENS } from './reportScreens';
 import { ScreenFocusProvider } from './ScreenFocusProvider';
-import { SETTINGS_SCREENS } from './settingsScreens';
 import { Tabs } from './Tabs';
+
+/** Forms rise like a modal but are pushed, because iOS would present a modal above the lock screen. */
+const FORM_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: 250,
+};
 
 /** The params of each route are inferred from the props of its screen. */
 export const RootStack = createNativeStackNavigator({
@@ -28,11 +41,19 @@ export const RootStack = createNativeStackNavigator({
     Categories: CategoriesScreen,
     Payees: PayeesScreen,
     Import: ImportScreen,
-    ...RECONCILE_SCREENS,
-    ...RECURRING_SCREENS,
+    Reconcile: ReconcileScreen,
+    ReconciliationHistory: ReconciliationHistoryScreen,
+    PastStatement: PastStatementScreen,
+    RecurringList: RecurringListScreen,
+    RecurringForm: { screen: RecurringFormScreen, options: FORM_SCREEN_OPTIONS },
+    Upcoming: UpcomingScreen,
     ...REPORT_SCREENS,
-    ...BACKUP_SCREENS,
-    ...SETTINGS_SCREENS,
+    Backup: BackupScreen,
+    DriveBackups: DriveBackupsScreen,
+    ExportCsv: ExportCsvScreen,
+    Passcode: PasscodeScreen,
+    Currency: CurrencyScreen,
+    Privacy: PrivacyScreen,
   },
 });
 

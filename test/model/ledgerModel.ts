@@ -4,7 +4,7 @@ export function createModel() {
   return { accounts: [], rows: [], rules: [], reconciliations: [], latestImport: null };
 }
 
-export function getEffectMinor(row) {
+function getEffectMinor(row) {
   return row.status === 'void' ? 0 : row.signedMinor;
 }
 
