@@ -11,3 +11,8 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The whole app runs on real timers, so libraries update state between act scopes. React would warn of each update.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

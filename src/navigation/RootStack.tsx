@@ -4,6 +4,7 @@ import { ReorderAccountsScreen } from '../screens/accounts/ReorderAccountsScreen
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { DriveBackupsScreen } from '../screens/backup/DriveBackupsScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
+import { CategoryReportScreen } from '../screens/charts/CategoryReportScreen';
 import { CurrencyScreen } from '../screens/currency/CurrencyScreen';
 import { ExportCsvScreen } from '../screens/export-csv/ExportCsvScreen';
 import { ImportScreen } from '../screens/import-file/ImportScreen';
@@ -18,7 +19,6 @@ import { RecurringListScreen } from '../screens/recurring/RecurringListScreen';
 import { RegisterScreen } from '../screens/register/RegisterScreen';
 import { TransactionFormScreen } from '../screens/transaction-form/TransactionFormScreen';
 import { UpcomingScreen } from '../screens/upcoming/UpcomingScreen';
-import { REPORT_SCREENS } from './reportScreens';
 import { ScreenFocusProvider } from './ScreenFocusProvider';
 import { Tabs } from './Tabs';
 
@@ -47,7 +47,8 @@ export const RootStack = createNativeStackNavigator({
     RecurringList: RecurringListScreen,
     RecurringForm: { screen: RecurringFormScreen, options: FORM_SCREEN_OPTIONS },
     Upcoming: UpcomingScreen,
-    ...REPORT_SCREENS,
+    CategoryReport: CategoryReportScreen,
+    SubcategoryReport: CategoryReportScreen,
     Backup: BackupScreen,
     DriveBackups: DriveBackupsScreen,
     ExportCsv: ExportCsvScreen,
