@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
-import { Platform } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
 import { loadCanvasKit } from './browser/loadCanvasKit';
 import { readDevOptions } from './devOptions';
 
@@ -14,7 +14,7 @@ const DevApp = lazy(async () => {
 });
 
 registerRootComponent(() => (
-  <Suspense>
+  <Suspense fallback={<ActivityIndicator aria-label="Preparing data" style={{ flex: 1 }} />}>
     <DevApp />
   </Suspense>
 ));

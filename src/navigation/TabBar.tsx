@@ -12,12 +12,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const focusedRoute = state.routes[state.index];
 
   function renderTab(name: string, icon: LucideIcon): ReactNode {
+    const isSelected = focusedRoute?.name === name;
+    // Returning to a tab keeps its params. Pressing the selected tab resets them.
     return (
       <BottomBarItem
         icon={icon}
         label={name}
-        isSelected={focusedRoute?.name === name}
-        onPress={() => navigation.navigate(name)}
+        isSelected={isSelected}
+        onPress={() => navigation.navigate(name, undefined, { merge: !isSelected })}
       />
     );
   }

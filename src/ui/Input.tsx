@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { MIN_TOUCH_SIZE } from './theme/createTheme';
 import { useTheme } from './theme/useTheme';
 
@@ -17,6 +17,9 @@ export function Input({ style, 'aria-label': label, ...props }: InputProps): Rea
       keyboardAppearance={scheme}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // iOS draws the caret in this color and lightens it for the highlight. Android uses it as it is.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : colors.accentFill}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
       {...props}
     />

@@ -9,7 +9,7 @@ import { useTheme } from './theme/useTheme';
 import { Touchable } from './Touchable';
 
 /** Below this text width the action wraps to its own line. */
-const MIN_TEXT_WIDTH = 190;
+const MIN_TEXT_WIDTH = 160;
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -35,7 +35,7 @@ export function Notice({ icon, tone, title, message, action, onDismiss }: Notice
     >
       <Icon icon={icon} color={tone} size={22} />
       <Box flex={1} flexDirection="row" flexWrap="wrap" alignItems="center" gap="s">
-        <Box flexGrow={1} flexShrink={1} flexBasis={MIN_TEXT_WIDTH}>
+        <Box flexGrow={1} flexShrink={1} flexBasis={isLargeText ? '100%' : MIN_TEXT_WIDTH}>
           <Text variant={isLargeText ? 'detailStrong' : 'label'} color={tone}>
             {title}
           </Text>

@@ -45,7 +45,11 @@ export function PickerRow({ icon, label, value, children, errorMessage, onPress 
         </Box>
         <Icon icon={ChevronRight} color="outline" size={18} />
       </Box>
-      <FieldMessage message={errorMessage} />
+      {errorMessage !== undefined && (
+        <Box paddingStart="xxl">
+          <FieldMessage message={errorMessage} />
+        </Box>
+      )}
     </Touchable>
   );
 }

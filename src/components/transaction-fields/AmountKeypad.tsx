@@ -28,16 +28,13 @@ const KEY_HEIGHT = 50;
 
 export function AmountKeypad(): ReactNode {
   const { notation } = useFormatter();
-  const { getValues, changeValues } = useTemplateForm();
+  const { getValues, typeAmount } = useTemplateForm();
   const keyHeight = useIsHeightCompact() ? MIN_TOUCH_SIZE : KEY_HEIGHT;
 
   function pressKey(key: AmountKey): void {
     const { amountExpression, amountSource } = getValues();
     const isContinuation = amountSource === 'typed' || key === 'backspace' || hasOperator(key);
-    changeValues({
-      amountExpression: applyAmountKey(isContinuation ? amountExpression : '', key, notation.exponent),
-      amountSource: 'typed',
-    });
+    typeAmount(applyAmountKey(isContinuation ? amountExpression : '', key, notation.exponent));
   }
 
   return (
@@ -50,7 +47,7 @@ export function AmountKeypad(): ReactNode {
               role="button"
               aria-label={KEY_LABELS[key] ?? key}
               onPress={() => pressKey(key)}
-              onLongPress={key === 'backspace' ? () => changeValues({ amountExpression: '' }) : undefined}
+              onLongPress={key === 'backspace' ? () => typeAmount('') : undefined}
               flex={hasOperator(key) ? 3 : 4}
               height={keyHeight}
               alignItems="center"

@@ -5,10 +5,11 @@ import { useAccount } from '../../state/useAccounts';
 import { PickerRow } from '../../ui/PickerRow';
 import { useDisclosure } from '../../ui/useDisclosure';
 import { PayeeSheet } from './PayeeSheet';
+import { getNewPayeeChanges } from './templateFormValues';
 import { useTemplateForm } from './useTemplateForm';
 
 export function PayeeRow(): ReactNode {
-  const { control, changeValues, pickPayee } = useTemplateForm();
+  const { control, getValues, changeValues, pickPayee } = useTemplateForm();
   const { field, fieldState } = useController({ control, name: 'payeeName' });
   const [kind, peerAccountId] = useWatch({ control, name: ['kind', 'peerAccountId'] });
   const defaultName = useAccount(kind === 'transfer' ? peerAccountId : null)?.name ?? '';
@@ -17,7 +18,7 @@ export function PayeeRow(): ReactNode {
     <>
       <PickerRow
         icon={Store}
-        label="Payee"
+        label={kind === 'transfer' && field.value === '' && defaultName === '' ? 'Payee (optional)' : 'Payee'}
         value={field.value || defaultName}
         errorMessage={fieldState.error?.message}
         onPress={sheet.open}
@@ -26,7 +27,7 @@ export function PayeeRow(): ReactNode {
         <PayeeSheet
           initialName={field.value}
           onPickPayee={pickPayee}
-          onEnterName={(payeeName) => changeValues({ payeeName })}
+          onEnterName={(payeeName) => changeValues(getNewPayeeChanges(getValues(), payeeName))}
           onClose={sheet.close}
         />
       )}

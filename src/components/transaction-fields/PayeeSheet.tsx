@@ -43,9 +43,15 @@ function PayeeAutocomplete({ initialName, onPickPayee, onEnterName, onClose }: P
   );
   const exactMatch = payees?.find((payee) => foldCase(payee.name) === foldCase(name));
 
-  function submitPayee(payee = exactMatch): void {
+  function pickPayee(payee: Payee): void {
     onClose();
-    if (payee) onPickPayee(payee);
+    onPickPayee(payee);
+  }
+
+  function submitName(): void {
+    onClose();
+    if (name === initialName) return;
+    if (exactMatch) onPickPayee(exactMatch);
     else onEnterName(name);
   }
 
@@ -59,7 +65,7 @@ function PayeeAutocomplete({ initialName, onPickPayee, onEnterName, onClose }: P
       maxLength={MAX_PAYEE_NAME_LENGTH}
       value={text}
       onChangeText={setText}
-      onSubmitEditing={() => submitPayee()}
+      onSubmitEditing={submitName}
     />
   );
   return (
@@ -67,8 +73,8 @@ function PayeeAutocomplete({ initialName, onPickPayee, onEnterName, onClose }: P
       title="Payee"
       isFullHeight
       header={nameField}
-      footer={<Button label="Done" onPress={() => submitPayee()} />}
-      onClose={() => submitPayee()}
+      footer={<Button label="Done" onPress={submitName} />}
+      onClose={submitName}
     >
       <RowGroup inset="tile">
         {payees?.map((payee) => {
@@ -80,7 +86,7 @@ function PayeeAutocomplete({ initialName, onPickPayee, onEnterName, onClose }: P
               subtitle={appearance.label}
               accessibilityLabel={payee.name}
               leading={<IconTile {...appearance} />}
-              onPress={() => submitPayee(payee)}
+              onPress={() => pickPayee(payee)}
             />
           );
         })}
@@ -89,7 +95,7 @@ function PayeeAutocomplete({ initialName, onPickPayee, onEnterName, onClose }: P
             title={`Use “${name}”`}
             titleColor="accent"
             leading={<IconTile icon={Plus} tone="accent" />}
-            onPress={() => submitPayee()}
+            onPress={submitName}
           />
         )}
       </RowGroup>

@@ -1,5 +1,11 @@
 import { getCurrency } from '../../domain/currency';
-import { createBlankTemplate, getKindChanges, getPayeeChanges, toTemplateFormValues } from './templateFormValues';
+import {
+  createBlankTemplate,
+  getKindChanges,
+  getNewPayeeChanges,
+  getPayeeChanges,
+  toTemplateFormValues,
+} from './templateFormValues';
 
 const currency = getCurrency('USD');
 const BLANK_VALUES = toTemplateFormValues(createBlankTemplate('checking'), currency);
@@ -34,6 +40,19 @@ test('changing an expense to income clears the category and reverses the directi
   const values = { ...BLANK_VALUES, categoryId: 'fitness' };
 
   expect(getKindChanges(values, values, 'income')).toMatchObject({ categoryId: null, direction: 'inflow' });
+});
+
+test('a new payee clears a category that was not picked', () => {
+  expect(getNewPayeeChanges(pickPayee({}), 'Plumber')).toEqual({ payeeName: 'Plumber', categoryId: null });
+});
+
+test.each([
+  ['automatic', 'inflow'],
+  ['stored', 'outflow'],
+])('a card expense with amountSource %s becomes a transfer with direction %s', (amountSource, expectedDirection) => {
+  const values = { ...BLANK_VALUES, amountSource };
+
+  expect(getKindChanges(values, values, 'transfer', true).direction).toBe(expectedDirection);
 });
 
 test('returning to the initial kind restores a refund', () => {

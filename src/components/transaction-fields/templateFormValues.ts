@@ -70,6 +70,11 @@ export function getPayeeChanges(
   return changes;
 }
 
+/** Returns the values for a name that is not a saved payee. A category that another payee filled in is cleared. */
+export function getNewPayeeChanges(values: TemplateFormValues, payeeName: string): Partial<TemplateFormValues> {
+  return values.isCategoryPicked ? { payeeName } : { payeeName, categoryId: null };
+}
+
 /**
  * Returns the values that change with kind. Categories belong to one kind, so they are cleared, except that returning
  * to the initial kind restores what the form opened with.
@@ -78,6 +83,7 @@ export function getKindChanges(
   values: TemplateFormValues,
   initialValues: TemplateFormValues,
   kind: TransactionKind,
+  isLiabilityAccount = false,
 ): Partial<TemplateFormValues> {
   const { direction, categoryId, isCategoryPicked, splits } = initialValues;
   if (kind === initialValues.kind) {
@@ -91,7 +97,8 @@ export function getKindChanges(
     };
   }
   const uncategorized = { kind, categoryId: null, isCategoryPicked: false, splits: [] };
-  // A deposit that becomes a transfer stays an inflow, and takes the name of the other account.
-  if (kind === 'transfer') return { ...uncategorized, direction, payeeName: '' };
-  return { ...uncategorized, direction: getDefaultDirection(kind) };
+  if (kind !== 'transfer') return { ...uncategorized, direction: getDefaultDirection(kind) };
+  // A stored row keeps its direction. A new transfer on a card or loan is a payment into it.
+  const isPayment = isLiabilityAccount && initialValues.amountSource !== 'stored';
+  return { ...uncategorized, direction: isPayment ? 'inflow' : direction, payeeName: '' };
 }

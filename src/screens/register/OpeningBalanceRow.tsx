@@ -1,7 +1,9 @@
+import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { BalanceText } from '../../components/AmountText';
 import { useFormatter } from '../../state/FormatterProvider';
 import { useAccount } from '../../state/useAccounts';
+import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 
 export function OpeningBalanceRow({ accountId }: { accountId: string }): ReactNode {
@@ -11,6 +13,7 @@ export function OpeningBalanceRow({ accountId }: { accountId: string }): ReactNo
   return (
     <ListRow
       title="Opening balance"
+      leading={<IconTile icon={Flag} tone="slate" size="small" />}
       titleColor="textSecondary"
       subtitle={formatRelativeDate(account.openingDate)}
       trailing={<BalanceText variant="body" color="textSecondary" amountMinor={account.openingBalanceMinor} />}

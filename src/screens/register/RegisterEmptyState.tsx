@@ -26,7 +26,10 @@ export function RegisterEmptyState({ accountId }: { accountId: string }): ReactN
 }
 
 export function SearchEmptyState({ filter }: { filter: RegisterFilter }): ReactNode {
-  if (filter.isUnclearedOnly && !filter.searchTerm) {
+  if (filter.isUnclearedOnly && filter.searchTerm) {
+    return <EmptyState icon={SearchX} title="No matches" message="Turn off “Not cleared” to search everything." />;
+  }
+  if (filter.isUnclearedOnly) {
     return (
       <EmptyState
         icon={CheckCheck}

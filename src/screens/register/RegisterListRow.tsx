@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactNode } from 'react';
 import type { AccessibilityActionEvent } from 'react-native';
 import { AmountText, BalanceText } from '../../components/AmountText';
@@ -30,12 +31,10 @@ interface RegisterListRowProps {
   onDelete: (transactionId: string) => void;
 }
 
-export const RegisterListRow = memo(function RegisterListRow({
-  row,
-  isHighlighted,
-  onToggleStatus,
-  onDelete,
-}: RegisterListRowProps) {
+/** Compares by value, because reading the pages again after a save gives every row a new object. */
+export const RegisterListRow = memo(SwipeableRow, (previous, next) => replaceEqualDeep(previous, next) === previous);
+
+function SwipeableRow({ row, isHighlighted, onToggleStatus, onDelete }: RegisterListRowProps): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { label: categoryLabel } = useRowAppearance(row);
@@ -85,7 +84,7 @@ export const RegisterListRow = memo(function RegisterListRow({
       )}
     </SwipeToDelete>
   );
-});
+}
 
 function RowText({ row }: { row: RegisterRow }): ReactNode {
   const formatter = useFormatter();

@@ -32,6 +32,8 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      // A closed row leaves a rightward drag to the navigator's back gesture.
+      dragOffsetFromLeft={isRevealed ? undefined : Number.MAX_SAFE_INTEGER}
       onSwipeableOpenStartDrag={() => setIsRevealed(true)}
       onSwipeableClose={() => setIsRevealed(false)}
       renderRightActions={() => (

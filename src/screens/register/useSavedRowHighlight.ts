@@ -22,6 +22,7 @@ export function useSavedRowHighlight(
     const index = items.findIndex((item) => item.key === transactionId);
     if (list === null || index === -1) return;
     const { startIndex, endIndex } = list.computeVisibleIndices();
+    // The rows at startIndex and endIndex can be partly hidden.
     if (index > startIndex && index < endIndex) return;
     void list.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
   });

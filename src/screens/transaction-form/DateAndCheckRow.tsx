@@ -122,9 +122,7 @@ function CheckNumberMessage(): ReactNode {
     (database) => findDuplicateCheck(database, check),
     { isEnabled: CHECK_NUMBER_PATTERN.test(check.checkNumber) },
   );
-  const warning =
-    duplicate &&
-    `Check ${check.checkNumber} is already used: ${getTransactionTitle(duplicate)}, ${formatDate(duplicate.date)}.`;
+  const warning = duplicate && `Number already used: ${getTransactionTitle(duplicate)}, ${formatDate(duplicate.date)}.`;
   const message = fieldState.error?.message ?? warning;
   if (!message) return null;
   return (

@@ -116,7 +116,7 @@ test('a duplicate check number warns and can be saved', async () => {
   await startExpense('5');
 
   await enterText('Check number', '0101');
-  expect(screen.getByText(/^Check 0101 is already used/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Number already used: Market/)).toBeOnTheScreen();
   await pressControls('Save');
 
   expect((await getRows())[0].checkNumber).toBe('0101');

@@ -1,9 +1,8 @@
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
 import { use, useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '../Box';
@@ -13,7 +12,9 @@ import { ScreenFocusContext } from '../ScreenFocusContext';
 import { Text } from '../Text';
 import { ANIMATION_DURATION_MS } from '../theme/createTheme';
 import { useTheme } from '../theme/useTheme';
+import { useKeyboardHeight } from '../useKeyboardHeight';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { useDragToDismiss } from './useDragToDismiss';
 
 const TOP_MARGIN = 12;
@@ -49,14 +50,20 @@ export function Sheet(props: SheetProps): ReactNode {
 export function SheetPortal({ children }: { children: ReactNode }): ReactNode {
   const isScreenFocused = use(ScreenFocusContext);
   useLayoutEffect(() => Keyboard.dismiss(), []);
-  return isScreenFocused && <Portal>{children}</Portal>;
+  if (!isScreenFocused) return null;
+  // Without its own provider, a nested sheet would read the lock's value and unmount when the app locks.
+  return (
+    <Portal>
+      <ScreenFocusContext value>{children}</ScreenFocusContext>
+    </Portal>
+  );
 }
 
 export function SheetFrame({ title, onClose, isFullHeight, header, footer, children }: SheetProps): ReactNode {
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height - insets.top - TOP_MARGIN;
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const { dragGesture, dragStyle } = useDragToDismiss(onClose);
   return (
     <Overlay label={title} onDismiss={onClose}>
@@ -77,11 +84,7 @@ export function SheetFrame({ title, onClose, isFullHeight, header, footer, child
               <SheetTitle title={title} onClose={onClose} />
             </GestureDetector>
             {header !== undefined && <Box paddingHorizontal="l">{header}</Box>}
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Box flexGrow={1} gap="l" paddingHorizontal="l" paddingVertical="xs">
-                {children}
-              </Box>
-            </ScrollView>
+            <SheetScrollView>{children}</SheetScrollView>
             {footer !== undefined && (
               <Box gap="s" paddingHorizontal="l">
                 {footer}
@@ -110,5 +113,4 @@ function SheetTitle({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): 
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  content: { flexGrow: 1 },
 });

@@ -9,6 +9,7 @@ import { Text } from '../Text';
 import { ANIMATION_DURATION_MS } from '../theme/createTheme';
 import { Touchable } from '../Touchable';
 import { useAnnouncement } from '../useAnnouncement';
+import { useKeyboardHeight } from '../useKeyboardHeight';
 
 const MARGIN = 16;
 const MESSAGE_TIMEOUT_MS = 4000;
@@ -21,7 +22,7 @@ export interface SnackbarContent {
 
 export function Snackbar({ content, onHide }: { content: SnackbarContent; onHide: () => void }): ReactNode {
   const { message, action } = content;
-  const { bottom } = useSafeAreaInsets();
+  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
   useAnnouncement(message);
   useEffect(() => {
     const timer = setTimeout(onHide, content.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
