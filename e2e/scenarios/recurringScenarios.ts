@@ -8,8 +8,10 @@ export const RECURRING_SCENARIOS: Record<string, Scenario> = {
     await app.pressControls('Options for Lumen Internet');
     await captureState('menu');
     await app.pressControls(/^Skip Jan 25/);
+    await app.getControl(/^Lumen Internet.*next Jan 25/).waitFor({ state: 'hidden' });
     await captureState('skipped');
     await app.pressControls('Undo', /^Account,/, /^Rewards Card/, 'Options for Everyday Checking', /^Pause/);
+    await app.getText('Paused').waitFor();
     await captureState('paused');
     await app.pressControls('Options for Streamly', 'Delete');
     await captureState('delete-dialog');

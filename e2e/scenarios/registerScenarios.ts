@@ -17,6 +17,8 @@ export const REGISTER_SCENARIOS: Record<string, Scenario> = {
     await captureState('transaction-form-invalid');
     await app.pressControls(/^Payee/);
     await captureState('payee-sheet-empty');
+    await app.pressControls('Done', 'Transfer', 'To account');
+    await captureState('account-sheet-empty');
   },
 
   async accounts(app, captureState) {

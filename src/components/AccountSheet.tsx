@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFormatter } from '../state/FormatterProvider';
 import { useAccounts } from '../state/useAccounts';
 import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 import { IconTile } from '../ui/IconTile';
 import { OptionSheet, type SheetOption } from '../ui/overlays/OptionSheet';
+import { Sheet } from '../ui/overlays/Sheet';
 import { ACCOUNT_APPEARANCES } from './accountAppearance';
 
 function useAccountOptions(): SheetOption<string>[] {
@@ -25,6 +28,7 @@ function useAccountOptions(): SheetOption<string>[] {
 interface AccountSheetProps {
   title: string;
   value: string | null;
+  /** The account on the other side of a transfer. */
   excludedAccountId?: string | null;
   onChange: (accountId: string) => void;
   onClose: () => void;
@@ -34,9 +38,21 @@ interface AccountSheetProps {
 export function AccountSheet({ excludedAccountId, ...sheetProps }: AccountSheetProps): ReactNode {
   const navigation = useNavigation();
   const options = useAccountOptions().filter((option) => option.value !== excludedAccountId);
-  const footer = (
-    <Button label="New account" icon={Plus} variant="plain" onPress={() => navigation.navigate('AccountForm', {})} />
-  );
+  const openAccountForm = (): void => navigation.navigate('AccountForm', {});
+  if (options.length === 0 && excludedAccountId !== undefined) {
+    return (
+      <Sheet title={sheetProps.title} onClose={sheetProps.onClose}>
+        <EmptyState
+          icon={ArrowLeftRight}
+          title="No other account yet"
+          message="A transfer moves money between two of your accounts, such as checking and a credit card."
+        >
+          <Button label="New account" icon={Plus} onPress={openAccountForm} />
+        </EmptyState>
+      </Sheet>
+    );
+  }
+  const footer = <Button label="New account" icon={Plus} variant="plain" onPress={openAccountForm} />;
   return <OptionSheet {...sheetProps} options={options} footer={footer} />;
 }
 

@@ -4,6 +4,7 @@ import type { BalanceEntry } from '../domain/balanceEntry';
 import { useFormatter } from '../state/FormatterProvider';
 import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
+import type { InputProps } from '../ui/Input';
 import { SwitchRow } from '../ui/SwitchRow';
 import { TextField } from '../ui/TextField';
 
@@ -17,6 +18,7 @@ interface BalanceFieldProps {
   onChange: (value: BalanceEntry) => void;
   hint?: string;
   errorMessage?: string;
+  inputRef?: InputProps['ref'];
 }
 
 /** Takes a balance as a statement prints it. The sign is a switch, because the decimal keyboard has no minus key. */
@@ -27,6 +29,7 @@ export function BalanceField({
   onChange,
   hint,
   errorMessage,
+  inputRef,
 }: BalanceFieldProps): ReactNode {
   const { symbolPrefix, symbolSuffix, formatAmountInput } = useFormatter();
   const isOwed = isLiability(accountType);
@@ -41,6 +44,7 @@ export function BalanceField({
   return (
     <Box gap="m">
       <TextField
+        ref={inputRef}
         label={isOwed ? 'Amount owed' : assetLabel}
         prefix={(value.isNegative ? '−' : '') + (symbolPrefix + symbolSuffix).trim()}
         placeholder={formatAmountInput(0)}

@@ -5,6 +5,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { LoadingState } from '../ui/LoadingState';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { ScrollContent } from '../ui/ScrollContent';
 
 interface QueryFallbackProps {
   query: { error: Error | null; refetch: () => unknown };
@@ -30,7 +31,9 @@ export function ScreenFallback({ query, title }: QueryFallbackProps & { title?: 
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <QueryFallback query={query} />
+      <ScrollContent>
+        <QueryFallback query={query} />
+      </ScrollContent>
     </Screen>
   );
 }

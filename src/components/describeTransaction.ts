@@ -38,3 +38,15 @@ export function describeTransaction(row: TransactionSummary, categoryLabel: stri
   if (row.kind !== 'transfer' && row.status !== 'void') parts.push(categoryLabel);
   return [...parts, STATUS_LABELS[row.status]].join(', ');
 }
+
+/** Returns the text props of a ListRow that shows no category. */
+export function describeStatementRow(
+  row: TransactionSummary,
+  formatter: Formatter,
+): { title: string; subtitle: string; accessibilityLabel: string } {
+  const title = row.payeeName;
+  const detail = formatTransactionDetail(row, formatter);
+  const subtitle = row.kind === 'transfer' ? `${detail} · Transfer` : detail;
+  const amountText = formatter.formatSignedMoney(row.signedAmountMinor);
+  return { title, subtitle, accessibilityLabel: `${title}, ${amountText}, ${subtitle}` };
+}

@@ -1,8 +1,5 @@
 import { isLiability, type AccountType } from '../domain/account';
 import type { Direction } from '../domain/transaction';
-import type { TransactionSummary } from '../ledger/transactions/transactionSummary';
-import type { Formatter } from '../state/FormatterProvider';
-import { formatTransactionDetail } from './describeTransaction';
 
 export interface StatementLabels {
   balance: string;
@@ -25,16 +22,4 @@ const LIABILITY_LABELS: StatementLabels = {
 /** Returns the words that a statement for an account of type uses. */
 export function getStatementLabels(type: AccountType): StatementLabels {
   return isLiability(type) ? LIABILITY_LABELS : ASSET_LABELS;
-}
-
-/** Returns the text props of a ListRow that shows no category. */
-export function describeStatementRow(
-  row: TransactionSummary,
-  formatter: Formatter,
-): { title: string; subtitle: string; accessibilityLabel: string } {
-  const title = row.payeeName;
-  const detail = formatTransactionDetail(row, formatter);
-  const subtitle = row.kind === 'transfer' ? `${detail} · Transfer` : detail;
-  const amountText = formatter.formatSignedMoney(row.signedAmountMinor);
-  return { title, subtitle, accessibilityLabel: `${title}, ${amountText}, ${subtitle}` };
 }

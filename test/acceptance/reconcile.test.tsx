@@ -108,7 +108,7 @@ test('accepting a transposition hint corrects the amount', async () => {
   await insertExpense(context, { accountId, payeeName: 'Cafe', amountMinor: 54_00, status: 'cleared' });
   await openWorksheet('55');
 
-  await pressControls('Fix');
+  await pressControls('Yes');
 
   expect(await findControl(/^Cafe, −\$45\.00/)).toBeChecked();
 });
@@ -119,7 +119,7 @@ test('a correction hint for a transfer with a reconciled peer changes nothing if
   await insertTransfer(context, { fromAccountId, toAccountId: accountId, amountMinor: 54_00, status: 'reconciled' });
   await openWorksheet('145');
 
-  await pressControls('Fix', 'Cancel');
+  await pressControls('Yes', 'Cancel');
 
   expect(await getRegisterRows(context, fromAccountId)).toMatchObject([{ amountMinor: 54_00, status: 'reconciled' }]);
 });

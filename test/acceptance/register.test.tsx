@@ -55,3 +55,13 @@ test('acceptance 6: a payee fills its last amount only with the setting on', asy
   await pressControls('Close', 'Discard', 'Settings', 'Fill in amount from last time', 'Add transaction', 'Gym');
   expect(await findControl('Amount, $42.00')).toBeOnTheScreen();
 });
+
+test('a transfer from the only account says that it needs another account', async () => {
+  const { context, renderApp } = await createTestApp();
+  await insertAccount(context, { name: 'Checking' });
+  await renderApp();
+
+  await pressControls('Add transaction', 'Transfer', 'To account');
+
+  expect(await screen.findByText('No other account yet')).toBeOnTheScreen();
+});

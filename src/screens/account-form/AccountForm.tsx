@@ -23,6 +23,9 @@ import { createAccountFormSchema, getAccountFormValues } from './accountFormSche
 import { AccountTypePicker } from './AccountTypePicker';
 import { DeleteAccountButton } from './DeleteAccountButton';
 
+const NEW_BALANCE_HINT = 'Use your bank’s figure for the opening date.';
+const STORED_BALANCE_HINT = 'As of the opening date, before any transactions.';
+
 const OPENING_BALANCE_CONFIRMATION = {
   title: 'Change the opening balance?',
   message:
@@ -41,7 +44,7 @@ export function AccountForm({ accountId, accounts, usage }: AccountFormProps): R
   const account = accounts.find(({ id }) => id === accountId);
   const formatter = useFormatter();
   const { requestConfirmation } = useDialogs();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     defaultValues: getAccountFormValues(account, useToday(), formatter),
     resolver: zodResolver(createAccountFormSchema(accountId, accounts, formatter)),
   });
@@ -62,19 +65,24 @@ export function AccountForm({ accountId, accounts, usage }: AccountFormProps): R
       <ScreenHeader title={account ? 'Edit account' : 'New account'} exitKind="close" />
       <ScrollContent>
         <TextField
+          ref={name.ref}
           label="Name"
           placeholder="Such as Everyday Checking"
           autoCapitalize="words"
           autoFocus={account === undefined}
+          returnKeyType="next"
+          submitBehavior="submit"
           value={name.value}
           onChangeText={name.onChange}
+          onSubmitEditing={() => setFocus('openingBalance')}
           errorMessage={formState.errors.name?.message}
         />
         <AccountTypePicker value={type.value} onChange={type.onChange} />
         <BalanceField
+          inputRef={openingBalance.ref}
           assetLabel="Opening balance"
           accountType={type.value}
-          hint="Use the figure from your bank or your latest statement."
+          hint={account ? STORED_BALANCE_HINT : NEW_BALANCE_HINT}
           value={openingBalance.value}
           onChange={openingBalance.onChange}
           errorMessage={formState.errors.openingBalance?.message}

@@ -15,15 +15,11 @@ interface DeleteAccountButtonProps {
 }
 
 function describeDeletion({ transactionCount, ruleCount }: AccountUsage, { formatCount }: Formatter): string {
-  const sentences = [];
-  if (transactionCount > 0) {
-    sentences.push(
-      `This also deletes its ${formatCount(transactionCount, 'transaction')}. Your other accounts keep their balances.`,
-    );
-  }
-  if (ruleCount > 0)
-    sentences.push(`${formatCount(ruleCount, 'recurring transaction')} using this account will be deleted.`);
-  return [...sentences, 'This can’t be undone.'].join(' ');
+  const deletedRecords = [];
+  if (transactionCount > 0) deletedRecords.push(formatCount(transactionCount, 'transaction'));
+  if (ruleCount > 0) deletedRecords.push(formatCount(ruleCount, 'recurring transaction'));
+  if (deletedRecords.length === 0) return 'This can’t be undone.';
+  return `This also deletes its ${deletedRecords.join(' and ')}, and can’t be undone. Your other accounts keep their balances.`;
 }
 
 export function DeleteAccountButton({ account, usage, onDeleted }: DeleteAccountButtonProps): ReactNode {

@@ -19,7 +19,12 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { LatestStatementSection } from './LatestStatementSection';
-import { createStatementFormSchema, getStatementFormValues, type StatementFigures } from './statementFormSchema';
+import {
+  createStatementFormSchema,
+  getDefaultStatementDate,
+  getStatementFormValues,
+  type StatementFigures,
+} from './statementFormSchema';
 
 export interface StatementFormProps {
   account: Account;
@@ -31,8 +36,9 @@ export interface StatementFormProps {
 
 export function StatementForm({ account, initialFigures, latest, isSaving, onSubmit }: StatementFormProps): ReactNode {
   const formatter = useFormatter();
+  const defaultDate = getDefaultStatementDate(latest?.statementDate ?? null, useToday());
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: getStatementFormValues(initialFigures, account.type, useToday(), formatter),
+    defaultValues: getStatementFormValues(initialFigures, account.type, defaultDate, formatter),
     resolver: zodResolver(createStatementFormSchema(account, formatter)),
   });
   const { field: statementDate } = useController({ control, name: 'statementDate' });
@@ -63,6 +69,7 @@ export function StatementForm({ account, initialFigures, latest, isSaving, onSub
           )}
         </Card>
         <BalanceField
+          inputRef={balance.ref}
           assetLabel="Statement ending balance"
           accountType={account.type}
           value={balance.value}

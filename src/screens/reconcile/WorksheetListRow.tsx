@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { AmountText } from '../../components/AmountText';
-import { describeStatementRow } from '../../components/statementLabels';
+import { describeStatementRow } from '../../components/describeTransaction';
 import type { WorksheetRow } from '../../ledger/reconciliations/worksheetQueries';
 import { useFormatter } from '../../state/FormatterProvider';
 import { Box } from '../../ui/Box';

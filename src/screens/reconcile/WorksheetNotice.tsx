@@ -47,24 +47,29 @@ export function WorksheetNotice({ labels, worksheet, onToggleRows, onShowHelp }:
     );
   }
   if (hint === null) {
+    const hasUncheckedRows = worksheet.rows.some((row) => !row.isChecked && !row.isLater);
     return (
       <Notice
         icon={ListChecks}
         tone="slate"
         title="Not matching yet"
-        message="Check off each item that appears on your statement."
+        message={
+          hasUncheckedRows
+            ? 'Check off each item that appears on your statement.'
+            : 'Look for an item that is missing, extra or mistyped.'
+        }
         action={{ label: 'Help', onPress: onShowHelp }}
       />
     );
   }
-  const { title, message, actionLabel } = describeHint(hint, labels, formatter);
+  const { title, message } = describeHint(hint, labels, formatter);
   return (
     <Notice
       icon={Lightbulb}
       tone="warning"
       title={title}
       message={message}
-      action={{ label: actionLabel, onPress: () => applyHint(hint) }}
+      action={{ label: 'Yes', onPress: () => applyHint(hint) }}
       onDismiss={() => setDismissedKeys([...dismissedKeys, getHintKey(hint)])}
     />
   );

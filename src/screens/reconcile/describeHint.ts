@@ -9,7 +9,6 @@ const MAX_NAME_LENGTH = 24;
 interface HintText {
   title: string;
   message: string;
-  actionLabel: string;
 }
 
 function getRowName({ checkNumber, direction, payeeName }: WorksheetRow): string {
@@ -23,19 +22,18 @@ function describeSingleRow(row: WorksheetRow, { formatMoney, formatDate }: Forma
   return {
     title: `${getRowName(row)} is exactly ${formatMoney(row.amountMinor)}`,
     message: `${formatDate(row.date)} · Is it ${row.isChecked ? 'missing from' : 'on'} the statement?`,
-    actionLabel: 'Yes',
   };
 }
 
 function describeRowPair([first, second]: [WorksheetRow, WorksheetRow], { formatMoney }: Formatter): HintText {
   const describeRow = (row: WorksheetRow): string => `${getRowName(row)} (${formatMoney(row.amountMinor)})`;
-  const text = { title: 'Two items would explain it', actionLabel: 'Yes' };
+  const title = 'Two items would explain it';
   if (first.isChecked !== second.isChecked) {
     const [checked, unchecked] = first.isChecked ? [first, second] : [second, first];
-    return { ...text, message: `Does your statement list ${describeRow(unchecked)} but not ${describeRow(checked)}?` };
+    return { title, message: `Does your statement list ${describeRow(unchecked)} but not ${describeRow(checked)}?` };
   }
   const relation = first.isChecked ? 'missing from' : 'on';
-  return { ...text, message: `Are ${describeRow(first)} and ${describeRow(second)} ${relation} your statement?` };
+  return { title, message: `Are ${describeRow(first)} and ${describeRow(second)} ${relation} your statement?` };
 }
 
 function describeCorrection(
@@ -48,13 +46,11 @@ function describeCorrection(
     return {
       title: `Is ${getRowName(row)} a ${nouns[reverseDirection(row.direction)]}?`,
       message: `You entered ${enteredText} as a ${nouns[row.direction]}.`,
-      actionLabel: 'Fix',
     };
   }
   return {
     title: `Is ${getRowName(row)} ${formatMoney(Math.abs(correctedMinor))}?`,
     message: `You entered ${enteredText}. Two digits may be swapped.`,
-    actionLabel: 'Fix',
   };
 }
 

@@ -1,6 +1,6 @@
 import { getCurrency } from '../../domain/currency';
 import { createMoneyFormatter } from '../../domain/moneyFormatter';
-import { createStatementFormSchema, getStatementFormValues } from './statementFormSchema';
+import { createStatementFormSchema, getDefaultStatementDate, getStatementFormValues } from './statementFormSchema';
 
 const FORMATTER = createMoneyFormatter('en-US', getCurrency('USD'));
 const statementDate = '2026-02-28';
@@ -36,4 +36,13 @@ test('getStatementFormValues shows the stored balance of a card as the amount ow
     statementDate: '2026-02-28',
     balance: { text: '500.00', isNegative: false },
   });
+});
+
+test.each([
+  { latestDate: null, expectedDate: '2026-04-03' },
+  { latestDate: '2026-02-15', expectedDate: '2026-03-15' },
+  { latestDate: '2026-02-28', expectedDate: '2026-03-31' },
+  { latestDate: '2026-03-15', expectedDate: '2026-04-03' },
+])('getDefaultStatementDate on 2026-04-03 follows $latestDate with $expectedDate', ({ latestDate, expectedDate }) => {
+  expect(getDefaultStatementDate(latestDate, '2026-04-03')).toBe(expectedDate);
 });

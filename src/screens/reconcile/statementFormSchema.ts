@@ -6,7 +6,7 @@ import {
   toBalanceEntry,
   type BalanceEntry,
 } from '../../domain/balanceEntry';
-import type { IsoDate } from '../../domain/dates';
+import { addMonths, getMonthRange, type IsoDate } from '../../domain/dates';
 import type { MoneyFormatter } from '../../domain/moneyFormatter';
 import type { Statement } from '../../domain/reconciliation/worksheet';
 
@@ -17,13 +17,22 @@ interface StatementFormValues {
   balance: BalanceEntry;
 }
 
+/** Returns the date one month after latestDate, or today if that is earlier. A month end maps to a month end. */
+export function getDefaultStatementDate(latestDate: IsoDate | null, today: IsoDate): IsoDate {
+  if (latestDate === null) return today;
+  const isMonthEnd = latestDate === getMonthRange(latestDate).to;
+  const dateInNextMonth = addMonths(latestDate, 1);
+  const nextDate = isMonthEnd ? getMonthRange(dateInNextMonth).to : dateInNextMonth;
+  return nextDate < today ? nextDate : today;
+}
+
 export function getStatementFormValues(
   figures: StatementFigures | null,
   accountType: AccountType,
-  today: IsoDate,
+  defaultDate: IsoDate,
   formatter: MoneyFormatter,
 ): StatementFormValues {
-  if (figures === null) return { statementDate: today, balance: { text: '', isNegative: false } };
+  if (figures === null) return { statementDate: defaultDate, balance: { text: '', isNegative: false } };
   const { statementDate, statementBalanceMinor } = figures;
   return { statementDate, balance: toBalanceEntry(statementBalanceMinor, accountType, formatter) };
 }

@@ -2,27 +2,22 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
-import { AccountFilterSheet } from '../../components/AccountSheet';
+import { AccountFilterChip } from '../../components/AccountFilterChip';
 import { QueryFallback } from '../../components/QueryFallback';
 import { isRuleOfAccount } from '../../domain/recurringRule';
-import { useAccount } from '../../state/useAccounts';
 import { useRules } from '../../state/useRules';
 import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { useDisclosure } from '../../ui/useDisclosure';
 import { RuleList } from './RuleList';
 
 export function RecurringListScreen({ route }: StaticScreenProps<{ accountId: string }>): ReactNode {
   const navigation = useNavigation();
   const [accountId, setAccountId] = useState<string | null>(route.params.accountId);
-  const filterLabel = useAccount(accountId)?.name ?? 'All accounts';
-  const filterSheet = useDisclosure();
   const query = useRules();
   const rules = query.data?.filter((rule) => accountId === null || isRuleOfAccount(rule, accountId));
 
@@ -37,14 +32,11 @@ export function RecurringListScreen({ route }: StaticScreenProps<{ accountId: st
         action={<IconButton icon={Plus} label="Add recurring transaction" onPress={openNewRule} />}
       />
       <Box flexDirection="row" justifyContent="center" paddingHorizontal="l" paddingBottom="s">
-        <Chip label={filterLabel} accessibilityLabel={`Account, ${filterLabel}`} hasMenu onPress={filterSheet.open} />
+        <AccountFilterChip value={accountId} onChange={setAccountId} />
       </Box>
       {rules === undefined && <QueryFallback query={query} />}
       {rules?.length === 0 && <NoRulesState onAdd={openNewRule} />}
       {rules !== undefined && rules.length > 0 && <RuleList rules={rules} accountId={accountId} />}
-      {filterSheet.isOpen && (
-        <AccountFilterSheet value={accountId} onChange={setAccountId} onClose={filterSheet.close} />
-      )}
     </Screen>
   );
 }

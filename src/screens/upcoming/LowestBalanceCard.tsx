@@ -8,23 +8,25 @@ import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/useTheme';
 import { BalanceStepChart } from './BalanceStepChart';
+import { describeOverdraft, isLowestPointOwed } from './describeProjection';
 
 export function LowestBalanceCard({ projection }: { projection: Projection }): ReactNode {
-  const { formatDate } = useFormatter();
-  const { account, range, lowestPoint, overdraftDate } = projection;
+  const formatter = useFormatter();
+  const { account, range, lowestPoint } = projection;
+  const overdraft = describeOverdraft(projection, formatter);
   return (
     <Card gap="s" padding="l">
       <Box accessible gap="xxs">
         <Text variant="detail" color="textSecondary">
-          Lowest balance in {account.name}
+          {isLowestPointOwed(projection) ? 'Most owed on' : 'Lowest balance in'} {account.name}
         </Text>
         <LargeAmount amountMinor={lowestPoint.balanceMinor} />
         <Text variant="detail" color="textSecondary">
-          {lowestPoint.date === range.from ? 'Today' : formatDate(lowestPoint.date, 'long')}
+          {lowestPoint.date === range.from ? 'Today' : formatter.formatDate(lowestPoint.date, 'long')}
         </Text>
-        {overdraftDate !== null && (
+        {overdraft !== null && (
           <Text variant="detailStrong" color="expense">
-            First below zero on {formatDate(overdraftDate)}
+            {overdraft.text}
           </Text>
         )}
       </Box>

@@ -12,19 +12,21 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { UpcomingList } from './UpcomingList';
-import { DEFAULT_DAY_COUNT, MAX_DAY_COUNT, useProjections } from './useProjections';
+import { DEFAULT_DAY_COUNT, findProjection, MAX_DAY_COUNT, useProjections } from './useProjections';
 
 const PERIOD_OPTIONS = [DEFAULT_DAY_COUNT, 60, MAX_DAY_COUNT].map((dayCount) => ({
   value: dayCount,
   label: `${dayCount} days`,
 }));
 
-export function UpcomingScreen({ route }: StaticScreenProps<{ accountId: string }>): ReactNode {
-  const { accountId } = route.params;
+type UpcomingScreenProps = StaticScreenProps<{ accountId: string; initialDayCount?: number }>;
+
+export function UpcomingScreen({ route }: UpcomingScreenProps): ReactNode {
+  const { accountId, initialDayCount = DEFAULT_DAY_COUNT } = route.params;
   const navigation = useNavigation();
-  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const [dayCount, setDayCount] = useState(initialDayCount);
   const query = useProjections(dayCount);
-  const projection = query.data?.find(({ account }) => account.id === accountId);
+  const projection = findProjection(query.data, accountId);
   return (
     <Screen>
       <ScreenHeader

@@ -7,50 +7,75 @@ import { useFormatter } from '../../state/FormatterProvider';
 import { Box } from '../../ui/Box';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
-import { describeEndingBalance, describeLowestBalance } from './describeProjection';
+import { describeEndingBalance, describeLowestBalance, describeOverdraft } from './describeProjection';
 import { OverdraftCard } from './OverdraftCard';
 import { ScheduledMark } from './ScheduledMark';
-import { DEFAULT_DAY_COUNT, MAX_DAY_COUNT, useProjections } from './useProjections';
+import { DEFAULT_DAY_COUNT, findProjection, MAX_DAY_COUNT, useProjections } from './useProjections';
+
+const CARD_MARGINS = { marginHorizontal: 'l', marginBottom: 'xs' } as const;
 
 /** The line of the Register that opens Upcoming. Renders nothing if even its longest period is empty. */
 export function UpcomingSummary({ account }: { account: Account }): ReactNode {
-  const { formatInteger, formatDate } = useFormatter();
-  const isOwnProjection = (projection: Projection): boolean => projection.account.id === account.id;
-  const projection = useProjections().data?.find(isOwnProjection);
-  const isEmpty = projection?.entries.length === 0;
-  const longestProjection = useProjections(MAX_DAY_COUNT, { isEnabled: isEmpty }).data?.find(isOwnProjection);
-  if (projection === undefined || (isEmpty && !longestProjection?.entries.length)) return null;
+  const formatter = useFormatter();
+  const projection = findProjection(useProjections().data, account.id);
+  if (projection === undefined) return null;
 
-  const { entries, overdraftDate } = projection;
-  const title = isEmpty ? `Nothing due for ${DEFAULT_DAY_COUNT} days` : `${formatInteger(entries.length)} upcoming`;
+  const { entries, lowestPoint } = projection;
+  if (entries.length === 0) return <NextEntrySummary accountId={account.id} />;
+  const overdraft = describeOverdraft(projection, formatter);
+  if (overdraft !== null) {
+    return (
+      <Box {...CARD_MARGINS}>
+        <OverdraftCard title={overdraft.text} projection={projection} />
+      </Box>
+    );
+  }
+  const describeBalance =
+    lowestPoint.balanceMinor < account.todayBalanceMinor ? describeLowestBalance : describeEndingBalance;
   return (
-    <Box paddingHorizontal="l" paddingBottom="xs">
-      {overdraftDate === null ? (
-        <SummaryCard title={title} projection={projection} />
-      ) : (
-        <OverdraftCard title={`May be overdrawn on ${formatDate(overdraftDate)}`} projection={projection} />
-      )}
-    </Box>
+    <SummaryCard
+      title={`${formatter.formatInteger(entries.length)} upcoming`}
+      subtitle={describeBalance(projection, formatter)}
+      accountId={account.id}
+      dayCount={DEFAULT_DAY_COUNT}
+    />
   );
 }
 
-function SummaryCard({ title, projection }: { title: string; projection: Projection }): ReactNode {
-  const navigation = useNavigation();
-  const formatter = useFormatter();
-  const { account, lowestPoint } = projection;
-  const isBalanceFalling = lowestPoint.balanceMinor < account.todayBalanceMinor;
-  const subtitle = isBalanceFalling
-    ? describeLowestBalance(projection, formatter)
-    : describeEndingBalance(projection, formatter);
+/** The summary of an account whose first entry comes after DEFAULT_DAY_COUNT days. */
+function NextEntrySummary({ accountId }: { accountId: string }): ReactNode {
+  const { formatDate } = useFormatter();
+  const nextEntry = findProjection(useProjections(MAX_DAY_COUNT).data, accountId)?.entries[0];
+  if (nextEntry === undefined) return null;
   return (
-    <Card>
+    <SummaryCard
+      title={`Nothing due for ${DEFAULT_DAY_COUNT} days`}
+      subtitle={`Next on ${formatDate(nextEntry.date)}`}
+      accountId={accountId}
+      dayCount={MAX_DAY_COUNT}
+    />
+  );
+}
+
+interface SummaryCardProps {
+  title: string;
+  subtitle: string;
+  accountId: string;
+  /** The period with which Upcoming opens. */
+  dayCount: number;
+}
+
+function SummaryCard({ title, subtitle, accountId, dayCount }: SummaryCardProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Card {...CARD_MARGINS}>
       <ListRow
         title={title}
         subtitle={subtitle}
         accessibilityLabel={`${title}. ${subtitle}`}
         leading={<ScheduledMark icon={Repeat} />}
         hasChevron
-        onPress={() => navigation.navigate('Upcoming', { accountId: account.id })}
+        onPress={() => navigation.navigate('Upcoming', { accountId, initialDayCount: dayCount })}
       />
     </Card>
   );

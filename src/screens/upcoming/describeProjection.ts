@@ -1,3 +1,4 @@
+import { isLiability } from '../../domain/account';
 import { addDays, getMonthKey, getWeekday, type IsoDate } from '../../domain/dates';
 import type { Projection } from '../../ledger/rules/buildProjection';
 import type { Formatter } from '../../state/FormatterProvider';
@@ -7,8 +8,30 @@ function preventSignBreak(moneyText: string): string {
   return moneyText.replace('−', '−\u2060');
 }
 
-export function describeLowestBalance({ lowestPoint }: Projection, { formatMoney, formatDate }: Formatter): string {
-  return `Lowest balance ${preventSignBreak(formatMoney(lowestPoint.balanceMinor))} on ${formatDate(lowestPoint.date)}`;
+/** True if lowestPoint is the largest debt of a card or loan, which "lowest balance" would seem to call the smallest. */
+export function isLowestPointOwed({ account, lowestPoint }: Projection): boolean {
+  return isLiability(account.type) && lowestPoint.balanceMinor < 0;
+}
+
+export function describeLowestBalance(projection: Projection, { formatMoney, formatDate }: Formatter): string {
+  const { balanceMinor, date } = projection.lowestPoint;
+  if (isLowestPointOwed(projection)) return `Most owed ${formatMoney(Math.abs(balanceMinor))} on ${formatDate(date)}`;
+  return `Lowest balance ${preventSignBreak(formatMoney(balanceMinor))} on ${formatDate(date)}`;
+}
+
+/** Returns the warning without and with the account's name, or null if projection has no overdraftDate. */
+export function describeOverdraft(
+  { account, overdraftDate }: Projection,
+  { formatDate }: Formatter,
+): { text: string; textWithAccountName: string } | null {
+  if (overdraftDate === null) return null;
+  if (account.todayBalanceMinor < 0)
+    return { text: 'Overdrawn now', textWithAccountName: `${account.name} is overdrawn` };
+  const dateText = formatDate(overdraftDate);
+  return {
+    text: `May be overdrawn on ${dateText}`,
+    textWithAccountName: `${account.name} may be overdrawn on ${dateText}`,
+  };
 }
 
 export function describeEndingBalance(

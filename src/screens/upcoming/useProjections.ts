@@ -9,10 +9,13 @@ export const DEFAULT_DAY_COUNT = 30;
 export const MAX_DAY_COUNT = 90;
 
 /** One query covers every account, so the Register and Upcoming open with the result that the Accounts tab read. */
-export function useProjections(dayCount = DEFAULT_DAY_COUNT, { isEnabled = true } = {}): UseQueryResult<Projection[]> {
+export function useProjections(dayCount = DEFAULT_DAY_COUNT): UseQueryResult<Projection[]> {
   const today = useToday();
   return useLedgerQuery(['projections', today, dayCount], (database) => getProjections(database, today, dayCount), {
-    isEnabled,
     shouldKeepPreviousData: true,
   });
+}
+
+export function findProjection(projections: Projection[] | undefined, accountId: string): Projection | undefined {
+  return projections?.find(({ account }) => account.id === accountId);
 }
