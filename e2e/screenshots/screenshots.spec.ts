@@ -18,6 +18,7 @@ async function visitMainScreens(app, captureState) {
   await app.pressControls('Back', 'Reconcile');
   await app.page.getByRole('textbox').fill('5000');
   await app.pressControls('Continue');
+  await app.getControl('Later').waitFor();
   await captureState('reconcile');
   await app.pressControls('Later', 'Back');
   for (const tabName of ['Calendar', 'Charts', 'Settings']) {
