@@ -54,6 +54,8 @@ export function Notice({ icon, tone, title, message, action, onDismiss }: Notice
             justifyContent="center"
             paddingHorizontal="l"
             borderRadius="pill"
+            borderWidth={1}
+            borderColor={`${tone}Fill`}
             backgroundColor="surface"
           >
             <Text variant="label">{action.label}</Text>

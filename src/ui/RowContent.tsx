@@ -17,7 +17,7 @@ export interface RowContentProps {
   subtitleLineCount?: number;
   /** An icon, tile or mark before the text. */
   leading?: ReactNode;
-  /** Amounts. They keep their width, and move below the title with large text or past MIN_TEXT_WIDTH. */
+  /** Amounts. They keep their width, and move below the title if too little is left for it. */
   trailing?: ReactNode;
   /** A chevron, switch or check that always stays at the end. */
   accessory?: ReactNode;
@@ -48,7 +48,7 @@ export function RowContent({
         columnGap="m"
         rowGap="xxs"
       >
-        <Box flexGrow={1} flexShrink={1} flexBasis={isLargeText ? '100%' : MIN_TEXT_WIDTH} gap="xxs">
+        <Box flexGrow={1} flexShrink={1} flexBasis={isLargeText ? 'auto' : MIN_TEXT_WIDTH} gap="xxs">
           <Text
             color={titleColor}
             isStruckThrough={isStruckThrough}

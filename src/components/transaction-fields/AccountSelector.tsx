@@ -5,6 +5,7 @@ import { useAccount } from '../../state/useAccounts';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme/createTheme';
+import { useTheme } from '../../ui/theme/useTheme';
 import { Touchable } from '../../ui/Touchable';
 import { useDisclosure } from '../../ui/useDisclosure';
 import { AccountSheet } from '../AccountSheet';
@@ -15,8 +16,9 @@ export function AccountSelector({ detail }: { detail?: string }): ReactNode {
   const { control, changeValues } = useTemplateForm();
   const accountId = useWatch({ control, name: 'accountId' });
   const account = useAccount(accountId);
+  const { isLargeText, spacing } = useTheme();
   const sheet = useDisclosure();
-  const text = [account?.name, detail].filter(Boolean).join(' · ');
+  const text = [account?.name, detail].filter(Boolean).join(isLargeText ? '\n' : ' · ');
   return (
     <>
       <Touchable
@@ -28,7 +30,8 @@ export function AccountSelector({ detail }: { detail?: string }): ReactNode {
         justifyContent="center"
         gap="xs"
         minHeight={MIN_TOUCH_SIZE}
-        style={{ marginVertical: -4 }}
+        paddingVertical="s"
+        style={{ marginVertical: -spacing.xs }}
       >
         <Text variant="note" color="textSecondary" textAlign="center">
           {text}
