@@ -44,6 +44,7 @@ export const REGISTER_SCENARIOS: Record<string, Scenario> = {
     await app.dragBy(app.getControl(/^Riverside Dental/).first(), -120, 0);
     await captureState('swiped');
     await app.pressControls('Delete');
+    await app.getControl(/^Riverside Dental.*check 1042/).waitFor({ state: 'hidden' });
     await captureState('undo');
     await app.pressControls('Undo', 'Search');
     await app.enterText('Search', 'power');

@@ -15,8 +15,12 @@ export function getTransactionTitle(row: Pick<TransactionSummary, 'payeeName'>):
 }
 
 /** Returns the second line of a row, such as `Jan 20 · #1042`. */
-export function formatTransactionDetail(row: TransactionSummary, formatter: Formatter): string {
-  const parts = [formatter.formatRelativeDate(row.date)];
+export function formatTransactionDetail(
+  row: TransactionSummary,
+  formatter: Formatter,
+  dateText = formatter.formatRelativeDate(row.date),
+): string {
+  const parts = [dateText];
   if (row.checkNumber !== null) parts.push(`#${row.checkNumber}`);
   if (isRefund(row)) parts.push('Refund');
   return parts.join(' · ');

@@ -48,7 +48,9 @@ export function AccountForm({ accountId, accounts, usage }: AccountFormProps): R
     defaultValues: getAccountFormValues(account, useToday(), formatter),
     resolver: zodResolver(createAccountFormSchema(accountId, accounts, formatter)),
   });
-  const { field: name } = useController({ control, name: 'name' });
+  const {
+    field: { ref: nameRef, ...name },
+  } = useController({ control, name: 'name' });
   const { field: type } = useController({ control, name: 'type' });
   const { field: openingBalance } = useController({ control, name: 'openingBalance' });
   const { field: openingDate } = useController({ control, name: 'openingDate' });
@@ -65,9 +67,9 @@ export function AccountForm({ accountId, accounts, usage }: AccountFormProps): R
       <ScreenHeader title={account ? 'Edit account' : 'New account'} exitKind="close" />
       <ScrollContent>
         <TextField
-          ref={name.ref}
+          ref={nameRef}
           label="Name"
-          placeholder="Such as Everyday Checking"
+          placeholder="Such as Checking"
           autoCapitalize="words"
           autoFocus={account === undefined}
           returnKeyType="next"

@@ -15,9 +15,10 @@ const ILLUSTRATION_ROWS = [
 
 export function FirstLaunchState(): ReactNode {
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   return (
     <EmptyState
-      illustration={<RegisterIllustration />}
+      illustration={!isLargeText && <RegisterIllustration />}
       title="Know your real balance"
       message={'Write it down and see what is left.\nEverything stays on this phone.'}
     >

@@ -40,7 +40,7 @@ export function ReorderAccountsScreen(): ReactNode {
       <ScreenHeader title={TITLE} />
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={{ ...padding, gap: spacing.l }}>
         <Text variant="detail" color="textSecondary" textAlign="center">
-          Drag an account by its handle, or tap its arrow.
+          Drag a handle, or tap an arrow.
         </Text>
         {groups.map(({ type, accounts }) => (
           <Section key={type} title={ACCOUNT_APPEARANCES[type].groupLabel}>

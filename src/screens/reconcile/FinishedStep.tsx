@@ -35,7 +35,8 @@ export function FinishedStep({ account, summary }: { account: Account; summary: 
               {TITLE}
             </Text>
             <Text variant="paragraph" color="textSecondary" textAlign="center">
-              {account.name} is reconciled{'\n'}through {formatDate(summary.statementDate, 'monthDayYear')}.
+              {account.name}
+              {'\n'}Reconciled through {formatDate(summary.statementDate, 'monthDayYear')}
             </Text>
           </Box>
           <RowGroup>

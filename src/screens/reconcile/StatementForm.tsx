@@ -63,7 +63,7 @@ export function StatementForm({ account, initialFigures, latest, isSaving, onSub
             <Box paddingHorizontal="l" paddingBottom="m">
               <FieldMessage
                 color="warning"
-                message={`You have already reconciled through ${formatter.formatDate(latest.statementDate)}.`}
+                message={`Already reconciled through ${formatter.formatDate(latest.statementDate)}.`}
               />
             </Box>
           )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AmountText } from '../../components/AmountText';
 import { useRuleAppearance, useRuleTitle } from '../../components/describeRule';
+import { useHasRowIcon } from '../../components/useHasRowIcon';
 import type { IsoDate } from '../../domain/dates';
 import type { RecurringRule } from '../../domain/recurringRule';
 import { getSignedAmountMinor } from '../../domain/transaction';
@@ -21,10 +22,11 @@ interface PostedSheetProps {
 
 /** What one posting run added, with a row for each rule. */
 export function PostedSheet({ occurrences, onClose }: PostedSheetProps): ReactNode {
+  const hasIcon = useHasRowIcon();
   const occurrencesByRule = Map.groupBy(occurrences, ({ rule }) => rule);
   return (
     <Sheet title="Added to your register" onClose={onClose}>
-      <RowGroup inset="tile">
+      <RowGroup inset={hasIcon ? 'tile' : 'text'}>
         {[...occurrencesByRule].map(([rule, ruleOccurrences]) => (
           <PostedRuleRow key={rule.id} rule={rule} dates={ruleOccurrences.map(({ date }) => date)} />
         ))}
@@ -38,13 +40,14 @@ function PostedRuleRow({ rule, dates }: { rule: RecurringRule; dates: readonly I
   const title = useRuleTitle(rule, rule.accountId);
   const appearance = useRuleAppearance(rule);
   const account = useAccount(rule.accountId);
+  const hasIcon = useHasRowIcon();
   const [from, to] = [dates.at(0), dates.at(-1)];
   if (account === undefined || from === undefined || to === undefined) return null;
   return (
     <ListRow
       title={title}
       subtitle={`${formatDateRange({ from, to })} · ${account.name}`}
-      leading={<IconTile {...appearance} />}
+      leading={hasIcon && <IconTile {...appearance} />}
       trailing={
         <>
           <AmountText amountMinor={getSignedAmountMinor(rule)} />

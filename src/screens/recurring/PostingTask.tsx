@@ -38,7 +38,7 @@ export function PostingTask(): ReactNode {
 
   function reportFailure(): void {
     showSnackbar({
-      message: 'Couldn’t add the recurring transactions that are due.',
+      message: 'Couldn’t add recurring transactions',
       action: { label: 'Retry', onPress: startPosting },
     });
   }

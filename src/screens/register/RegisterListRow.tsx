@@ -10,9 +10,11 @@ import {
   getTransactionTitle,
 } from '../../components/describeTransaction';
 import { StatusMark } from '../../components/StatusMark';
+import { getYear } from '../../domain/dates';
 import { getSignedAmountMinor } from '../../domain/transaction';
 import type { RegisterRow } from '../../ledger/register/runningBalances';
 import { useFormatter } from '../../state/FormatterProvider';
+import { useToday } from '../../state/TodayProvider';
 import { Box } from '../../ui/Box';
 import { RowContent } from '../../ui/RowContent';
 import { Separator } from '../../ui/Separator';
@@ -89,6 +91,9 @@ function SwipeableRow({ row, isHighlighted, onToggleStatus, onDelete }: Register
 function RowText({ row }: { row: RegisterRow }): ReactNode {
   const formatter = useFormatter();
   const appearance = useRowAppearance(row);
+  const isPastYear = getYear(row.date) < getYear(useToday());
+  // The month heading above the row shows the year.
+  const dateText = isPastYear ? formatter.formatDate(row.date, 'monthDay') : formatter.formatRelativeDate(row.date);
   const isVoid = row.status === 'void';
   return (
     <RowContent
@@ -100,7 +105,7 @@ function RowText({ row }: { row: RegisterRow }): ReactNode {
         <>
           <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="s" rowGap="xxs">
             <Text variant="detail" color="textSecondary">
-              {formatTransactionDetail(row, formatter)}
+              {formatTransactionDetail(row, formatter, dateText)}
             </Text>
             {appearance !== UNCATEGORIZED_APPEARANCE && <Tag {...appearance} />}
           </Box>

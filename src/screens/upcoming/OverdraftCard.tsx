@@ -7,12 +7,14 @@ import { useFormatter } from '../../state/FormatterProvider';
 import { Box } from '../../ui/Box';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/useTheme';
 import { Touchable } from '../../ui/Touchable';
 import { describeLowestBalance } from './describeProjection';
 
 /** A warning that opens the Upcoming screen of the projected account. */
 export function OverdraftCard({ title, projection }: { title: string; projection: Projection }): ReactNode {
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const message = describeLowestBalance(projection, useFormatter());
   return (
     <Touchable
@@ -29,7 +31,7 @@ export function OverdraftCard({ title, projection }: { title: string; projection
     >
       <Icon icon={TriangleAlert} color="warning" size={22} />
       <Box flex={1} gap="xxs">
-        <Text variant="label" color="warning">
+        <Text variant={isLargeText ? 'detailStrong' : 'label'} color="warning">
           {title}
         </Text>
         <Text variant="detail" color="warning">

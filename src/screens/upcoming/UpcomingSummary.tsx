@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import type { Account } from '../../domain/account';
-import type { Projection } from '../../ledger/rules/buildProjection';
 import { useFormatter } from '../../state/FormatterProvider';
 import { Box } from '../../ui/Box';
 import { Card } from '../../ui/Card';
