@@ -35,7 +35,7 @@ export async function addImportedRows(
     for (const row of batch) {
       const { action, categoryId } = getDecision(row, decisions);
       if (action !== 'add') continue;
-      const record = buildImportedRecord(row, categoriesById.get(categoryId), environment);
+      const record = buildImportedRecord(row, categoryId, categoriesById, environment);
       records.push(record);
       if (record.kind === 'transfer') peerNamesById.set(record.id, row.source.transferAccountName ?? '');
     }

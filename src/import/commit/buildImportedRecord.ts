@@ -4,7 +4,7 @@ import type { TransactionKind } from '../../domain/transaction';
 import { buildTransactionRecords, type RecordEnvironment } from '../../ledger/transactions/buildTransactionRecords';
 import type { TransactionRecord } from '../../ledger/transactions/transactionRecords';
 import { buildImportKey } from '../matching/importKey';
-import type { PreviewRow } from '../preview/importPreview';
+import type { ImportPreview, PreviewRow } from '../preview/importPreview';
 import type { StatementRow } from '../statement';
 
 /** Money in with an expense category is a refund. */
@@ -13,14 +13,22 @@ function getKind({ kind, amountMinor }: StatementRow, category: Category | undef
   return amountMinor > 0 ? (category?.kind ?? kind ?? 'income') : 'expense';
 }
 
+/** Returns the category id of the split part with the highest amountMinor, or null if row is not split. */
+function getLargestPartCategoryId({ source, splitCategoryIds }: PreviewRow): string | null {
+  const amountsMinor = source.splits.map((part) => part.amountMinor);
+  return splitCategoryIds[amountsMinor.indexOf(Math.max(...amountsMinor))] ?? null;
+}
+
 /** Returns the register row for row. A transfer is returned unlinked. */
 export function buildImportedRecord(
   row: PreviewRow,
-  category: Category | undefined,
+  categoryId: string | null,
+  categoriesById: ImportPreview['categoriesById'],
   environment: RecordEnvironment,
 ): TransactionRecord {
   const { source, payeeName } = row;
-  const kind = getKind(source, category);
+  const category = categoriesById.get(categoryId);
+  const kind = getKind(source, category ?? categoriesById.get(getLargestPartCategoryId(row)));
   const isRenamed = payeeName !== source.payeeName && foldCase(payeeName) !== foldCase(source.payeeName);
   const [record] = buildTransactionRecords(
     {

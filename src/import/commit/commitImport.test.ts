@@ -131,6 +131,17 @@ describe('a QIF row', () => {
     ]);
   });
 
+  test.each([
+    ['expense', 'D3/14/2026|T30.00|PTarget|SGroceries|$20.00|SHousehold|$10.00'],
+    ['income', 'D3/14/2026|T800.00|PAcme|SIncome tax|$-200.00|SSalary|$1,000.00'],
+  ])('that is split money in takes kind %s from its largest part', async (kind, record) => {
+    const { context, accountId, getNewestRow } = await createRegister();
+
+    await importContent(context, accountId, buildQif(record));
+
+    expect(await getNewestRow()).toMatchObject({ kind, direction: 'inflow' });
+  });
+
   test('that is a transfer forms one linked pair with its other side from a second file', async () => {
     const { context, accountId } = await createRegister();
     const savings = await insertAccount(context, { name: 'Savings' });

@@ -32,7 +32,7 @@ export interface EntryOptions {
   header: CsvRecord | null;
   /** The usual number of cells in a line. */
   cellCount: number;
-  /** In our own export, a payee such as `Opening balance` is a transaction. */
+  /** In our own export, a void line and a payee such as `Opening balance` are transactions. */
   isOwnExport: boolean;
 }
 
@@ -64,7 +64,7 @@ function isSummary(keywords: string): boolean {
 export function parseCsvEntry(record: CsvRecord, options: EntryOptions): CsvEntry | SkipReason {
   const { notation } = options;
   if (isMisaligned(record, options)) return 'misaligned_cells';
-  const statusFault = findStatusFault(record);
+  const statusFault = options.isOwnExport ? null : findStatusFault(record);
   if (statusFault !== null) return statusFault;
   const payeeKeywords = toKeywords(record.payeeName);
   // A dated row that reads only `Total` is a purchase from the fuel company of that name.

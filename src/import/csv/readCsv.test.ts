@@ -214,6 +214,23 @@ test('unsigned amounts after the first follow the running balance', async () => 
   ]);
 });
 
+test.each([
+  ['Return Item Fee', -35_00],
+  ['Safe Deposit Box Fee', -35_00],
+  ['Fee Refund', 35_00],
+  ['Refund of Overdraft Fee', 35_00],
+])('an unsigned amount of type %s is %i', async (type, amountMinor) => {
+  const file = joinLines('Date,Payee,Type,Amount', '2026-03-04,Cafe,Debit,5.00', `2026-03-05,Bank,${type},35.00`);
+
+  expect((await readRowTexts(file))[1]).toBe(`2026-03-05 Bank ${amountMinor}`);
+});
+
+test.each(['Declined', 'Void', 'Voided'])('a bank line with status %s is skipped as declined', async (status) => {
+  const file = joinLines('Date,Payee,Amount,Status', '2026-03-04,Cafe,-5.00,Posted', `2026-03-05,Gym,-30.00,${status}`);
+
+  expect((await readValidStatement(file)).skippedLines).toMatchObject([{ lineNumber: 3, reason: 'declined' }]);
+});
+
 test('a fee column is subtracted from its row', async () => {
   expect(await readRowTexts(joinLines('Date,Payee,Amount,Fee', '2026-03-04,Exchange,-100.00,0.50'))).toEqual([
     '2026-03-04 Exchange -10050',

@@ -62,6 +62,8 @@ export const INVESTMENT_HEADER_PATTERNS = [/\b(symbol|ticker|isin|cusip|instrume
 const DEBIT_MARK_PATTERN = /^(d|dr|db|dbit|debit|debet|debito|s|soll|af|out|cargo)$/;
 const CREDIT_MARK_PATTERN = /^(c|cr|crdt|credit|credito|h|haben|bij|in|abono)$/;
 const OUTFLOW_TYPE_PATTERN = /^(expense|sale|check|cheque|fee|atm|pos)$|\b(debit|withdrawal|purchase)\b/;
+/** A fee is money out although its name has an inflow word, as in `Return Item Fee`. */
+const FEE_TYPE_PATTERN = /\b(deposit|return)\b.*\b(fee|charge)$/;
 const INFLOW_TYPE_PATTERN = /^(income|dep|dslip)$|\b(credit(?! card)|deposit|refund|return)\b/;
 
 /** Returns whether text is a debit or credit indicator, as opposed to a transaction type that implies one. */
@@ -75,6 +77,7 @@ export function parseDirectionWord(text: string): Direction | null {
   if (text === '+') return 'inflow';
   if (text === '-') return 'outflow';
   const keywords = toKeywords(text);
+  if (FEE_TYPE_PATTERN.test(keywords)) return 'outflow';
   if (CREDIT_MARK_PATTERN.test(keywords) || INFLOW_TYPE_PATTERN.test(keywords)) return 'inflow';
   return DEBIT_MARK_PATTERN.test(keywords) || OUTFLOW_TYPE_PATTERN.test(keywords) ? 'outflow' : null;
 }
@@ -82,7 +85,7 @@ export function parseDirectionWord(text: string): Direction | null {
 export const PENDING_PATTERN =
   /^(pending|processing|authori[sz](ed|ation)|(on )?hold|en attente|pendiente)\b|\b(pending|vorgemerkt)$/;
 export const POSTED_PATTERN = /\b(posted|booked|completed|gebucht)$/;
-export const DECLINED_PATTERN = /^(declined|denied|failed|rejected|reverted|cancell?ed)$/;
+export const DECLINED_PATTERN = /^(declined|denied|failed|rejected|reverted|cancell?ed|void(ed)?)$/;
 export const TRUE_PATTERN = /^(true|yes|y|1|pending)$/;
 export const OPENING_BALANCE_PATTERN =
   /^((opening|beginning|starting|previous) balance|balance (brought )?forward|anfangssaldo|saldo (anterior|inicial))($| as | on | \d)/;

@@ -25,6 +25,25 @@ test('a DEBIT is money out in a statement that has no minus sign', async () => {
   expect(await readRowTexts(file)).toEqual(['2026-03-04 Cafe -500']);
 });
 
+test.each([
+  ['FEE', -2_00],
+  ['POS', -2_00],
+  ['DEP', 2_00],
+])('a %s beside an unsigned DEBIT is %i', async (type, amountMinor) => {
+  const file = wrapStatement(`
+    <STMTTRN><TRNTYPE>DEBIT<DTPOSTED>20260304<TRNAMT>5.00<NAME>Cafe</STMTTRN>
+    <STMTTRN><TRNTYPE>${type}<DTPOSTED>20260305<TRNAMT>2.00<NAME>Bank</STMTTRN>
+  `);
+
+  expect((await readRowTexts(file))[1]).toBe(`2026-03-05 Bank ${amountMinor}`);
+});
+
+test('a positive POS is a refund in a statement that has no unsigned DEBIT', async () => {
+  const file = wrapStatement('<STMTTRN><TRNTYPE>POS<DTPOSTED>20260304<TRNAMT>5.00<NAME>Shoes</STMTTRN>');
+
+  expect(await readRowTexts(file)).toEqual(['2026-03-04 Shoes 500']);
+});
+
 test('the closing balance is the ledger balance', async () => {
   const { accounts } = await readValidStatement(
     buildOfx(['2026-03-04,Cafe,-5.00'], { closingBalance: '2026-03-31,95.00' }),

@@ -23,10 +23,15 @@ const ACCOUNT_TYPES_BY_OFX_TYPE = new Map<string, AccountType>([
   ['CREDITLINE', 'loan'],
 ]);
 
+/** Money out in every statement, so a positive amount of these types shows that the bank omits signs. */
+const DEBIT_TYPE_PATTERN = /^(DEBIT|CHECK)$/i;
+/** Money out in a statement that omits signs. In any other, a positive amount of these types is a refund. */
+const OUTFLOW_TYPE_PATTERN = /^(DEBIT|CHECK|FEE|SRVCHG|POS|ATM|CASH|DIRECTDEBIT|REPEATPMT)$/i;
+
 interface RowOptions {
   notation: Notation;
   currencyCode: string;
-  /** No amount of the statement has a minus sign, so TRNTYPE gives the direction. */
+  /** The statement omits signs, so TRNTYPE gives the direction. */
   isUnsigned: boolean;
 }
 
@@ -40,6 +45,11 @@ function getRowText({ fields }: OfxTransaction): RowText {
   };
 }
 
+function isUnsignedStatement({ transactions }: OfxStatement): boolean {
+  const hasMinusSign = transactions.some(({ fields }) => getField(fields, 'TRNAMT').includes('-'));
+  return !hasMinusSign && transactions.some(({ fields }) => DEBIT_TYPE_PATTERN.test(getField(fields, 'TRNTYPE')));
+}
+
 function readRow(transaction: OfxTransaction, options: RowOptions): StatementRow | SkipReason {
   const { fields, isPending } = transaction;
   if (isPending) return 'pending';
@@ -49,7 +59,7 @@ function readRow(transaction: OfxTransaction, options: RowOptions): StatementRow
   const rowText = getRowText(transaction);
   const values = parseRowText(rowText, options.notation);
   if (typeof values === 'string') return values;
-  const isUnsignedDebit = options.isUnsigned && /^(DEBIT|CHECK)$/i.test(getField(fields, 'TRNTYPE'));
+  const isUnsignedDebit = options.isUnsigned && OUTFLOW_TYPE_PATTERN.test(getField(fields, 'TRNTYPE'));
   return (
     findAmountFault(values.amountMinor, options.notation.exponent) ??
     buildStatementRow({
@@ -106,7 +116,7 @@ async function readStatements(statements: OfxStatement[], options: ReadOptions):
       continue;
     }
     accounts.push(account);
-    const isUnsigned = !statement.transactions.some(({ fields }) => getField(fields, 'TRNAMT').includes('-'));
+    const isUnsigned = isUnsignedStatement(statement);
     await forEachBatch(
       statement.transactions,
       scaleProgress(options.reportProgress, index, statements.length),
