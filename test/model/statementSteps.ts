@@ -88,7 +88,7 @@ export const STATEMENT_STEPS = {
   async undoImport({ context, model }) {
     if (!model.latestImport) return;
     const { added, matched } = model.latestImport;
-    if ([added, matched].some((row) => model.rows.includes(row) && row.status === 'reconciled')) {
+    if ([added, added.peer, matched].some((row) => model.rows.includes(row) && row.status === 'reconciled')) {
       await expect(undoImport(context)).rejects.toThrow('reconciliationId');
       return;
     }

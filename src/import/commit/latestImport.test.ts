@@ -8,6 +8,8 @@ import {
   insertTransfer,
 } from '../../../test/ledgerFixtures';
 import type { LedgerContext } from '../../ledger/LedgerContext';
+import { finishReconciliation } from '../../ledger/reconciliations/reconciliationCommands';
+import { setTransactionStatus } from '../../ledger/transactions/transactionCommands';
 import { getLatestImport, undoImport } from './latestImport';
 
 const CAFE_FILE = buildOfx(['2026-03-05,Cafe,-5.00']);
@@ -20,6 +22,13 @@ async function createRegister() {
 function getLedgerTables({ database }: LedgerContext) {
   const tables = ['accounts', 'categories', 'payees', 'transactions', 'splits'] as const;
   return Promise.all(tables.map((table) => database.selectFrom(table).selectAll().execute()));
+}
+
+async function reconcileOnlyRow(context: LedgerContext, accountId: string) {
+  const [row] = await getRegisterRows(context, accountId);
+  await setTransactionStatus(context, { transactionId: row.id, status: 'cleared' });
+  const statement = { accountId, statementDate: row.date, statementBalanceMinor: row.runningBalanceMinor };
+  await finishReconciliation(context, { statement, adjustmentMinor: 0 });
 }
 
 test('undoImport reverts added rows, matches and a corrected amount', async () => {
@@ -91,19 +100,32 @@ test('an import that changes nothing leaves the previous one undoable', async ()
 
 test('an import cannot be undone once a reconciliation includes one of its rows', async () => {
   const { context, accountId } = await createRegister();
-  const { database } = context;
   await importContent(context, accountId, CAFE_FILE);
-  const reconciliation = {
-    id: 'march',
-    accountId,
-    statementDate: '2026-03-31',
-    statementBalanceMinor: -5_00,
-    completedAt: '',
-  };
-  await database.insertInto('reconciliations').values(reconciliation).execute();
-  await database.updateTable('transactions').set({ status: 'reconciled', reconciliationId: 'march' }).execute();
+  await reconcileOnlyRow(context, accountId);
 
   await expect(undoImport(context)).rejects.toThrow('reconciliationId');
 
-  expect(await getLatestImport(database)).toMatchObject({ isReconciled: true });
+  expect(await getLatestImport(context.database)).toMatchObject({ isReconciled: true });
+});
+
+test('undoImport rejects the deletion of a reconciled transfer peer', async () => {
+  const { context, accountId } = await createRegister();
+  const savings = await insertAccount(context, { name: 'Savings' });
+  await importContent(context, accountId, CAFE_FILE);
+  const [{ id }] = await getRegisterRows(context, accountId);
+  await insertTransfer(context, { id, fromAccountId: accountId, toAccountId: savings.id });
+  await reconcileOnlyRow(context, savings.id);
+
+  await expect(undoImport(context)).rejects.toThrow('reconciliationId');
+});
+
+test('a reconciled transfer peer from an earlier import leaves the import undoable', async () => {
+  const { context, accountId } = await createRegister();
+  const savings = await insertAccount(context, { name: 'Savings' });
+  await importContent(context, accountId, buildQif('D3/14/2026|T-100.00|L[Savings]'));
+  await importContent(context, savings.id, buildQif('D3/14/2026|T100.00|L[Checking]'));
+
+  await reconcileOnlyRow(context, accountId);
+
+  expect(await getLatestImport(context.database)).toMatchObject({ isReconciled: false });
 });

@@ -16,6 +16,16 @@ function buildAddedRowFilter({ lastSequenceBefore, addedCount }: UndoRecord): Ra
   return sql<boolean>`sequence BETWEEN ${lastSequenceBefore + 1} AND ${lastSequenceBefore + addedCount}`;
 }
 
+/** Selects the transfer peers that the user has since given the added rows. */
+function buildLaterPeerFilter(record: UndoRecord): RawBuilder<boolean> {
+  return sql<boolean>`
+    sequence > ${record.lastSequenceBefore + record.addedCount}
+    AND EXISTS (
+      SELECT 1 FROM transactions AS peer WHERE peer.id = transactions.transferPeerId AND ${buildAddedRowFilter(record)}
+    )
+  `;
+}
+
 async function hasReconciledRow(database: Database, record: UndoRecord): Promise<boolean> {
   const changedIds = record.rowChanges.filter(isVisibleChange).map(({ before }) => before.id);
   const rows = database
@@ -23,6 +33,7 @@ async function hasReconciledRow(database: Database, record: UndoRecord): Promise
     .select(({ fn }) => fn.count<number>('reconciliationId').as('rowCount'));
   const counts = await rows
     .where(buildAddedRowFilter(record))
+    .unionAll(rows.where(buildLaterPeerFilter(record)))
     .unionAll(rows.where('id', 'in', selectValues(changedIds)))
     .execute();
   return counts.some(({ rowCount }) => rowCount > 0);
@@ -41,14 +52,9 @@ export async function getLatestImport(database: Database): Promise<LatestImport 
   };
 }
 
-/** Also deletes the other side that the user has since given an added row. An older other side is only unlinked. */
+/** A transfer peer that predates the import stays, and its foreign key unlinks it. */
 async function deleteAddedRows(database: Database, record: UndoRecord): Promise<void> {
-  const addedRows = database.selectFrom('transactions').where(buildAddedRowFilter(record));
-  await database
-    .deleteFrom('transactions')
-    .where('id', 'in', addedRows.select('transferPeerId'))
-    .where('sequence', '>', record.lastSequenceBefore + record.addedCount)
-    .execute();
+  await database.deleteFrom('transactions').where(buildLaterPeerFilter(record)).execute();
   await database.deleteFrom('transactions').where(buildAddedRowFilter(record)).execute();
 }
 
