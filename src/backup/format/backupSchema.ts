@@ -4,24 +4,27 @@ import { CATEGORY_COLORS, CATEGORY_ICON_NAMES, CATEGORY_KINDS } from '../../doma
 import { getMaxAmountMinor } from '../../domain/money';
 import { FREQUENCIES, MONTHLY_PATTERNS, WEEKEND_SHIFTS } from '../../domain/schedule';
 import { CHECK_NUMBER_PATTERN, DIRECTIONS, TRANSACTION_KINDS, TRANSACTION_STATUSES } from '../../domain/transaction';
+import { laterChecksSchema } from '../../ledger/reconciliations/reconciliationDrafts';
 
 export const BACKUP_SCHEMA_VERSION = 1;
 
 const MAX_CURRENCY_EXPONENT = 4;
 
-function isJsonText(text: string): boolean {
+function isJsonText(text: string, contentSchema: z.ZodType): boolean {
   try {
-    JSON.parse(text);
-    return true;
+    return contentSchema.safeParse(JSON.parse(text)).success;
   } catch {
     return false;
   }
 }
 
+function createJsonTextSchema(contentSchema: z.ZodType): z.ZodString {
+  return z.string().refine((text) => isJsonText(text, contentSchema), 'text must be JSON of the expected shape');
+}
+
 const id = z.string();
 /** SQLite's length() ends at the first NUL. */
 const name = z.string().regex(/^[^\0]+$/);
-const jsonText = z.string().refine(isJsonText, 'text must be valid JSON');
 const date = z.iso.date();
 const timestamp = z.iso.datetime();
 const sqlBoolean = z.literal([0, 1]);
@@ -61,7 +64,7 @@ export const ROW_SCHEMAS = {
     openingDate: date,
     isArchived: sqlBoolean,
     sortOrder: z.int(),
-    csvMappingJson: jsonText.nullable(),
+    csvMappingJson: createJsonTextSchema(z.unknown()).nullable(),
     createdAt: timestamp,
   }),
   categories: z.object({
@@ -97,7 +100,7 @@ export const ROW_SCHEMAS = {
   }),
   ruleSplits: z.object({ ruleId: id, ...splitColumns }),
   reconciliations: z.object({ sequence: z.int(), id, ...statementColumns, completedAt: timestamp }),
-  reconciliationDrafts: z.object({ ...statementColumns, laterChecksJson: jsonText }),
+  reconciliationDrafts: z.object({ ...statementColumns, laterChecksJson: createJsonTextSchema(laterChecksSchema) }),
   transactions: z.object({
     sequence: z.int().positive(),
     id,

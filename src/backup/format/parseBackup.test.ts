@@ -49,6 +49,7 @@ test.each([
   ['categories', 0, 'icon', 'unknown', 'invalid_record'],
   ['categories', 2, 'parentId', 'groceries', 'invalid_record'],
   ['reconciliationDrafts', 0, 'laterChecksJson', '{', 'invalid_record'],
+  ['reconciliationDrafts', 0, 'laterChecksJson', '[1]', 'invalid_record'],
   ['transactions', 0, 'amountMinor', 10.5, 'invalid_record'],
   ['transactions', 0, 'date', '2026-02-29', 'invalid_record'],
   ['transactions', 0, 'direction', 'outflow', 'invalid_record'],

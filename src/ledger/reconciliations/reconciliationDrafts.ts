@@ -6,7 +6,7 @@ import { runCommand } from '../runCommand';
 
 export const STATEMENT_COLUMNS = ['accountId', 'statementDate', 'statementBalanceMinor'] as const;
 
-const laterChecksSchema = z.record(z.string(), z.enum(['uncleared', 'cleared']));
+export const laterChecksSchema = z.record(z.string(), z.enum(['uncleared', 'cleared']));
 
 /** Maps the id of each checked row dated after the statement to its status before the check. */
 type LaterChecks = Map<string, 'uncleared' | 'cleared'>;
