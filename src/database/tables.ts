@@ -52,7 +52,7 @@ export interface TransactionTable {
   checkNumber: string | null;
   memo: string | null;
   status: TransactionStatus;
-  /** 1 for a row that was added to balance a reconciliation. Charts exclude it. */
+  /** 1 for a row that was added to balance a reconciliation, until the user classifies it. Charts exclude it. */
   isAdjustment: SqlBoolean;
   transferPeerId: string | null;
   recurringId: string | null;

@@ -38,6 +38,7 @@ export const TRANSACTION_STEPS = {
 
     const [side, peerSide] = buildSides(input);
     applyEdit(row, side);
+    if (input.kind === 'transfer' || input.categoryId !== null || input.splits.length > 0) row.isAdjustment = false;
     if (row.peer && peerSide) applyEdit(row.peer, peerSide);
     else if (row.peer) removeRows(model, [row.peer]);
     else if (peerSide) {

@@ -17,6 +17,10 @@ function getStatusAfterEdit(previous: TransactionRecord, edited: TransactionReco
   return previous.status === 'reconciled' && hasEffectChanged ? 'cleared' : previous.status;
 }
 
+function isClassified({ kind, categoryId, splits }: TransactionRecord): boolean {
+  return kind === 'transfer' || categoryId !== null || splits.length > 0;
+}
+
 /** Copies from previous the fields that the form does not edit. */
 function mergeRecords(previous: TransactionRecord | undefined, edited: TransactionRecord): TransactionRecord {
   if (previous === undefined) return edited;
@@ -26,7 +30,8 @@ function mergeRecords(previous: TransactionRecord | undefined, edited: Transacti
     status,
     sequence: previous.sequence,
     createdAt: previous.createdAt,
-    isAdjustment: previous.isAdjustment,
+    // An adjustment that the user classifies is no longer unexplained, so it becomes an ordinary row.
+    isAdjustment: isClassified(edited) ? 0 : previous.isAdjustment,
     recurringId: previous.recurringId,
     reconciliationId: status === 'reconciled' ? previous.reconciliationId : null,
     importKey: previous.accountId === edited.accountId ? previous.importKey : null,

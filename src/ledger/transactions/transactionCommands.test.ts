@@ -89,6 +89,27 @@ test('unvoiding a row restores its amount', async () => {
   ]);
 });
 
+describe('an adjustment', () => {
+  let adjustment;
+
+  beforeEach(async () => {
+    adjustment = await insertExpense(context, { accountId });
+    await context.database.updateTable('transactions').set({ isAdjustment: 1 }).execute();
+  });
+
+  test('stays one when its memo changes', async () => {
+    await saveTransaction(context, { ...adjustment, memo: 'Ask the bank' });
+
+    expect(await getTransaction(context.database, adjustment.id)).toMatchObject({ isAdjustment: true });
+  });
+
+  test('becomes an ordinary row when it gets a category', async () => {
+    await saveTransaction(context, { ...adjustment, categoryId: await getCategoryId(context, 'Bank fees') });
+
+    expect(await getTransaction(context.database, adjustment.id)).toMatchObject({ isAdjustment: false });
+  });
+});
+
 test('setTransactionStatus leaves a void row void', async () => {
   const { id } = await insertExpense(context, { accountId, isVoid: true });
 
