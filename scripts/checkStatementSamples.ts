@@ -8,9 +8,10 @@ import { DIRECTIONS } from '../src/domain/transaction';
 import type { ReadAnswers } from '../src/import/csvMapping';
 import { decodeText } from '../src/import/decodeText';
 import type { Question, ReadResult } from '../src/import/readResult';
-import { readStatement, type StatementFile } from '../src/import/readStatement';
+import { readStatement } from '../src/import/readStatement';
 import type { Statement } from '../src/import/statement';
 import { DATE_ORDERS } from '../src/import/values/parseDate';
+import type { PickedFile } from '../src/platform/filePicker';
 import { openStatementFile } from './openStatementFile';
 
 const sampleSchema = z.object({
@@ -70,7 +71,7 @@ function compareResult(sample: Sample, result: ReadResult, askedKinds: string[])
 }
 
 /** expectedText is either in a row or, as with a header name or a currency symbol, only in the decoded file. */
-async function compareText({ expectedText }: Sample, file: StatementFile, result: ReadResult): Promise<string[]> {
+async function compareText({ expectedText }: Sample, file: PickedFile, result: ReadResult): Promise<string[]> {
   const texts = [JSON.stringify(result), decodeText(await file.readBytes())];
   return texts.some((text) => text?.includes(expectedText)) ? [] : [`expectedText ${expectedText} is missing`];
 }
@@ -78,7 +79,7 @@ async function compareText({ expectedText }: Sample, file: StatementFile, result
 /** Reads file, answering each allowed question, and returns the differences from sample. */
 async function findMismatches(
   sample: Sample,
-  file: StatementFile,
+  file: PickedFile,
   answers: ReadAnswers = {},
   askedKinds: string[] = [],
 ): Promise<string[]> {

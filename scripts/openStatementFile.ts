@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-import type { StatementFile } from '../src/import/readStatement';
+import type { PickedFile } from '../src/platform/filePicker';
 
-export async function openStatementFile(path: string): Promise<StatementFile> {
+export async function openStatementFile(path: string): Promise<PickedFile> {
   return { name: basename(path), byteCount: (await stat(path)).size, readBytes: () => readFile(path) };
 }

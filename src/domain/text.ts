@@ -28,3 +28,12 @@ export function foldForSearch(text: string): string {
 export function compareText(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
 }
+
+/** Cuts text to maxLength UTF-16 code units without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd();
+}

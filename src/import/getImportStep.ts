@@ -1,18 +1,19 @@
 import type { Database } from '../database/tables';
 import type { LedgerContext } from '../ledger/LedgerContext';
 import { getSettings } from '../ledger/settings';
+import type { PickedFile } from '../platform/filePicker';
 import { parseCsvMapping, type CsvLayout, type CsvMapping, type ReadAnswers } from './csvMapping';
 import { buildImportPreview } from './preview/buildImportPreview';
 import type { AccountChoice } from './preview/destinations';
 import type { ImportPreview } from './preview/importPreview';
 import { scaleProgress, type ReportProgress } from './progress';
 import type { Question, Refusal } from './readResult';
-import { readStatement, type StatementFile } from './readStatement';
+import { readStatement } from './readStatement';
 import type { StatementAccount } from './statement';
 
 /** A file and all that the user has said about it so far. */
 export interface ImportRequest {
-  file: StatementFile;
+  file: PickedFile;
   answers: ReadAnswers;
   /** One per account of the file. With any other length, the user is asked. */
   choices: readonly AccountChoice[];

@@ -1,15 +1,10 @@
+import type { PickedFile } from '../platform/filePicker';
 import { readCsv } from './csv/readCsv';
 import { decodeText } from './decodeText';
 import { readOfx } from './ofx/readOfx';
 import { readQif } from './qif/readQif';
 import { refuseFile, type ReadOptions, type ReadResult } from './readResult';
 import { MAX_FILE_MEGABYTES } from './statement';
-
-export interface StatementFile {
-  name: string;
-  byteCount: number;
-  readBytes(): Promise<Uint8Array>;
-}
 
 const FORMAT_SAMPLE_LENGTH = 4096;
 const OFX_PATTERN = /^\s*OFXHEADER\s*:|<\??OFX[\s>]/im;
@@ -32,7 +27,7 @@ async function readText(text: string, options: ReadOptions): Promise<ReadResult>
 }
 
 /** Reads a CSV, OFX or QIF file, recognized from its content. Every account of a returned statement has a row. */
-export async function readStatement(file: StatementFile, options: ReadOptions): Promise<ReadResult> {
+export async function readStatement(file: PickedFile, options: ReadOptions): Promise<ReadResult> {
   if (file.byteCount > MAX_FILE_MEGABYTES * 2 ** 20) return refuseFile({ kind: 'too_large' });
   const text = decodeText(await file.readBytes());
   if (text === null) return refuseFile({ kind: 'not_text' });

@@ -80,7 +80,7 @@ function findNamedColumn(columns: ColumnSample[], role: ColumnRole, currencyCode
 }
 
 /** Keeps either the debit and credit pair or the single amount, and infers what the header leaves open. */
-function settleAmountColumns(named: ColumnIndexes, columns: ColumnSample[], unnamed: ColumnSample[]): ColumnIndexes {
+function resolveAmountColumns(named: ColumnIndexes, columns: ColumnSample[], unnamed: ColumnSample[]): ColumnIndexes {
   const { amount, debit, credit, fee, ...others } = named;
   if (debit !== undefined && credit !== undefined) return { ...others, debit, credit };
   if (amount !== undefined) {
@@ -97,11 +97,11 @@ function settleAmountColumns(named: ColumnIndexes, columns: ColumnSample[], unna
 /** Assigns roles by header name where the values agree, and otherwise by the values alone. */
 export function detectColumns(columns: ColumnSample[], currencyCode: string): ColumnIndexes {
   const indexes: ColumnIndexes = {};
-  let freeColumns = columns;
+  let unassignedColumns = columns;
   function assignRole(role: ColumnRole, column: ColumnSample | undefined): void {
     if (column === undefined || indexes[role] !== undefined) return;
     indexes[role] = column.index;
-    freeColumns = freeColumns.filter((freeColumn) => freeColumn !== column);
+    unassignedColumns = unassignedColumns.filter((candidate) => candidate !== column);
   }
 
   // A description can read `Deposit`, so a column that is certainly the payee is not a direction column.
@@ -110,23 +110,23 @@ export function detectColumns(columns: ColumnSample[], currencyCode: string): Co
     const column =
       role === 'direction'
         ? findBestColumn(
-            freeColumns.filter((freeColumn) => !isPayeeColumn(freeColumn)),
+            unassignedColumns.filter((candidate) => !isPayeeColumn(candidate)),
             scoreDirections,
           )
-        : findNamedColumn(freeColumns, role, currencyCode);
+        : findNamedColumn(unassignedColumns, role, currencyCode);
     assignRole(role, column);
   }
 
-  assignRole('status', freeColumns.find(hasOnlyStatuses));
-  const dateColumns = freeColumns.filter((column) => hasMostly(column, isDateText));
+  assignRole('status', unassignedColumns.find(hasOnlyStatuses));
+  const dateColumns = unassignedColumns.filter((column) => hasMostly(column, isDateText));
   assignRole('date', dateColumns[0]);
-  freeColumns = freeColumns.filter((column) => !dateColumns.includes(column));
+  unassignedColumns = unassignedColumns.filter((column) => !dateColumns.includes(column));
   // A row without a payee takes its memo as one.
   if (indexes.memo === undefined || columns[indexes.memo]?.values.length === 0) {
-    const textColumns = freeColumns.filter(
+    const textColumns = unassignedColumns.filter(
       (column) => canHoldRole(column, 'payee') && !hasMostly(column, isAmountText),
     );
     assignRole('payee', findBestColumn(textColumns, countDistinctLetters));
   }
-  return settleAmountColumns(indexes, columns, freeColumns);
+  return resolveAmountColumns(indexes, columns, unassignedColumns);
 }

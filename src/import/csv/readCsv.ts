@@ -47,7 +47,7 @@ function hasNamedColumnPair(columns: ColumnSample[], indexes: ColumnIndexes): bo
 
 function getMedianCellCount(records: CsvRecord[]): number {
   const cellCounts = Uint32Array.from(records, (record) => record.line.cells.length).sort();
-  return cellCounts[cellCounts.length >> 1] ?? 0;
+  return cellCounts[Math.floor(cellCounts.length / 2)] ?? 0;
 }
 
 /** A download that stopped partway ends without a line end, in a transaction that is shorter than all the others. */
@@ -63,7 +63,7 @@ async function readWithMapping(
   file: CsvFile,
   mapping: CsvMapping,
   options: ReadOptions,
-): Promise<{ result: ReadResult; settledMapping?: CsvMapping }> {
+): Promise<{ result: ReadResult; resolvedMapping?: CsvMapping }> {
   const { columns, indexes } = file;
   if (indexes.date === undefined) return { result: refuseFile({ kind: 'missing_column', role: 'date' }) };
   if (!hasAmountColumn(indexes)) {
@@ -96,7 +96,7 @@ async function readWithMapping(
     positiveDirection: mapping.positiveDirection ?? (hasNamedColumnPair(columns, indexes) ? 'inflow' : undefined),
     reportProgress: options.reportProgress,
   });
-  return { result, settledMapping: { ...mapping, ...notation.settings, positiveDirection } };
+  return { result, resolvedMapping: { ...mapping, ...notation.settings, positiveDirection } };
 }
 
 /** A budgeting app exports categories and names its accounts; a bank numbers them. */
@@ -124,7 +124,7 @@ export async function readCsv(text: string, options: ReadOptions): Promise<ReadR
   const indexes = answers.columns ?? detected;
   const mapping = { ...answers, signature, hasAccountColumn: indexes.account !== undefined };
   const file = { ...table, columns, indexes, hasFinalLineEnd: text.endsWith('\n') };
-  const { result, settledMapping = mapping } = await readWithMapping(file, mapping, options);
+  const { result, resolvedMapping = mapping } = await readWithMapping(file, mapping, options);
   const columnSamples = columns.map(({ name, values }) => ({ name, sampleText: values[0] ?? '' }));
-  return { ...result, csvLayout: { mapping: settledMapping, columns: indexes, columnSamples } };
+  return { ...result, csvLayout: { mapping: resolvedMapping, columns: indexes, columnSamples } };
 }

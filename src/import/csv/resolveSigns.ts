@@ -36,17 +36,17 @@ function getMarkedDirection({ record }: CsvEntry, isUnsigned: boolean): Directio
   return parseDirectionWord(record.getCell('direction')) ?? (parts?.sign === '+' ? 'inflow' : null);
 }
 
-function inferPositiveDirection(openEntries: CsvEntry[], ownDirections: (Direction | null)[]): Direction | null {
+function inferPositiveDirection(unmarkedEntries: CsvEntry[], ownDirections: (Direction | null)[]): Direction | null {
   const [markedDirection, otherDirection] = new Set(ownDirections.filter((direction) => direction !== null));
   if (markedDirection !== undefined) {
     // A file that marks only its credits leaves its debits blank, and the reverse.
-    const isBlank = openEntries.every(
+    const isBlank = unmarkedEntries.every(
       ({ record, amountMinor }) => amountMinor > 0 && record.getCell('direction') === '',
     );
     return isBlank && otherDirection === undefined ? reverseDirection(markedDirection) : null;
   }
-  const hasMinusSign = openEntries.some(({ record }) => splitAmountText(record.amountText)?.sign === '-');
-  return findStatedDirection(openEntries) ?? (hasMinusSign && hasUsualSigns(openEntries) ? 'inflow' : null);
+  const hasMinusSign = unmarkedEntries.some(({ record }) => splitAmountText(record.amountText)?.sign === '-');
+  return findStatedDirection(unmarkedEntries) ?? (hasMinusSign && hasUsualSigns(unmarkedEntries) ? 'inflow' : null);
 }
 
 /** Subtracts the fee column, unless the running balance shows that the amounts already include it. */
@@ -56,10 +56,10 @@ function applyFees(entries: CsvEntry[]): CsvEntry[] {
   return countConfirmedSteps(netEntries) >= countConfirmedSteps(entries) ? netEntries : entries;
 }
 
-function buildSignQuestion(openEntries: CsvEntry[]): Question {
-  const positiveEntries = openEntries.filter((entry) => entry.amountMinor > 0);
+function buildSignQuestion(unmarkedEntries: CsvEntry[]): Question {
+  const positiveEntries = unmarkedEntries.filter((entry) => entry.amountMinor > 0);
   const areSamplesPositive = positiveEntries.length > 0;
-  const sampleRows = (areSamplesPositive ? positiveEntries : openEntries)
+  const sampleRows = (areSamplesPositive ? positiveEntries : unmarkedEntries)
     .slice(0, SAMPLE_ROW_COUNT)
     .map(({ record: { dateText, amountText, payeeName } }) => ({ dateText, amountText, payeeName }));
   return { kind: 'sign', sampleRows, areSamplesPositive };
@@ -75,12 +75,14 @@ export function resolveSigns(
   const markedDirections = entries.map((entry) => getMarkedDirection(entry, isUnsigned));
   const balanceDirections = isUnsigned && !markedDirections.some(Boolean) ? findBalanceDirections(entries) : null;
   const ownDirections = balanceDirections ?? markedDirections;
-  const openEntries = entries
+  const unmarkedEntries = entries
     .filter((entry, index) => ownDirections[index] === null && entry.amountMinor !== 0)
     .slice(0, MAX_EVIDENCE_COUNT);
   const positiveDirection =
-    openEntries.length === 0 ? undefined : (knownDirection ?? inferPositiveDirection(openEntries, ownDirections));
-  if (positiveDirection === null) return buildSignQuestion(openEntries);
+    unmarkedEntries.length === 0
+      ? undefined
+      : (knownDirection ?? inferPositiveDirection(unmarkedEntries, ownDirections));
+  if (positiveDirection === null) return buildSignQuestion(unmarkedEntries);
 
   const signedEntries = entries.map((entry, index) => {
     const ownDirection = ownDirections[index];

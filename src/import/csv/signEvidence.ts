@@ -3,13 +3,13 @@ import type { CsvEntry } from './parseCsvEntry';
 import { countConfirmedSteps } from './runningBalance';
 import { CARD_PAYMENT_PATTERN, DEPOSIT_PATTERN, parseDirectionWord, PAYMENT_OR_REFUND_PATTERN } from './vocabulary';
 
-/** A direction wins with at least this many times the votes of the other. */
-const WINNING_RATIO = 3;
+/** A direction is dominant with at least this many times the votes of the other. */
+const MIN_VOTE_RATIO = 3;
 
-function pickWinner(inflowCount: number, outflowCount: number): Direction | null {
+function findDominantDirection(inflowCount: number, outflowCount: number): Direction | null {
   if (inflowCount === outflowCount) return null;
-  if (inflowCount >= outflowCount * WINNING_RATIO) return 'inflow';
-  return outflowCount >= inflowCount * WINNING_RATIO ? 'outflow' : null;
+  if (inflowCount >= outflowCount * MIN_VOTE_RATIO) return 'inflow';
+  return outflowCount >= inflowCount * MIN_VOTE_RATIO ? 'outflow' : null;
 }
 
 /** Each entry whose direction is known votes on what a positive amount means. */
@@ -19,7 +19,7 @@ function inferFromVotes(entries: CsvEntry[], getDirection: (entry: CsvEntry) => 
     const direction = getDirection(entry);
     if (direction !== null) voteCounts[entry.amountMinor > 0 ? direction : reverseDirection(direction)]++;
   }
-  return pickWinner(voteCounts.inflow, voteCounts.outflow);
+  return findDominantDirection(voteCounts.inflow, voteCounts.outflow);
 }
 
 function inferFromDescriptions(entries: CsvEntry[], inflowPattern: RegExp): Direction | null {
@@ -40,7 +40,7 @@ function isMostlyOutflow(entries: CsvEntry[], positiveDirection: Direction): boo
 
 /** The balance of a card can be the amount owed, so a running balance counts only with a second signal. */
 function inferFromBalance(entries: CsvEntry[]): Direction | null {
-  const direction = pickWinner(countConfirmedSteps(entries, 1), countConfirmedSteps(entries, -1));
+  const direction = findDominantDirection(countConfirmedSteps(entries, 1), countConfirmedSteps(entries, -1));
   if (direction === null) return null;
   return isMostlyOutflow(entries, direction) || inferFromDescriptions(entries, DEPOSIT_PATTERN) === direction
     ? direction

@@ -15,18 +15,18 @@ export function findImportedRows(
   candidates: readonly Candidate[],
 ): Map<StatementRow, Candidate> {
   const candidatesByRow = new Map<StatementRow, Candidate>();
-  let openCandidates = candidates.flatMap((candidate) =>
+  let unpairedCandidates = candidates.flatMap((candidate) =>
     candidate.importKey === null ? [] : { candidate, identity: parseImportKey(candidate.importKey) },
   );
   for (const getKey of KEY_FUNCTIONS) {
-    if (openCandidates.length === 0) break;
-    const candidatesByKey = Map.groupBy(openCandidates, ({ identity }) => getKey(identity));
+    if (unpairedCandidates.length === 0) break;
+    const candidatesByKey = Map.groupBy(unpairedCandidates, ({ identity }) => getKey(identity));
     for (const row of rows) {
       const key = candidatesByRow.has(row) ? null : getKey(row);
       const imported = key === null ? undefined : candidatesByKey.get(key)?.pop();
       if (imported) candidatesByRow.set(row, imported.candidate);
     }
-    openCandidates = [...candidatesByKey.values()].flat();
+    unpairedCandidates = [...candidatesByKey.values()].flat();
   }
   return candidatesByRow;
 }

@@ -2,7 +2,7 @@ import { countDaysBetween } from '../../domain/dates';
 import { forEachBatch, mapInBatches, scaleProgress, type ReportProgress } from '../progress';
 import type { StatementRow } from '../statement';
 import { findImportedRows } from './findImportedRows';
-import { canPair, MATCH_RULES, type MatchRule, type MatchSide } from './matchRules';
+import { canPair, MATCH_RULES, type MatchRule, type MatchSide, type RowSide } from './matchRules';
 import { getPayeeWords } from './payeeWords';
 import type { Candidate } from './registerCandidates';
 import { takeMatch } from './takeMatch';
@@ -12,8 +12,6 @@ export interface Match {
   /** imported: an earlier import recorded this pair. suggested: the user must confirm it. */
   confidence: 'imported' | 'matched' | 'suggested';
 }
-
-type RowSide = MatchSide<StatementRow>;
 
 function toMatchSide<Source extends StatementRow | Candidate>(source: Source, amountMinor: number): MatchSide<Source> {
   return {
@@ -61,10 +59,11 @@ export async function matchRows(
   if (matches.size === Math.min(rows.length, candidates.length)) return matches;
 
   // A cleared row that precedes the statement was probably on the previous one, so it is paired last.
-  const isSettled = ({ date, status }: Candidate): boolean => status !== 'uncleared' && date < (rows[0]?.date ?? '');
+  const isClearedBeforeStatement = ({ date, status }: Candidate): boolean =>
+    status !== 'uncleared' && date < (rows[0]?.date ?? '');
   const orderedCandidates = [
-    ...candidates.filter((candidate) => !isSettled(candidate)),
-    ...candidates.filter(isSettled),
+    ...candidates.filter((candidate) => !isClearedBeforeStatement(candidate)),
+    ...candidates.filter(isClearedBeforeStatement),
   ];
   const getStepProgress = (stepIndex: number): ReportProgress | undefined =>
     scaleProgress(reportProgress, stepIndex, MATCH_RULES.length + 2);
@@ -78,9 +77,9 @@ export async function matchRows(
       rule,
       rowSides.filter((row) => !matches.has(row.source)),
     );
-    const openCandidates = candidateSides.filter((candidate) => !pairedCandidates.has(candidate.source));
+    const unpairedCandidates = candidateSides.filter((candidate) => !pairedCandidates.has(candidate.source));
     const confidence = rule.isSuggestion ? 'suggested' : 'matched';
-    await forEachBatch(openCandidates, getStepProgress(ruleIndex + 2), (batch) => {
+    await forEachBatch(unpairedCandidates, getStepProgress(ruleIndex + 2), (batch) => {
       for (const candidate of batch) {
         const row = takeRow(candidate);
         if (row) addMatch(row.source, { candidate: candidate.source, confidence });

@@ -13,7 +13,7 @@ export interface MatchSide<Source> {
   payeeWords: string[];
 }
 
-type RowSide = MatchSide<StatementRow>;
+export type RowSide = MatchSide<StatementRow>;
 type CandidateSide = MatchSide<Candidate>;
 
 export interface MatchRule {
@@ -61,7 +61,7 @@ function isTransferPair(row: RowSide, candidate: CandidateSide): boolean {
 }
 
 /** The amount of a transfer or a split is tied to other records, so an import never changes it. */
-function canTakeAmount(row: RowSide, candidate: CandidateSide): boolean {
+function canReplaceAmount(row: RowSide, candidate: CandidateSide): boolean {
   const { kind, splitCount } = candidate.source;
   const hasSameSign = row.amountMinor * candidate.amountMinor > 0;
   return hasSameSign && isUncleared(candidate) && kind !== 'transfer' && splitCount === 0;
@@ -88,13 +88,13 @@ export const MATCH_RULES: MatchRule[] = [
     dayOffsets: UNUSUAL_OFFSETS,
     accepts: (row, candidate) => isUncleared(candidate) && hasSimilarPayee(row, candidate),
   },
-  { getKey: getCheckKey, dayOffsets: CHECK_OFFSETS, accepts: canTakeAmount, isSuggestion: true },
+  { getKey: getCheckKey, dayOffsets: CHECK_OFFSETS, accepts: canReplaceAmount, isSuggestion: true },
   { getKey: getAmountKey, dayOffsets: ALL_OFFSETS, isSuggestion: true },
   {
     getKey: (side) => Math.sign(side.amountMinor),
     dayOffsets: [...USUAL_OFFSETS, ...EARLY_OFFSETS],
     accepts: (row, candidate) =>
-      canTakeAmount(row, candidate) && hasNearAmount(row, candidate) && hasSimilarPayee(row, candidate),
+      canReplaceAmount(row, candidate) && hasNearAmount(row, candidate) && hasSimilarPayee(row, candidate),
     isSuggestion: true,
   },
 ];
@@ -103,7 +103,7 @@ export const MATCH_RULES: MatchRule[] = [
  * A candidate that an earlier import paired with a bank row is another transaction, unless row can be that bank row
  * again: on the same date, under the same id, or in a file format that dates it differently.
  */
-function isFreeFor({ date, bankId }: StatementRow, { importKey, status }: Candidate): boolean {
+function isCandidateAvailable({ date, bankId }: StatementRow, { importKey, status }: Candidate): boolean {
   if (importKey === null || status === 'uncleared') return true;
   const imported = parseImportKey(importKey);
   if (imported.date === date || (imported.bankId === null) !== (bankId === null)) return true;
@@ -114,5 +114,5 @@ function isFreeFor({ date, bankId }: StatementRow, { importKey, status }: Candid
 export function canPair(row: RowSide, candidate: CandidateSide): boolean {
   const hasOtherCheckNumber =
     row.checkNumber !== null && candidate.checkNumber !== null && row.checkNumber !== candidate.checkNumber;
-  return !hasOtherCheckNumber && isFreeFor(row.source, candidate.source);
+  return !hasOtherCheckNumber && isCandidateAvailable(row.source, candidate.source);
 }

@@ -81,8 +81,8 @@ async function buildPreviewRows(
   });
 }
 
-/** Sums the cleared and reconciled rows of accountId through date. */
-async function getClearedTotalMinor(database: Database, accountId: string, date: IsoDate): Promise<number> {
+/** Includes reconciled rows, and excludes the opening balance. */
+async function sumClearedRowsThroughDate(database: Database, accountId: string, date: IsoDate): Promise<number> {
   const totalMinor = sql<number>`
     (SELECT coalesce(sum(clearedMinor), 0) FROM monthlyTotals WHERE accountId = ${accountId} AND month < substr(${date}, 1, 7))
     + (
@@ -118,7 +118,7 @@ export async function buildImportPreview(context: LedgerContext, input: PreviewI
       reportProgress: scaleProgress(input.reportProgress, index, destinations.length),
     });
     const clearedMinor = closingBalance
-      ? await getClearedTotalMinor(database, account.id, closingBalance.statementDate)
+      ? await sumClearedRowsThroughDate(database, account.id, closingBalance.statementDate)
       : 0;
     const clearedBalanceMinor = account.openingBalanceMinor + clearedMinor;
     accounts.push({

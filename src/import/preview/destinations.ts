@@ -1,9 +1,8 @@
 import { MAX_ACCOUNT_NAME_LENGTH, type AccountInput, type AccountType } from '../../domain/account';
 import { getMaxAmountMinor, sumAmounts } from '../../domain/money';
 import { sortByDate } from '../../domain/sortByDate';
-import { compareText, foldCase, normalizeName } from '../../domain/text';
+import { compareText, foldCase, normalizeName, truncateText } from '../../domain/text';
 import type { ClosingBalance, StatementAccount, StatementRow } from '../statement';
-import { truncateText } from '../values/buildStatementRow';
 
 /** Where the user sends one account of a file. */
 export type AccountChoice = { kind: 'existing'; accountId: string } | { kind: 'new' } | { kind: 'skip' };
@@ -39,10 +38,10 @@ const TYPE_PATTERNS: [AccountType, RegExp][] = [
 /** Leaves room for a suffix that makes a name unique. */
 const SUFFIX_LENGTH = 4;
 
-/** Returns the name and type of the account that source would create. The name differs from all of takenNames. */
+/** Returns the name and type of the account that source would create. The name differs from all of existingNames. */
 function describeNewAccount(
   source: Pick<StatementAccount, 'name' | 'type'>,
-  takenNames: readonly string[],
+  existingNames: readonly string[],
 ): Pick<AccountInput, 'name' | 'type'> {
   const sourceName = normalizeName(source.name ?? '');
   const type = source.type ?? TYPE_PATTERNS.find(([, pattern]) => pattern.test(sourceName))?.[0] ?? 'checking';
@@ -50,9 +49,9 @@ function describeNewAccount(
   const baseName = isAccountNumber
     ? `${TYPE_NAMES[type]} ${sourceName.replace(/\D/g, '').slice(-4)}`.trim()
     : sourceName;
-  const takenKeys = new Set(takenNames.map(foldCase));
+  const existingKeys = new Set(existingNames.map(foldCase));
   let name = truncateText(baseName, MAX_ACCOUNT_NAME_LENGTH);
-  for (let suffix = 2; takenKeys.has(foldCase(name)); suffix++) {
+  for (let suffix = 2; existingKeys.has(foldCase(name)); suffix++) {
     name = `${truncateText(baseName, MAX_ACCOUNT_NAME_LENGTH - SUFFIX_LENGTH)} ${suffix}`;
   }
   return { name, type };
@@ -81,10 +80,10 @@ function computeOpeningBalanceMinor({ openingBalanceMinor, closingBalance, rows 
   return closingBalance.statementBalanceMinor - sumAmounts(statementRows.map((row) => row.amountMinor));
 }
 
-function createAccount(source: StatementAccount, takenNames: string[], options: DestinationOptions): AccountInput {
+function createAccount(source: StatementAccount, existingNames: string[], options: DestinationOptions): AccountInput {
   const balanceMinor = computeOpeningBalanceMinor(source);
   return {
-    ...describeNewAccount(source, takenNames),
+    ...describeNewAccount(source, existingNames),
     id: options.generateId(),
     openingBalanceMinor: Math.abs(balanceMinor) <= getMaxAmountMinor(options.exponent) ? balanceMinor : 0,
     openingDate: source.rows.map((row) => row.date).reduce((earliest, date) => (date < earliest ? date : earliest)),
@@ -101,10 +100,10 @@ export function resolveDestinations(
   for (const [index, source] of sources.entries()) {
     const choice = choices[index];
     if (choice === undefined || choice.kind === 'skip') continue;
-    const takenNames = [...options.accounts, ...sourcesByAccount.keys()].map(({ name }) => name);
+    const existingNames = [...options.accounts, ...sourcesByAccount.keys()].map(({ name }) => name);
     const account =
       choice.kind === 'new'
-        ? createAccount(source, takenNames, options)
+        ? createAccount(source, existingNames, options)
         : options.accounts.find(({ id }) => id === choice.accountId);
     if (account === undefined)
       throw new Error(`choices[${index}] must name an existing account, received ${JSON.stringify(choice)}`);

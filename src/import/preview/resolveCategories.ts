@@ -1,7 +1,6 @@
 import { CATEGORY_COLORS, MAX_CATEGORY_NAME_LENGTH, type Category, type CategoryKind } from '../../domain/category';
-import { foldCase, normalizeName } from '../../domain/text';
+import { foldCase, normalizeName, truncateText } from '../../domain/text';
 import type { StatementRow } from '../statement';
-import { truncateText } from '../values/buildStatementRow';
 
 interface ResolvedCategories {
   /** The existing categories followed by the created ones. */
@@ -50,11 +49,12 @@ export function resolveCategories(
 
   /** parentId is undefined for any parent. Money in can be a refund, so an expense category also fits income. */
   function findCategory(name: string, kind: CategoryKind, parentId?: string | null): Category | undefined {
-    const namesakes = (categoriesByName.get(foldCase(name)) ?? []).filter(
+    const nameMatches = (categoriesByName.get(foldCase(name)) ?? []).filter(
       (category) => parentId === undefined || category.parentId === parentId,
     );
     return (
-      namesakes.find((category) => category.kind === kind) ?? namesakes.find((category) => category.kind === 'expense')
+      nameMatches.find((category) => category.kind === kind) ??
+      nameMatches.find((category) => category.kind === 'expense')
     );
   }
 

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../domain/dates';
 import { getMaxAmountMinor } from '../../domain/money';
-import { normalizeMemo, normalizeName } from '../../domain/text';
+import { normalizeMemo, normalizeName, truncateText } from '../../domain/text';
 import { CHECK_NUMBER_PATTERN, MAX_MEMO_LENGTH, MAX_PAYEE_NAME_LENGTH } from '../../domain/transaction';
 import type { RowText } from '../readResult';
 import type { SkippedLine, SkipReason, StatementRow } from '../statement';
@@ -9,15 +9,6 @@ import type { Notation } from './resolveNotation';
 const CHECK_DESCRIPTION_PATTERN =
   /^(?:check|cheque|chk|chq|share draft)(?: paid| no\.?| number)?[ #:]*(\d{1,10})(?![\d/.-])/i;
 const MAX_SKIPPED_TEXT_LENGTH = 120;
-
-/** Cuts text to maxLength UTF-16 code units without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return text
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trimEnd();
-}
 
 export function toMemo(text: string | null): string | null {
   const memo = normalizeMemo(text);

@@ -4,7 +4,7 @@ import type { Database } from '../../database/tables';
 import type { IsoDate } from '../../domain/dates';
 import type { SearchTerm } from '../../domain/parseSearchTerm';
 import { TRANSACTION_SUMMARY_COLUMNS, type TransactionSummary } from '../transactions/transactionSummary';
-import { addBalancesToAdjacentRows, addBalancesToScatteredRows, type RegisterRow } from './runningBalances';
+import { addBalancesToAdjacentRows, addBalancesToNonAdjacentRows, type RegisterRow } from './runningBalances';
 
 const DEFAULT_PAGE_SIZE = 50;
 
@@ -54,7 +54,7 @@ function selectRows(database: Database, request: RegisterPageRequest, limit: num
 /** Returns at most pageSize matching rows that precede cursor, ordered by (date, sequence) descending. */
 export function getRegisterPage(database: Database, request: RegisterPageRequest): Promise<RegisterPage> {
   const { pageSize = DEFAULT_PAGE_SIZE, searchTerm = null, isUnclearedOnly = false } = request;
-  const addBalances = searchTerm !== null || isUnclearedOnly ? addBalancesToScatteredRows : addBalancesToAdjacentRows;
+  const addBalances = searchTerm !== null || isUnclearedOnly ? addBalancesToNonAdjacentRows : addBalancesToAdjacentRows;
   return runReadTransaction(database, async (snapshot) => {
     const rowsWithLookahead = await selectRows(snapshot, request, pageSize + 1);
     const rows = await addBalances(snapshot, rowsWithLookahead.slice(0, pageSize));

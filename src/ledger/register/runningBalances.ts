@@ -24,7 +24,7 @@ const runningBalanceMinor = sql<number>`
 `.as('runningBalanceMinor');
 
 /** Queries the running balance of each row. The cost depends on the size of a month, not of the ledger. */
-export async function addBalancesToScatteredRows(
+export async function addBalancesToNonAdjacentRows(
   database: Database,
   rows: readonly TransactionSummary[],
 ): Promise<RegisterRow[]> {
@@ -46,7 +46,7 @@ export async function addBalancesToAdjacentRows(
   database: Database,
   rows: readonly TransactionSummary[],
 ): Promise<RegisterRow[]> {
-  const [newestRow] = await addBalancesToScatteredRows(database, rows.slice(0, 1));
+  const [newestRow] = await addBalancesToNonAdjacentRows(database, rows.slice(0, 1));
   if (newestRow === undefined) return [];
   let balanceMinor = newestRow.runningBalanceMinor;
   return rows.map((row) => {
