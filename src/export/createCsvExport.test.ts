@@ -99,16 +99,22 @@ test.each([
   expect(await getColumns(context, ['Amount'])).toEqual([[expectedAmount]]);
 });
 
-test('createCsvExport keeps a date after the time zone changes', async () => {
-  const { context, accountId } = await createLedger();
-  context.clock.timestamp = '2026-04-28T23:30:00.000Z';
-  context.clock.timeZone = 'Asia/Hong_Kong';
-  await insertExpense(context, { accountId });
+test.each([
+  ['2026-04-29', 'Asia/Hong_Kong', 'America/Los_Angeles', '2026-04-28T23:30:00.000Z'],
+  ['2026-01-31', 'America/Los_Angeles', 'Asia/Hong_Kong', '2026-02-01T01:30:00.000Z'],
+])(
+  'createCsvExport keeps %s after timeZone changes from %s to %s',
+  async (expectedDate, fromZone, toZone, timestamp) => {
+    const { context, accountId } = await createLedger();
+    context.clock.timestamp = timestamp;
+    context.clock.timeZone = fromZone;
+    await insertExpense(context, { accountId });
 
-  context.clock.timeZone = 'America/Los_Angeles';
+    context.clock.timeZone = toZone;
 
-  expect(await getColumns(context, ['Date'])).toEqual([['2026-04-29']]);
-});
+    expect(await getColumns(context, ['Date'])).toEqual([[expectedDate]]);
+  },
+);
 
 test('createCsvExport includes both ends of range, oldest first', async () => {
   const { context, accountId } = await createLedger();

@@ -161,6 +161,15 @@ describe('biometrics', () => {
     await waitFor(actor, (snapshot) => !snapshot.matches({ operation: 'verifyingBiometrics' }));
   }
 
+  test('a match does not authorize a change of the lock', async () => {
+    const { actor, getStatus } = await startLock(await createLockServices('1234', { isBiometricsEnabled: true }));
+    await submitPin(actor, '1234');
+
+    await requestBiometrics(actor);
+
+    expect(getStatus().isAuthorized).toBe(false);
+  });
+
   test('a match unlocks and resets failureCount', async () => {
     const services = await createLockServices('1234', { isBiometricsEnabled: true, failureCount: 3 });
     const { actor, getStatus } = await startLock(services);

@@ -1,4 +1,5 @@
 import { createBackupContext, dumpDatabase, restoreText, VERSION_1_TEXT } from '../../../test/backupFixtures';
+import { findInvariantViolations } from '../../../test/findInvariantViolations';
 import { getRegisterRows, insertAccount, insertExpense, insertIncome } from '../../../test/ledgerFixtures';
 import { getAccountNamesById, getAccounts } from '../../ledger/accounts/accountQueries';
 import { postDueOccurrences } from '../../ledger/rules/posting';
@@ -110,6 +111,15 @@ test('restoreBackup clears latestImport', async () => {
   await restoreText(context, VERSION_1_TEXT);
 
   expect((await dumpDatabase(context)).latestImport).toEqual([]);
+});
+
+test('restoreBackup leaves no reference to a replaced account', async () => {
+  const context = await createBackupContext();
+  await insertExpense(context, { accountId: (await insertAccount(context)).id });
+
+  await restoreText(context, VERSION_1_TEXT);
+
+  expect(await findInvariantViolations(context.database)).toEqual([]);
 });
 
 test('foreign keys are enforced after a restore', async () => {

@@ -1,6 +1,6 @@
 import { insertExpense, insertIncome } from '../../../test/ledgerFixtures';
 import { createLedgerWithDraft } from '../../../test/reconciliationFixtures';
-import { deleteTransaction } from '../transactions/transactionCommands';
+import { deleteTransaction, saveTransaction } from '../transactions/transactionCommands';
 import { finishReconciliation } from './reconciliationCommands';
 import { findLatestReconciliation, getReconciledRows, getReconciliationSummary } from './reconciliationQueries';
 
@@ -39,6 +39,14 @@ test('getReconciledRows returns outflows in date order and then inflows', async 
   const rows = await getReconciledRows(database, march.id, 10);
 
   expect(rows.map((row) => row.signedAmountMinor)).toEqual([-10_00, -5_00, 50_00]);
+});
+
+test('a row stays in its reconciliation when its memo changes', async () => {
+  const { context, database, april, aprilExpense } = await createLedgerWithTwoReconciliations();
+
+  await saveTransaction(context, { ...aprilExpense, memo: 'Receipt filed' });
+
+  expect(await getReconciledRows(database, april.id, 10)).toMatchObject([{ memo: 'Receipt filed' }]);
 });
 
 test('findLatestReconciliation reports a deleted reconciled row as discrepancyMinor', async () => {

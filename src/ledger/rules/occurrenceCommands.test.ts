@@ -34,6 +34,15 @@ test('a repeated postNextOccurrence posts one row', async () => {
   expect(await getRegisterDates(context, accountId)).toEqual(['2026-03-15']);
 });
 
+test('postNextOccurrence posts nothing for a paused rule', async () => {
+  const { context, accountId } = await createCheckingLedger('2026-03-15');
+  const rule = await insertRule(context, { accountId, startDate: '2026-03-20', isActive: false });
+
+  await postNextOccurrence(context, rule);
+
+  expect(await getRegisterDates(context, accountId)).toEqual([]);
+});
+
 test('undoRuleAdvance deletes the row that was posted early', async () => {
   const { context, accountId } = await createCheckingLedger('2026-03-15');
   const rule = await insertRule(context, { accountId, startDate: '2026-03-20' });

@@ -1,4 +1,4 @@
-import { getRegisterRows, insertAccount } from '../../../test/ledgerFixtures';
+import { getCategoryId, getRegisterRows, insertAccount } from '../../../test/ledgerFixtures';
 import { buildRuleInput, createCheckingLedger, getRegisterDates, insertRule } from '../../../test/ruleFixtures';
 import { createSchedule } from '../../domain/schedule';
 import { archiveAccount, deleteAccount } from '../accounts/accountCommands';
@@ -73,6 +73,19 @@ test('saveRule continues an ended rule from today when endDate is removed', asyn
   const result = await saveRule(context, { ...input, endDate: null });
 
   expect(result).toMatchObject({ rule: { isActive: true, nextDate: '2026-04-10' }, postedOccurrences: [] });
+});
+
+test('saveRule stores no categoryId on a split rule', async () => {
+  const { context, accountId } = await createCheckingLedger();
+  const categoryId = await getCategoryId(context, 'Rent');
+  const splits = [
+    { categoryId, amountMinor: 7_00, memo: null },
+    { categoryId: null, amountMinor: 3_00, memo: null },
+  ];
+
+  await saveRule(context, buildRuleInput(context, { accountId, categoryId, amountMinor: 10_00, splits }));
+
+  expect(await getRules(context.database)).toMatchObject([{ categoryId: null }]);
 });
 
 test('saveRule rejects splits that do not sum to amountMinor', async () => {

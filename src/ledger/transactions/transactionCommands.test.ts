@@ -52,6 +52,30 @@ test('saveTransaction updates one payee for names that differ in case', async ()
   ]);
 });
 
+test('saveTransaction records no payee for a void row', async () => {
+  await insertExpense(context, { accountId, payeeName: 'Cafe', isVoid: true });
+
+  expect(await getPayeeSuggestions(context.database, 'cafe')).toEqual([]);
+});
+
+test('saveTransaction clears the importKey of a row that moves to another account', async () => {
+  const savings = await insertAccount(context, { name: 'Savings' });
+  const expense = await insertExpense(context, { accountId });
+  await context.database.updateTable('transactions').set({ importKey: 'checking-line' }).execute();
+
+  await saveTransaction(context, { ...expense, accountId: savings.id });
+
+  expect(await getRecordsWithPeers(context.database, [expense.id])).toMatchObject([{ importKey: null }]);
+});
+
+test('saveTransaction stores no categoryId on a split row', async () => {
+  const categoryId = await getCategoryId(context, 'Coffee');
+
+  await insertExpense(context, { accountId, categoryId, amountMinor: 100_00, splits: await createSplitParts() });
+
+  expect(await getRegisterRows(context, accountId)).toMatchObject([{ categoryId: null }]);
+});
+
 test('a split is one register row', async () => {
   await insertExpense(context, { accountId, amountMinor: 100_00, splits: await createSplitParts() });
 
