@@ -60,6 +60,18 @@ test.each([
   expect(findDollarHint(rows, differenceMinor)).toMatchObject({ kind: 'transposed_digits', correctedMinor });
 });
 
+test('findHint corrects a typed row before an imported one', () => {
+  const rows = [
+    { id: 'imported', signedAmountMinor: -120_00, isChecked: true, isLater: false, isImported: true },
+    { id: 'typed', signedAmountMinor: -64_18, isChecked: true, isLater: false, isImported: false },
+  ];
+
+  expect(findHint(rows, { differenceMinor: 18_00, currencyExponent: 2, dismissedKeys: [] })).toMatchObject({
+    rows: [{ id: 'typed' }],
+    correctedMinor: -46_18,
+  });
+});
+
 test('findHint does not swap digits that are not adjacent', () => {
   expect(findDollarHint([createRow('pay', 123_00, { isChecked: true })], 198_00)).toBeNull();
 });

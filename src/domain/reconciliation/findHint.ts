@@ -84,8 +84,11 @@ function* generatePairHints<Row extends WorksheetEntry>(
 /** Pairs come last, and a later row counts only as an exact match, because coincidences are most likely there. */
 function* generateHints<Row extends WorksheetEntry>(rows: readonly Row[], search: HintSearch): Generator<Hint<Row>> {
   const statementRows = rows.filter((row) => row.isChecked || !row.isLater);
+  // A bank file confirmed the amount of an imported row, so a typing error is more likely in any other.
+  const typedRows = statementRows.filter((row) => !row.isImported);
+  const importedRows = statementRows.filter((row) => row.isImported);
   yield* generateSingleRowHints(rows, search);
-  yield* generateCorrectionHints(statementRows, search);
+  yield* generateCorrectionHints([...typedRows, ...importedRows], search);
   yield* generatePairHints(statementRows, search);
 }
 

@@ -15,6 +15,8 @@ export interface WorksheetEntry {
   isChecked: boolean;
   /** The row is dated after the statement. */
   isLater: boolean;
+  /** An import added or matched the row. */
+  isImported: boolean;
 }
 
 export interface Worksheet<Row extends WorksheetEntry = WorksheetEntry> {

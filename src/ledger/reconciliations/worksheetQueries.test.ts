@@ -1,3 +1,4 @@
+import { buildOfx, importContent } from '../../../test/importFixtures';
 import { insertExpense, insertIncome } from '../../../test/ledgerFixtures';
 import { createLedgerWithDraft } from '../../../test/reconciliationFixtures';
 import { getClearedTotalMinor, getDifferenceMinor } from '../../domain/reconciliation/worksheet';
@@ -37,4 +38,14 @@ test('getWorksheet orders rows by date and then sequence, whatever their status'
   const { rows } = await getWorksheet(database, statement);
 
   expect(rows.map((row) => row.payeeName)).toEqual(['First', 'Second', 'Third']);
+});
+
+test('getWorksheet sets isImported for a row that an import matched', async () => {
+  const { context, database, accountId, statement } = await createLedgerWithDraft(0);
+  await insertExpense(context, { accountId, payeeName: 'Cafe', amountMinor: 5_00 });
+  await insertExpense(context, { accountId, payeeName: 'Books', amountMinor: 9_00 });
+
+  await importContent(context, accountId, buildOfx(['2026-03-15,CAFE,-5.00']));
+
+  expect((await getWorksheet(database, statement)).rows).toMatchObject([{ isImported: true }, { isImported: false }]);
 });

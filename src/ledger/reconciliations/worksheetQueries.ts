@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Database } from '../../database/tables';
+import type { Database, SqlBoolean } from '../../database/tables';
 import type { Statement, Worksheet, WorksheetEntry } from '../../domain/reconciliation/worksheet';
 import { TRANSACTION_SUMMARY_COLUMNS, type TransactionSummary } from '../transactions/transactionSummary';
 import { getLaterChecks } from './reconciliationDrafts';
@@ -24,7 +24,7 @@ export async function getWorksheet(database: Database, statement: Statement): Pr
   const laterChecks = await getLaterChecks(database, accountId);
   const summaries = await database
     .selectFrom('transactions')
-    .select(TRANSACTION_SUMMARY_COLUMNS)
+    .select([...TRANSACTION_SUMMARY_COLUMNS, sql<SqlBoolean>`importKey IS NOT NULL`.as('isImported')])
     .where('accountId', '=', accountId)
     .where('status', 'in', ['uncleared', 'cleared'])
     // The unary plus stops SQLite from scanning the whole account in register order to avoid a sort.
@@ -34,7 +34,7 @@ export async function getWorksheet(database: Database, statement: Statement): Pr
   const rows = summaries.map((summary) => {
     const isLater = summary.date > statementDate;
     const isChecked = summary.status === 'cleared' && (!isLater || laterChecks.has(summary.id));
-    return { ...summary, isLater, isChecked };
+    return { ...summary, isLater, isChecked, isImported: summary.isImported === 1 };
   });
   return { statement, rows, reconciledBalanceMinor: await getReconciledBalanceMinor(database, accountId) };
 }
