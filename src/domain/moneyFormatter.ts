@@ -49,3 +49,8 @@ export function createMoneyFormatter(languageTag: string, currency: Currency): M
       `${numberFormat.format(count)} ${count === 1 ? singular : plural}`,
   };
 }
+
+/** Adds a word joiner after the minus sign, because a line can otherwise break between it and a currency symbol. */
+export function preventSignBreak(moneyText: string): string {
+  return moneyText.replace('−', '−\u2060');
+}

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { preventSignBreak } from '../../domain/moneyFormatter';
 import { useAccount } from '../../state/useAccounts';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -34,7 +35,7 @@ export function AccountSelector({ detail }: { detail?: string }): ReactNode {
         style={{ marginVertical: -spacing.xs }}
       >
         <Text variant="note" color="textSecondary" textAlign="center">
-          {text}
+          {preventSignBreak(text)}
         </Text>
         <Icon icon={ChevronDown} color="textSecondary" size={16} />
       </Touchable>

@@ -1,12 +1,8 @@
 import { isLiability } from '../../domain/account';
 import { addDays, getMonthKey, getWeekday, type IsoDate } from '../../domain/dates';
+import { preventSignBreak } from '../../domain/moneyFormatter';
 import type { Projection } from '../../ledger/rules/buildProjection';
 import type { Formatter } from '../../state/FormatterProvider';
-
-/** Adds a word joiner after the minus sign, because a line can otherwise break between it and a currency symbol. */
-function preventSignBreak(moneyText: string): string {
-  return moneyText.replace('−', '−\u2060');
-}
 
 /** True if lowestPoint is the largest debt of a card or loan, which "lowest balance" would seem to call the smallest. */
 export function isLowestPointOwed({ account, lowestPoint }: Projection): boolean {
