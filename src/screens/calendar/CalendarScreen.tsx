@@ -1,21 +1,16 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { AccountFilterChip } from '../../components/AccountFilterChip';
 import { QueryFallback } from '../../components/QueryFallback';
-import { getMonthKey, getMonthRange, type IsoDate } from '../../domain/dates';
+import { useAccountFilter } from '../../components/useAccountFilter';
+import { getMonthRange, type IsoDate } from '../../domain/dates';
 import { getCalendarDay, getCalendarMarkers } from '../../ledger/reports/calendarQueries';
 import { useToday } from '../../state/TodayProvider';
-import { useAccount } from '../../state/useAccounts';
 import { useLedgerQuery } from '../../state/useLedgerQuery';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { TabHeader } from '../../ui/TabHeader';
-import { useIsHeightCompact } from '../../ui/useIsHeightCompact';
-import { DayList, type DayListRef } from './DayList';
-import { MonthCard } from './MonthCard';
-
-/** The height of the month's title and weekday rows. Scrolling past them keeps every week in view. */
-const GRID_OFFSET = 80;
+import { CalendarContent } from './CalendarContent';
 
 /** date is the selected day, and absent for today. It is a param so that the tab bar can add a transaction on it. */
 type CalendarScreenProps = StaticScreenProps<{ date?: IsoDate } | undefined>;
@@ -23,12 +18,8 @@ type CalendarScreenProps = StaticScreenProps<{ date?: IsoDate } | undefined>;
 export function CalendarScreen({ route }: CalendarScreenProps): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const isHeightCompact = useIsHeightCompact();
-  const listRef = useRef<DayListRef>(null);
   const date = route.params?.date ?? today;
-  const [selectedAccountId, setSelectedAccountId] = useState<string | null>(null);
-  // The filter returns to all accounts if the selected one is deleted.
-  const accountId = useAccount(selectedAccountId)?.id ?? null;
+  const [accountId, setAccountId] = useAccountFilter();
   const query = useLedgerQuery(
     ['calendar', date, accountId],
     async (database) => ({
@@ -37,26 +28,21 @@ export function CalendarScreen({ route }: CalendarScreenProps): ReactNode {
     }),
     { shouldKeepPreviousData: true },
   );
-
-  function selectDate(nextDate: IsoDate): void {
-    navigation.dispatch(CommonActions.replaceParams(nextDate === today ? {} : { date: nextDate }));
-    // On a compact screen the day's rows start out of view. A change of month leaves the arrows in position.
-    if (isHeightCompact && getMonthKey(nextDate) === getMonthKey(date)) {
-      listRef.current?.scrollToOffset({ offset: GRID_OFFSET, animated: true });
-    }
-  }
+  const selectDate = useCallback(
+    (nextDate: IsoDate) =>
+      navigation.dispatch(CommonActions.replaceParams(nextDate === today ? {} : { date: nextDate })),
+    [navigation, today],
+  );
 
   return (
     <Screen>
-      <TabHeader title="Calendar" action={<AccountFilterChip value={accountId} onChange={setSelectedAccountId} />} />
+      <TabHeader title="Calendar" action={<AccountFilterChip value={accountId} onChange={setAccountId} />} />
       {query.data === undefined || query.isError ? (
         <ScrollContent>
           <QueryFallback query={query} />
         </ScrollContent>
       ) : (
-        <DayList ref={listRef} day={query.data.day} accountId={accountId}>
-          <MonthCard selectedDate={date} markersByDate={query.data.markersByDate} onSelectDate={selectDate} />
-        </DayList>
+        <CalendarContent {...query.data} accountId={accountId} onSelectDate={selectDate} />
       )}
     </Screen>
   );

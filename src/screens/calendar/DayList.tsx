@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode, Ref } from 'react';
+import { useHasRowIcon } from '../../components/useHasRowIcon';
 import type { RecurringRule } from '../../domain/recurringRule';
 import type { CalendarDay, CalendarRow } from '../../ledger/reports/calendarQueries';
 import { useFormatter } from '../../state/FormatterProvider';
@@ -24,12 +25,15 @@ interface DayListProps {
   accountId: string | null;
   /** Scrolls with the list, above its heading. */
   children: ReactNode;
+  /** Scrolls with the list, below its rows. */
+  footer: ReactNode;
 }
 
-export function DayList({ ref, day, accountId, children }: DayListProps): ReactNode {
+export function DayList({ ref, day, accountId, children, footer }: DayListProps): ReactNode {
   const navigation = useNavigation();
   const { formatDate, formatSignedMoney } = useFormatter();
   const contentPadding = useContentPadding();
+  const inset = useHasRowIcon() ? 'tile' : 'text';
   const items: DayItem[] = [
     ...day.rows.map((row) => ({ type: 'posted' as const, row })),
     ...day.scheduledRules.map((rule) => ({ type: 'scheduled' as const, rule })),
@@ -64,7 +68,7 @@ export function DayList({ ref, day, accountId, children }: DayListProps): ReactN
       data={items}
       getItemType={(item) => item.type}
       renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={false} inset="tile">
+        <CardSegment isFirst={index === 0} isLast={false} inset={inset}>
           {item.type === 'posted' ? (
             <PostedRow row={item.row} accountId={accountId} />
           ) : (
@@ -73,7 +77,12 @@ export function DayList({ ref, day, accountId, children }: DayListProps): ReactN
         </CardSegment>
       )}
       ListHeaderComponent={header}
-      ListFooterComponent={addRow}
+      ListFooterComponent={
+        <Box gap="s">
+          {addRow}
+          {footer}
+        </Box>
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
     />

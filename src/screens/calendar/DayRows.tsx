@@ -5,6 +5,7 @@ import { AmountText } from '../../components/AmountText';
 import { useRowAppearance } from '../../components/categoryAppearance';
 import { useRuleTitle } from '../../components/describeRule';
 import { describeTransaction, getTransactionTitle } from '../../components/describeTransaction';
+import { useHasRowIcon } from '../../components/useHasRowIcon';
 import { getRuleEffectMinor, type RecurringRule } from '../../domain/recurringRule';
 import { getSignedAmountMinor, isRefund } from '../../domain/transaction';
 import type { CalendarRow } from '../../ledger/reports/calendarQueries';
@@ -32,6 +33,7 @@ function useSubtitle(entry: DayEntry, accountId: string | null, labels: string[]
 export function PostedRow({ row, accountId }: { row: CalendarRow; accountId: string | null }): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const hasIcon = useHasRowIcon();
   const appearance = useRowAppearance(row);
   const accountName = useAccount(row.accountId)?.name ?? '';
   const isVoid = row.status === 'void';
@@ -49,7 +51,7 @@ export function PostedRow({ row, accountId }: { row: CalendarRow; accountId: str
       subtitle={subtitle}
       subtitleLineCount={1}
       accessibilityLabel={`${describeTransaction(row, appearance.label, formatter)}, ${accountName}`}
-      leading={<IconTile {...appearance} />}
+      leading={hasIcon && <IconTile {...appearance} />}
       trailing={<Amount amountMinor={getSignedAmountMinor(row)} isVoid={isVoid} />}
       onPress={() => navigation.navigate('TransactionForm', { transactionId: row.id })}
     />
@@ -59,6 +61,7 @@ export function PostedRow({ row, accountId }: { row: CalendarRow; accountId: str
 export function ScheduledRow({ rule, accountId }: { rule: RecurringRule; accountId: string | null }): ReactNode {
   const navigation = useNavigation();
   const { formatMoney } = useFormatter();
+  const hasIcon = useHasRowIcon();
   const title = useRuleTitle(rule, accountId ?? rule.accountId);
   const subtitle = useSubtitle(rule, accountId, ['Scheduled']);
   const Amount = isInternalTransfer(rule, accountId) ? TransferAmount : AmountText;
@@ -70,7 +73,7 @@ export function ScheduledRow({ rule, accountId }: { rule: RecurringRule; account
       subtitle={subtitle}
       subtitleLineCount={1}
       accessibilityLabel={`${title}, ${rule.kind} ${formatMoney(rule.amountMinor)}, ${subtitle}`}
-      leading={<IconTile icon={Repeat} tone="slate" />}
+      leading={hasIcon && <IconTile icon={Repeat} tone="slate" />}
       trailing={<Amount amountMinor={getRuleEffectMinor(rule, accountId ?? rule.accountId)} />}
       onPress={() => navigation.navigate('RecurringForm', { ruleId: rule.id })}
     />

@@ -25,11 +25,12 @@ import { useMonthSwipe } from './useMonthSwipe';
 interface MonthCardProps {
   selectedDate: IsoDate;
   markersByDate: Record<IsoDate, DayMarker[]>;
+  hasLegend: boolean;
   onSelectDate: (date: IsoDate) => void;
 }
 
 /** Shows the month of selectedDate. Moving to another month selects its first day, or today if it contains it. */
-export function MonthCard({ selectedDate, markersByDate, onSelectDate }: MonthCardProps): ReactNode {
+export function MonthCard({ selectedDate, markersByDate, hasLegend, onSelectDate }: MonthCardProps): ReactNode {
   const today = useToday();
 
   function moveMonth(monthCount: number): void {
@@ -64,14 +65,18 @@ export function MonthCard({ selectedDate, markersByDate, onSelectDate }: MonthCa
           </Box>
         </Animated.View>
       </GestureDetector>
-      <Separator />
-      <DotLegend />
+      {hasLegend && (
+        <>
+          <Separator />
+          <DotLegend />
+        </>
+      )}
     </Card>
   );
 }
 
 /** Opens a date picker, which can move by years. */
-function MonthTitle({ selectedDate, onSelectDate }: Omit<MonthCardProps, 'markersByDate'>): ReactNode {
+function MonthTitle({ selectedDate, onSelectDate }: Pick<MonthCardProps, 'selectedDate' | 'onSelectDate'>): ReactNode {
   // A short screen is also a narrow one.
   const isCompact = useIsHeightCompact();
   const title = useFormatter().formatDate(selectedDate, isCompact ? 'shortMonthYear' : 'monthYear');

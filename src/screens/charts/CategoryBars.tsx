@@ -69,7 +69,7 @@ function CategoryBarRow({ bar, filter, includesSubcategories }: BarContext & { b
     >
       <IconTile {...appearance} />
       <Box flex={1} gap={isNegative ? 'none' : 'xs'}>
-        <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="s">
+        <Box flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="flex-end" columnGap="s">
           <Box flexGrow={1} flexShrink={1} flexBasis={isLargeText ? '100%' : MIN_NAME_WIDTH}>
             <Text numberOfLines={isLargeText ? undefined : 2}>{label}</Text>
           </Box>

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import type { ReactNode } from 'react';
 import { ScreenFallback } from '../../components/QueryFallback';
+import { useHasRowIcon } from '../../components/useHasRowIcon';
 import { buildDrillDownBars, getScopeCategoryIds, sumTotals, type CategoryScope } from '../../domain/categoryBars';
 import { getCategoryTotals } from '../../ledger/reports/getCategoryTotals';
 import type { ReportFilter } from '../../ledger/reports/reportFilter';
@@ -28,6 +29,7 @@ export function CategoryReportScreen({ route }: CategoryReportScreenProps): Reac
   const { filter, scope } = route.params;
   const { categories, findCategory } = useCategories();
   const contentPadding = useContentPadding();
+  const inset = useHasRowIcon() ? 'tile' : 'text';
   const categoryIds = getScopeCategoryIds(categories, scope);
   const totalsQuery = useLedgerQuery(['categoryTotals', filter], (database) => getCategoryTotals(database, filter));
   const rowsQuery = useCategoryRows(filter, categoryIds);
@@ -58,7 +60,7 @@ export function CategoryReportScreen({ route }: CategoryReportScreenProps): Reac
         data={rows}
         keyExtractor={(row) => row.id}
         renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === rows.length - 1} inset="tile">
+          <CardSegment isFirst={index === 0} isLast={index === rows.length - 1} inset={inset}>
             <CategoryTransactionRow row={item} />
           </CardSegment>
         )}

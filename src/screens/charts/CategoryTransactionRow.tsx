@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AmountText } from '../../components/AmountText';
 import { useRowAppearance } from '../../components/categoryAppearance';
 import { describeTransaction, formatTransactionDetail } from '../../components/describeTransaction';
+import { useHasRowIcon } from '../../components/useHasRowIcon';
 import type { CategoryRow } from '../../ledger/reports/getCategoryRowPage';
 import { useFormatter } from '../../state/FormatterProvider';
 import { useAccount } from '../../state/useAccounts';
@@ -14,6 +15,7 @@ import { Text } from '../../ui/Text';
 export function CategoryTransactionRow({ row }: { row: CategoryRow }): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const hasIcon = useHasRowIcon();
   const appearance = useRowAppearance(row);
   const accountName = useAccount(row.accountId)?.name ?? '';
   const isPartial = row.signedShareMinor !== row.signedAmountMinor;
@@ -27,7 +29,7 @@ export function CategoryTransactionRow({ row }: { row: CategoryRow }): ReactNode
       subtitleLineCount={1}
       subtitle={`${formatTransactionDetail(row, formatter)} · ${accountName}`}
       accessibilityLabel={phrases.join(', ')}
-      leading={<IconTile {...appearance} />}
+      leading={hasIcon && <IconTile {...appearance} />}
       trailing={
         <>
           <AmountText amountMinor={row.signedShareMinor} />

@@ -3,10 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { AccountFilterChip } from '../../components/AccountFilterChip';
 import { CategoryKindControl } from '../../components/CategoryKindControl';
 import { QueryFallback } from '../../components/QueryFallback';
+import { useAccountFilter } from '../../components/useAccountFilter';
 import type { CategoryKind } from '../../domain/category';
 import { buildParentBars } from '../../domain/categoryBars';
 import type { ReportPeriod } from '../../domain/reportPeriod';
 import { getChartReport, type ChartRequest } from '../../ledger/reports/getChartReport';
+import type { ReportFilter } from '../../ledger/reports/reportFilter';
 import { useCategories } from '../../state/CategoriesProvider';
 import { useFormatter } from '../../state/FormatterProvider';
 import { useToday } from '../../state/TodayProvider';
@@ -32,15 +34,13 @@ export function ChartsScreen(): ReactNode {
   const { isLargeText } = useTheme();
   const [kind, setKind] = useState<CategoryKind>('expense');
   const [period, setPeriod] = useState<ReportPeriod>({ kind: 'this_month' });
-  const [selectedAccountId, setSelectedAccountId] = useState<string | null>(null);
-  // The filter returns to all accounts if the selected one is deleted.
-  const accountId = useAccount(selectedAccountId)?.id ?? null;
+  const [accountId, setAccountId] = useAccountFilter();
   const periodSheet = useDisclosure();
   const periodLabel = PERIOD_LABELS[period.kind];
 
   return (
     <Screen>
-      <TabHeader title="Charts" action={<AccountFilterChip value={accountId} onChange={setSelectedAccountId} />} />
+      <TabHeader title="Charts" action={<AccountFilterChip value={accountId} onChange={setAccountId} />} />
       <ScrollContent>
         <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="s">
           <Box flexGrow={1} flexBasis={isLargeText ? '100%' : 0}>
@@ -57,25 +57,13 @@ export function ChartsScreen(): ReactNode {
 
 function ChartContent({ request, onChangePeriod }: { request: ChartRequest; onChangePeriod: () => void }): ReactNode {
   const { categories } = useCategories();
-  const { formatDateRange } = useFormatter();
   const query = useLedgerQuery(['chartReport', request], (database) => getChartReport(database, request), {
     shouldKeepPreviousData: true,
   });
   if (query.data === undefined || query.isError) return <QueryFallback query={query} />;
 
   const { filter, categoryTotals } = query.data;
-  if (categoryTotals.length === 0) {
-    return (
-      <EmptyState
-        icon={ChartNoAxesColumn}
-        title="No data for this period"
-        message={`${filter.kind === 'expense' ? 'Expenses' : 'Income'} dated ${formatDateRange(filter.range)} will be charted here, by category.`}
-      >
-        <Button label="Choose another period" variant="secondary" onPress={onChangePeriod} />
-      </EmptyState>
-    );
-  }
-
+  if (categoryTotals.length === 0) return <NoDataState filter={filter} onChangePeriod={onChangePeriod} />;
   return (
     <>
       <TotalCard report={query.data} />
@@ -83,5 +71,21 @@ function ChartContent({ request, onChangePeriod }: { request: ChartRequest; onCh
         <CategoryBars bars={buildParentBars(categoryTotals, categories)} filter={filter} includesSubcategories />
       </Section>
     </>
+  );
+}
+
+function NoDataState({ filter, onChangePeriod }: { filter: ReportFilter; onChangePeriod: () => void }): ReactNode {
+  const rangeText = useFormatter().formatDateRange(filter.range);
+  const account = useAccount(filter.accountId);
+  const kindText = filter.kind === 'expense' ? 'Expenses' : 'Income';
+  const subject = account ? `${kindText} in ${account.name}` : kindText;
+  return (
+    <EmptyState
+      icon={ChartNoAxesColumn}
+      title="No data for this period"
+      message={`${subject} dated ${rangeText} will be charted here, by category.`}
+    >
+      <Button label="Choose another period" variant="secondary" onPress={onChangePeriod} />
+    </EmptyState>
   );
 }

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { DateRow } from '../../components/DateRow';
+import { DateRangeRows } from '../../components/DateRangeRows';
 import type { DateRange } from '../../domain/dates';
 import { getChartRange, PERIOD_PRESETS, type ReportPeriod } from '../../domain/reportPeriod';
 import { useToday } from '../../state/TodayProvider';
 import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { OptionRow } from '../../ui/OptionRow';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { RowGroup } from '../../ui/RowGroup';
@@ -57,15 +58,9 @@ function RangeFields({ initialRange, onSubmit }: RangeFieldsProps): ReactNode {
   const isReversed = range.to < range.from;
   return (
     <Box gap="m">
-      <RowGroup inset="icon">
-        <DateRow label="From" value={range.from} onChange={(from) => setRange({ ...range, from })} />
-        <DateRow
-          label="To"
-          value={range.to}
-          onChange={(to) => setRange({ ...range, to })}
-          errorMessage={isReversed ? 'Choose a date on or after the From date.' : undefined}
-        />
-      </RowGroup>
+      <Card>
+        <DateRangeRows value={range} onChange={setRange} />
+      </Card>
       <Button label="Show these dates" variant="secondary" isDisabled={isReversed} onPress={() => onSubmit(range)} />
     </Box>
   );

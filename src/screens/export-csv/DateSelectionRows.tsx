@@ -1,6 +1,6 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
-import { DateRow } from '../../components/DateRow';
+import { DateRangeRows } from '../../components/DateRangeRows';
 import { OptionSheet } from '../../ui/overlays/OptionSheet';
 import { PickerRow } from '../../ui/PickerRow';
 import { Separator } from '../../ui/Separator';
@@ -29,18 +29,7 @@ export function DateSelectionRows({ value: { period, customRange }, onChange }: 
       {period === 'custom' && (
         <>
           <Separator inset="icon" />
-          <DateRow
-            label="From"
-            value={customRange.from}
-            onChange={(from) => onChange({ period, customRange: { ...customRange, from } })}
-          />
-          <Separator inset="icon" />
-          <DateRow
-            label="To"
-            value={customRange.to}
-            onChange={(to) => onChange({ period, customRange: { ...customRange, to } })}
-            errorMessage={customRange.to < customRange.from ? 'Choose a date on or after the From date.' : undefined}
-          />
+          <DateRangeRows value={customRange} onChange={(range) => onChange({ period, customRange: range })} />
         </>
       )}
       {sheet.isOpen && (

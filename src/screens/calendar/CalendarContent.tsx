@@ -1,0 +1,48 @@
+import { memo, useRef, type ReactNode } from 'react';
+import { getMonthKey, type IsoDate } from '../../domain/dates';
+import type { CalendarDay, DayMarker } from '../../ledger/reports/calendarQueries';
+import { useIsHeightCompact } from '../../ui/useIsHeightCompact';
+import { DotLegend } from './DayDots';
+import { DayList, type DayListRef } from './DayList';
+import { MonthCard } from './MonthCard';
+
+/** The height of the month's title and weekday rows. Scrolling past them keeps every week in view. */
+const GRID_OFFSET = 80;
+
+interface CalendarContentProps {
+  day: CalendarDay;
+  markersByDate: Record<IsoDate, DayMarker[]>;
+  /** Null while all accounts are selected. */
+  accountId: string | null;
+  onSelectDate: (date: IsoDate) => void;
+}
+
+/** The month and rows of day. It is memoized so that a new selection renders once, when its data arrives. */
+export const CalendarContent = memo(function CalendarContent({
+  day,
+  markersByDate,
+  accountId,
+  onSelectDate,
+}: CalendarContentProps): ReactNode {
+  const isHeightCompact = useIsHeightCompact();
+  const listRef = useRef<DayListRef>(null);
+
+  function selectDate(date: IsoDate): void {
+    onSelectDate(date);
+    // On a compact screen the day's rows start out of view. A change of month leaves the arrows in position.
+    if (isHeightCompact && getMonthKey(date) === getMonthKey(day.date)) {
+      listRef.current?.scrollToOffset({ offset: GRID_OFFSET, animated: true });
+    }
+  }
+
+  return (
+    <DayList ref={listRef} day={day} accountId={accountId} footer={isHeightCompact && <DotLegend />}>
+      <MonthCard
+        selectedDate={day.date}
+        markersByDate={markersByDate}
+        hasLegend={!isHeightCompact}
+        onSelectDate={selectDate}
+      />
+    </DayList>
+  );
+});
