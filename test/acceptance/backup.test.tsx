@@ -208,6 +208,19 @@ test('a failed download can be retried', async () => {
   expect(await screen.findByText('This replaces all data on this phone')).toBeOnTheScreen();
 });
 
+test('the restore preview stays open when a reload of the list fails', async () => {
+  const { services } = await renderBackupScreen();
+  await pressControls('Sign in', 'Back up now', 'Not now', 'Restore');
+  const pendingList = Promise.withResolvers<never>();
+  jest.spyOn(services.backupStore, 'list').mockReturnValue(pendingList.promise);
+  await pressControls(/Made by you/, 'Close', /Made by you/);
+
+  pendingList.reject(new Error('simulated list failure'));
+  await flushUpdates();
+
+  expect(await findControl('Replace all data')).toBeEnabled();
+});
+
 test('a drive backup can be deleted from the restore list', async () => {
   await renderBackupScreen();
   await pressControls('Sign in', 'Back up now', 'Not now', 'Restore');

@@ -9,7 +9,7 @@ import { StatusHeader, type StatusHeaderProps } from '../../ui/StatusHeader';
 
 function describeStatus(state: BackupState, { formatTimestamp }: Formatter): StatusHeaderProps {
   if (!state.hasAccounts) {
-    const message = 'Restore a backup to pick up where you left off.';
+    const message = 'Pick up where your last backup left off.';
     return { icon: CloudDownload, tone: 'accent', title: 'Bring your records back', message };
   }
   if (state.lastBackupAt === null) {

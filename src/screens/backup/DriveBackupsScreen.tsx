@@ -14,8 +14,10 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { useDriveBackups } from './backupQueries';
-import { DriveBackupList } from './DriveBackupList';
+import { DriveBackupList, type DriveBackupListProps } from './DriveBackupList';
 import { FailureState } from './FailureState';
+import { RestoreSheet } from './RestoreSheet';
+import { useIsOffline } from './useIsOffline';
 
 export function DriveBackupsScreen(): ReactNode {
   const { backupStore } = useServices();
@@ -25,8 +27,17 @@ export function DriveBackupsScreen(): ReactNode {
 /** Also offers deletion, because Drive's own apps do not show the files in an app folder. */
 function DriveBackups({ store }: { store: BackupStore }): ReactNode {
   const query = useDriveBackups(store);
+  const isOffline = useIsOffline();
   const [isDeletionMode, setIsDeletionMode] = useState(false);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
   const hasBackups = query.isSuccess && query.data.length > 0;
+
+  /** The download may have found that the backup is gone or that the sign-in has ended. */
+  function closeSheet(): void {
+    setSelectedId(null);
+    if (!isOffline) void query.refetch();
+  }
+
   const modeButton = (
     <IconButton
       icon={isDeletionMode ? Check : Trash}
@@ -37,15 +48,20 @@ function DriveBackups({ store }: { store: BackupStore }): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Drive backups" action={hasBackups && modeButton} />
-      <DriveBackupsContent store={store} query={query} isDeletionMode={isDeletionMode} />
+      <DriveBackupsContent
+        store={store}
+        query={query}
+        isDeletionMode={isDeletionMode}
+        isOffline={isOffline}
+        onSelect={setSelectedId}
+      />
+      {selectedId !== null && <RestoreSheet source={{ kind: 'drive', store, id: selectedId }} onClose={closeSheet} />}
     </Screen>
   );
 }
 
-interface DriveBackupsContentProps {
-  store: BackupStore;
+interface DriveBackupsContentProps extends Omit<DriveBackupListProps, 'backups' | 'onDeleted'> {
   query: UseQueryResult<StoredBackup[]>;
-  isDeletionMode: boolean;
 }
 
 function DriveBackupsContent({ query, ...listProps }: DriveBackupsContentProps): ReactNode {
@@ -74,5 +90,5 @@ function DriveBackupsContent({ query, ...listProps }: DriveBackupsContentProps):
       </ScrollContent>
     );
   }
-  return <DriveBackupList {...listProps} backups={backups} onReload={reloadBackups} />;
+  return <DriveBackupList {...listProps} backups={backups} onDeleted={reloadBackups} />;
 }

@@ -79,7 +79,7 @@ export function DeleteCategoryButton({ category, onDeleted }: DeleteCategoryButt
       />
       {replacementSheet.isOpen && (
         <CategorySheet
-          title={`${category.name} is in use. Choose a replacement.`}
+          title="Move its transactions to…"
           kind={category.kind}
           excludedCategoryId={category.id}
           onChange={(replacementId) => void confirmDeletion(replacementId)}

@@ -5,10 +5,10 @@ import type { ImportPreview } from '../../import/preview/importPreview';
 import type { BalanceCheck, ImportSummary } from '../../import/preview/summarizeImport';
 import { useFormatter } from '../../state/FormatterProvider';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { Footer } from '../../ui/Footer';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { StatusHeader } from '../../ui/StatusHeader';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { BalanceNotice } from './BalanceNotice';
 import { describeFinishedImport } from './importLabels';
@@ -34,7 +34,12 @@ export function FinishedStep({ preview, summary, onUndone }: FinishedStepProps):
     <>
       <ScreenHeader title="Import a file" exitKind="close" />
       <ScrollContent>
-        <EmptyState icon={Check} title={hasChanges ? 'Import complete' : 'Nothing new'} message={message} />
+        <StatusHeader
+          icon={Check}
+          tone="accent"
+          title={hasChanges ? 'Import complete' : 'Nothing new'}
+          message={message}
+        />
         {summary.balanceChecks.map((check) => (
           <BalanceNotice
             key={check.account.id}

@@ -57,6 +57,18 @@ test('Undo restores the register', async () => {
   expect(await getRows()).toEqual(INITIAL_ROWS);
 });
 
+test('an undo that deletes the account of the open register returns to the Accounts tab', async () => {
+  const { services, renderApp } = await createTestApp();
+  services.filePicker.setNextFile('march', STATEMENT);
+  await renderApp();
+  await pressControls('Settings', 'Import a file', 'Choose a file', /^New account/, 'Add 2 transactions', 'Done');
+  await pressControls('Accounts', /^Checking.*, Balance/, 'More options', 'Import a file');
+
+  await pressControls('Undo this import', 'Undo import');
+
+  expect(await findControl('Add your first account')).toBeOnTheScreen();
+});
+
 test('the answers to the date and sign questions are applied', async () => {
   const { getRows } = await openImport(joinLines('Date,Payee,Amount', '01/02/2026,Florist,42.00'));
 

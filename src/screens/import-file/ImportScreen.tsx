@@ -1,5 +1,6 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { useAccounts } from '../../state/useAccounts';
 import { Screen } from '../../ui/Screen';
 import { CurrentStep } from './CurrentStep';
 import { ProgressStep } from './ProgressStep';
@@ -11,10 +12,22 @@ type ImportScreenProps = StaticScreenProps<{
   accountId?: string;
 }>;
 
+/** Undoing an import deletes the accounts that it created, and Back would then lead to the register of accountId. */
+function useExitOnAccountDeletion(accountId: string | undefined): void {
+  const navigation = useNavigation();
+  const { data: accounts } = useAccounts();
+  const isDeleted = accountId !== undefined && accounts !== undefined && accounts.every(({ id }) => id !== accountId);
+  useEffect(() => {
+    if (isDeleted) navigation.dispatch(StackActions.popToTop());
+  }, [isDeleted, navigation]);
+}
+
 export function ImportScreen({ route }: ImportScreenProps): ReactNode {
   const flow = useImportFlow(route.params.accountId);
   const { entries, work } = flow;
   const entry = entries.at(-1);
+  useExitOnAccountDeletion(route.params.accountId);
+
   if (work.fraction !== null) {
     return (
       <Screen>

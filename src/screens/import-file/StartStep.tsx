@@ -25,7 +25,7 @@ export function StartStep({ onPickFile }: { onPickFile: () => void }): ReactNode
         <RowGroup inset="tile">
           <ListRow
             title="From your bank"
-            subtitle="Clears what you’ve entered and adds what you missed."
+            subtitle="Marks your entries cleared and adds what you missed."
             leading={<IconTile icon={Landmark} tone="green" />}
           />
           <ListRow

@@ -45,14 +45,8 @@ function PayeeList({ searchText, onEdit }: { searchText: string; onEdit: (payee:
   });
   const payees = query.data;
   if (payees === undefined || query.isError) return <QueryFallback query={query} />;
-  if (payees.length === 0) {
-    // Placeholder data is the result of the previous search text.
-    return (
-      <ScrollContent>
-        {searchText !== '' || query.isPlaceholderData ? <NoMatchState /> : <NoPayeesState />}
-      </ScrollContent>
-    );
-  }
+  // Placeholder data is the result of the previous search text.
+  if (payees.length === 0 && searchText === '' && !query.isPlaceholderData) return <NoPayeesState />;
 
   return (
     <FlashList
@@ -63,6 +57,9 @@ function PayeeList({ searchText, onEdit }: { searchText: string; onEdit: (payee:
           <PayeeListRow payee={item} onPress={() => onEdit(item)} />
         </CardSegment>
       )}
+      ListEmptyComponent={
+        <EmptyState icon={SearchX} title="No matching payee" message="Check the spelling, or try a shorter word." />
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -86,19 +83,17 @@ function PayeeListRow({ payee, onPress }: { payee: Payee; onPress: () => void })
   );
 }
 
-function NoMatchState(): ReactNode {
-  return <EmptyState icon={SearchX} title="No matching payee" message="Check the spelling, or try a shorter word." />;
-}
-
 function NoPayeesState(): ReactNode {
   const navigation = useNavigation();
   return (
-    <EmptyState
-      icon={Store}
-      title="No payees yet"
-      message="Each name you enter on a transaction is saved here and suggested next time."
-    >
-      <Button label="Add a transaction" onPress={() => navigation.navigate('TransactionForm', {})} />
-    </EmptyState>
+    <ScrollContent>
+      <EmptyState
+        icon={Store}
+        title="No payees yet"
+        message="Each name you enter on a transaction is saved here and suggested next time."
+      >
+        <Button label="Add a transaction" onPress={() => navigation.navigate('TransactionForm', {})} />
+      </EmptyState>
+    </ScrollContent>
   );
 }

@@ -29,7 +29,7 @@ export function usePayeeActions(payee: Payee, onFinished: () => void): PayeeActi
     return requestConfirmation({
       title: `Stop suggesting ${payee.name}?`,
       message: 'Its transactions stay as they are. The name returns the next time you save a transaction with it.',
-      confirmLabel: 'Remove',
+      confirmLabel: 'Stop suggesting',
       isDestructive: true,
     });
   }

@@ -16,7 +16,7 @@ const MIN_SINGLE_LINE_WIDTH_EM = 22.5;
 
 export function ReminderRow(): ReactNode {
   const { reminders } = useServices();
-  const { isOn, isBlocked, setIsOn } = useReminderSwitch();
+  const { isOn, isBlocked, setIsOn, cancelRequest } = useReminderSwitch();
   const { fontSize } = useTheme().textVariants.body;
   const isSingleLine = useWindowDimensions().width >= fontSize * MIN_SINGLE_LINE_WIDTH_EM;
   return (
@@ -40,7 +40,8 @@ export function ReminderRow(): ReactNode {
             tone="warning"
             title="Notifications are off for this app"
             message="Allow them in your phone’s settings to get the reminder."
-            action={{ label: 'Open phone settings', onPress: () => void reminders.openSystemSettings() }}
+            action={{ label: 'Phone settings', onPress: () => void reminders.openSystemSettings() }}
+            onDismiss={cancelRequest}
           />
         </Box>
       )}

@@ -10,6 +10,8 @@ interface ReminderSwitch {
   /** The user has asked for the reminder, but the system denies notifications. */
   isBlocked: boolean;
   setIsOn: (isOn: boolean) => void;
+  /** Withdraws the request for a reminder that isBlocked. */
+  cancelRequest: () => void;
 }
 
 /** Combines the stored setting with the notification permission, which can change while the app is in the background. */
@@ -30,9 +32,15 @@ export function useReminderSwitch(): ReminderSwitch {
     await updateSettings(context, { isReminderEnabled: isOn });
   });
 
+  function cancelRequest(): void {
+    setWasRequestDenied(false);
+    setIsOn(false);
+  }
+
   return {
     isOn: isReminderEnabled && hasPermission,
     isBlocked: (isReminderEnabled || wasRequestDenied) && !hasPermission,
     setIsOn,
+    cancelRequest,
   };
 }

@@ -93,7 +93,7 @@ describe('daily reminder', () => {
     services.reminders.isPermissionGranted = false;
     await renderApp();
 
-    await pressControls('Settings', 'Daily reminder', 'Open phone settings');
+    await pressControls('Settings', 'Daily reminder', 'Phone settings');
 
     expect(await findControl('Daily reminder')).not.toBeChecked();
     expect(services.reminders).toMatchObject({ scheduledReminder: null, systemSettingsOpenCount: 1 });
@@ -109,6 +109,17 @@ describe('daily reminder', () => {
     await flushUpdates();
 
     expect(screen.getByText('Notifications are off for this app')).toBeOnTheScreen();
+  });
+
+  test('the warning about a revoked permission can be dismissed', async () => {
+    const { services, context, renderApp } = await createTestApp();
+    await updateSettings(context, { isReminderEnabled: true });
+    services.reminders.isPermissionGranted = false;
+    await renderApp();
+
+    await pressControls('Settings', 'Dismiss');
+
+    expect(screen.queryByText('Notifications are off for this app')).toBeNull();
   });
 });
 

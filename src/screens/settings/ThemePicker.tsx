@@ -45,7 +45,7 @@ export function ThemePicker(): ReactNode {
         ))}
       </Box>
       <SwitchRow
-        title="Match phone’s light or dark"
+        title="Match phone’s appearance"
         isOn={isAutomatic}
         onChange={(isOn) => changeSettings({ themeId: isOn ? null : activeThemeId })}
       />

@@ -16,7 +16,7 @@ import { Touchable } from '../../../ui/Touchable';
 import type { RowProps } from './RowProps';
 
 const MARK_LAYOUT = { width: 58, alignItems: 'center', justifyContent: 'center' } as const;
-const CHOOSE_CATEGORY_TAG: TagProps = { label: 'Choose category', icon: Plus, tone: 'slate' };
+const CHOOSE_CATEGORY_TAG: TagProps = { label: 'Category', icon: Plus, tone: 'slate' };
 
 /** A matched row leads with the user's words and a suggested one with the file's. detail gives the other side. */
 function describeRow(

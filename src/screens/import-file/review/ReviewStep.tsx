@@ -48,7 +48,10 @@ export function ReviewStep({
   }
 
   if (commit.isSuccess) return <FinishedStep preview={preview} summary={summary} onUndone={onRestart} />;
-  if (work.fraction) return <ProgressStep title="Importing" fraction={work.fraction} onCancel={work.cancelWork} />;
+  // A commit of one batch reports no progress, and shows only the busy button.
+  if (work.fraction !== null && work.fraction > 0) {
+    return <ProgressStep title="Importing" fraction={work.fraction} onCancel={work.cancelWork} />;
+  }
   const actions = [
     { label: 'Change account', icon: Landmark, onPress: () => void leaveReview(onChangeAccounts) },
     {

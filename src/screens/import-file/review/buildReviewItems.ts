@@ -13,7 +13,7 @@ export type ReviewItem =
   | { type: 'notices' };
 
 const GROUP_TITLES: Record<RowGroup, string> = {
-  suggested: 'Possible matches · check if they’re the same',
+  suggested: 'Possible matches · select if the same',
   matched: 'Matched · will be marked cleared',
   new: 'New · will be added',
   present: 'Already here · no change',
