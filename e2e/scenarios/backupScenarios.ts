@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { AppPage } from '../AppPage';
+import { pickFile, stallFileReads } from '../fileActions';
 import type { Scenario } from './Scenario';
 
 const FIXTURE_TEXT = readFileSync('test/fixtures/backup-version-1.json', 'utf8');
@@ -9,10 +10,8 @@ async function openBackupScreen(app: AppPage, options: Record<string, string> = 
   await app.pressControls('Settings', /^Backup & Restore/);
 }
 
-async function pickBackupFile(app: AppPage, text: string) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressControls(/^Restore from a file/);
-  await (await fileChooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+function pickBackupFile(app: AppPage, text: string) {
+  return pickFile(app, /^Restore from a file/, { name: 'backup.json', text });
 }
 
 export const BACKUP_SCENARIOS: Record<string, Scenario> = {
@@ -74,6 +73,11 @@ export const BACKUP_SCENARIOS: Record<string, Scenario> = {
     await app.pressControls('Restore this backup', 'View accounts', 'Settings', /^Backup & Restore/, /^Save a backup/);
     await app.getControl('Yes, I saved it').waitFor();
     await captureState('saved-dialog');
+    await app.pressControls('Not yet');
+    await stallFileReads(app);
+    await pickBackupFile(app, FIXTURE_TEXT);
+    await app.getText('Checking the backup…').waitFor();
+    await captureState('progress');
   },
 
   async 'backup-failures'(app, captureState) {

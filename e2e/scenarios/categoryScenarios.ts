@@ -42,7 +42,7 @@ export const CATEGORY_SCENARIOS: Record<string, Scenario> = {
     await captureState('merge-dialog');
     await app.pressControls('Merge', /^Beacon Mutual,/, 'Remove from suggestions');
     await captureState('remove-dialog');
-    await app.pressControls('Remove');
+    await app.pressControls('Stop suggesting');
     await app.enterText('Search payees', 'beacon');
     await captureState('no-match');
     await app.open();

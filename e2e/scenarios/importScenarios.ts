@@ -1,4 +1,5 @@
 import type { AppPage } from '../AppPage';
+import { pickFile, stallFileReads } from '../fileActions';
 import type { Scenario } from './Scenario';
 
 /** Continues Everyday Checking of the sample data. */
@@ -35,10 +36,8 @@ const TWO_ACCOUNT_QIF = [
   .join('|')
   .replaceAll('|', '\n');
 
-async function chooseFile(app: AppPage, name: string, content: string) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.pressControls(/^Choose (a|another) file$/);
-  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+function pickStatementFile(app: AppPage, name: string, text: string) {
+  return pickFile(app, /^Choose (a|another) file$/, { name, text });
 }
 
 async function openFromRegister(app: AppPage) {
@@ -48,15 +47,14 @@ async function openFromRegister(app: AppPage) {
 
 async function openFromSettings(app: AppPage) {
   await app.open({ data: 'sample' });
-  await app.page.getByRole('tab', { name: 'Settings' }).or(app.getControl('Settings')).click();
-  await app.pressControls(/^Import/);
+  await app.pressControls('Settings', 'Import a file');
 }
 
 export const IMPORT_SCENARIOS: Record<string, Scenario> = {
   async 'import-statement'(app, captureState) {
     await openFromRegister(app);
     await captureState('start');
-    await chooseFile(app, 'january.ofx', JANUARY_OFX);
+    await pickStatementFile(app, 'january.ofx', JANUARY_OFX);
     await app.getText('Agrees with your bank').waitFor();
     await captureState('review');
     await app.pressControls('Clear 2 and add 2');
@@ -70,10 +68,10 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
 
   async 'import-differences'(app, captureState) {
     await openFromRegister(app);
-    await chooseFile(app, 'partial.ofx', JANUARY_OFX.slice(0, 200));
+    await pickStatementFile(app, 'partial.ofx', JANUARY_OFX.slice(0, 200));
     await app.getText('This file is cut off').waitFor();
     await captureState('refused');
-    await chooseFile(app, 'checking.csv', CHECKING_CSV);
+    await pickStatementFile(app, 'checking.csv', CHECKING_CSV);
     await app.getText('Review import').waitFor();
     await captureState('review');
     await app.pressControls(/^Corner Market, −/);
@@ -82,7 +80,7 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
 
   async 'import-questions'(app, captureState) {
     await openFromSettings(app);
-    await chooseFile(app, 'activity.csv', AMBIGUOUS_CSV);
+    await pickStatementFile(app, 'activity.csv', AMBIGUOUS_CSV);
     await app.getText('Which account is this for?').waitFor();
     await captureState('account');
     await app.pressControls(/^Rewards Card/);
@@ -101,7 +99,7 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
 
   async 'import-accounts'(app, captureState) {
     await openFromSettings(app);
-    await chooseFile(app, 'old-register.qif', TWO_ACCOUNT_QIF);
+    await pickStatementFile(app, 'old-register.qif', TWO_ACCOUNT_QIF);
     await app.getControl('Continue').waitFor();
     await captureState('mapping');
     await app.pressControls('Continue');
@@ -112,9 +110,10 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
     await captureState('finished');
   },
 
-  async 'import-large-file'(app, captureState) {
+  async 'import-reading'(app, captureState) {
     await openFromRegister(app);
-    await chooseFile(app, 'history.csv', `Date,Description,Amount\n${'2026-11-02,TRAM,-3.00\n'.repeat(100_000)}`);
+    await stallFileReads(app);
+    await pickStatementFile(app, 'january.ofx', JANUARY_OFX);
     await app.getText('Reading your file').waitFor();
     await captureState('progress');
   },

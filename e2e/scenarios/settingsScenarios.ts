@@ -26,7 +26,7 @@ export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
     await app.enterText('Search currencies', 'doubloon');
     await captureState('currency-no-match');
     await app.open({ fail: 'notifications:denied' });
-    await app.pressControls('Settings', 'Daily reminder', 'Open phone settings');
+    await app.pressControls('Settings', 'Daily reminder', 'Phone settings');
     await captureState('reminder-denied');
   },
 
