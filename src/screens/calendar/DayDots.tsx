@@ -3,6 +3,7 @@ import type { DayMarker } from '../../ledger/reports/calendarQueries';
 import { Box } from '../../ui/Box';
 import { Text } from '../../ui/Text';
 import type { ThemeColor } from '../../ui/theme/createTheme';
+import { useTheme } from '../../ui/theme/useTheme';
 
 const DOT_SIZE = 7;
 
@@ -34,13 +35,14 @@ export function DayDots({ markers }: { markers: readonly DayMarker[] }): ReactNo
 
 /** Screen readers skip it, because each day says its kinds. */
 export function DotLegend(): ReactNode {
+  const { isLargeText } = useTheme();
   return (
     <Box
       aria-hidden
       flexDirection="row"
       flexWrap="wrap"
       justifyContent="space-evenly"
-      columnGap="xs"
+      columnGap={isLargeText ? 'xl' : 'xs'}
       paddingVertical="s"
     >
       {LEGEND_ITEMS.map(({ label, ...dotProps }) => (

@@ -67,7 +67,7 @@ function CategoryBarRow({ bar, filter, includesSubcategories }: BarContext & { b
       paddingHorizontal="l"
       paddingVertical="m"
     >
-      <IconTile {...appearance} />
+      {!isLargeText && <IconTile {...appearance} />}
       <Box flex={1} gap={isNegative ? 'none' : 'xs'}>
         <Box flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="flex-end" columnGap="s">
           <Box flexGrow={1} flexShrink={1} flexBasis={isLargeText ? '100%' : MIN_NAME_WIDTH}>
