@@ -16,6 +16,7 @@ export const REPORT_SCENARIOS: Record<string, Scenario> = {
     await app.pressControls('Next month');
     await captureState('scheduled');
     await app.pressControls(/^Account,/, /^Vacation/);
+    await app.getText('No transactions on this day').waitFor();
     await captureState('empty-day');
   },
 

@@ -5,6 +5,7 @@ export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
   async settings(app, captureState) {
     await app.open({ data: 'sample' });
     await app.pressControls('Settings', 'Daily reminder');
+    await app.getControl(/^Reminder time/).waitFor();
     await captureState('list');
     await app.pressControls(/^Reminder time/);
     await captureState('reminder-time');

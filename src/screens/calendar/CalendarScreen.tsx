@@ -23,6 +23,8 @@ export function CalendarScreen({ route }: CalendarScreenProps): ReactNode {
   const query = useLedgerQuery(
     ['calendar', date, accountId],
     async (database) => ({
+      // Keeps the previous rows paired with their own filter while the next ones load.
+      accountId,
       markersByDate: await getCalendarMarkers(database, getMonthRange(date), accountId),
       day: await getCalendarDay(database, date, accountId),
     }),
@@ -42,7 +44,7 @@ export function CalendarScreen({ route }: CalendarScreenProps): ReactNode {
           <QueryFallback query={query} />
         </ScrollContent>
       ) : (
-        <CalendarContent {...query.data} accountId={accountId} onSelectDate={selectDate} />
+        <CalendarContent {...query.data} onSelectDate={selectDate} />
       )}
     </Screen>
   );
