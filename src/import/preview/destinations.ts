@@ -58,7 +58,7 @@ function describeNewAccount(
 }
 
 /** Returns the one of accounts that has the name of source, or that an earlier import created from it. */
-export function findNamesake(
+export function findAccountByName(
   source: Pick<StatementAccount, 'name' | 'type'>,
   accounts: readonly AccountInput[],
 ): AccountInput | undefined {

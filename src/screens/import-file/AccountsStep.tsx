@@ -5,7 +5,7 @@ import { ACCOUNT_APPEARANCES } from '../../components/accountAppearance';
 import { QueryFallback } from '../../components/QueryFallback';
 import type { Account } from '../../domain/account';
 import type { FileAccount } from '../../import/getImportStep';
-import { findNamesake, type AccountChoice } from '../../import/preview/destinations';
+import { findAccountByName, type AccountChoice } from '../../import/preview/destinations';
 import { useFormatter, type Formatter } from '../../state/FormatterProvider';
 import { useAccounts } from '../../state/useAccounts';
 import { Button } from '../../ui/Button';
@@ -39,9 +39,9 @@ function toChoice(value: string | null): AccountChoice {
 
 /** An archived account is offered only if the file names it. */
 function getOptions(fileAccount: FileAccount, accounts: Account[], formatter: Formatter): SheetOption<string>[] {
-  const namesake = findNamesake(fileAccount, accounts);
+  const namedAccount = findAccountByName(fileAccount, accounts);
   const accountOptions = accounts
-    .filter((account) => !account.isArchived || account === namesake)
+    .filter((account) => !account.isArchived || account === namedAccount)
     .map((account) => ({
       value: account.id,
       title: account.name,
@@ -84,7 +84,7 @@ function SingleAccountChooser({ fileName, fileAccounts, accounts, onConfirm }: C
 function MultipleAccountChooser({ fileName, fileAccounts, accounts, onConfirm }: ChooserProps): ReactNode {
   const formatter = useFormatter();
   const [values, setValues] = useState<(string | null)[]>(() =>
-    fileAccounts.map((fileAccount) => findNamesake(fileAccount, accounts)?.id ?? NEW_ACCOUNT_VALUE),
+    fileAccounts.map((fileAccount) => findAccountByName(fileAccount, accounts)?.id ?? NEW_ACCOUNT_VALUE),
   );
   return (
     <>
