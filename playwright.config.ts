@@ -7,7 +7,7 @@ const externalUrl = process.env.E2E_BASE_URL;
 
 export default defineConfig({
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -57,7 +57,7 @@ export function getRegisterPage(database: Database, request: RegisterPageRequest
   const addBalances = searchTerm !== null || isUnclearedOnly ? addBalancesToNonAdjacentRows : addBalancesToAdjacentRows;
   return runReadTransaction(database, async (snapshot) => {
     const rowsWithLookahead = await selectRows(snapshot, request, pageSize + 1);
-    const rows = await addBalances(snapshot, rowsWithLookahead.slice(0, pageSize));
+    const rows = await addBalances(snapshot, request.accountId, rowsWithLookahead.slice(0, pageSize));
     const lastRow = rowsWithLookahead.length > pageSize ? rows.at(-1) : undefined;
     return { rows, nextCursor: lastRow ? { date: lastRow.date, sequence: lastRow.sequence } : null };
   });

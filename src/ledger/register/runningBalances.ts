@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { selectValues } from '../../database/bulkStatements';
 import type { Database } from '../../database/tables';
 import type { TransactionSummary } from '../transactions/transactionSummary';
@@ -8,29 +8,36 @@ export interface RegisterRow extends TransactionSummary {
   runningBalanceMinor: number;
 }
 
-/** The opening balance, plus the totals of earlier months, plus the rows of target's month up to target. */
-const runningBalanceMinor = sql<number>`
-  (SELECT openingBalanceMinor FROM accounts WHERE id = target.accountId)
-  + (
-    SELECT coalesce(sum(totalMinor), 0) FROM monthlyTotals
-    WHERE accountId = target.accountId AND month < substr(target.date, 1, 7)
-  )
-  + (
-    SELECT sum(signedAmountMinor) FROM transactions
-    WHERE accountId = target.accountId
-      AND date BETWEEN substr(target.date, 1, 7) AND target.date
-      AND (date < target.date OR sequence <= target.sequence)
-  )
-`.as('runningBalanceMinor');
+/**
+ * Selects the balance of accountId, less the totals of the months after target, less the later rows of its month.
+ * Counting back makes recent rows, which the user sees most, the cheapest.
+ */
+function buildRunningBalance(accountId: string): RawBuilder<number> {
+  return sql<number>`
+    (SELECT openingBalanceMinor FROM accounts WHERE id = ${accountId})
+    + (SELECT sum(totalMinor) FROM monthlyTotals WHERE accountId = ${accountId})
+    - (
+      SELECT coalesce(sum(totalMinor), 0) FROM monthlyTotals
+      WHERE accountId = ${accountId} AND month > substr(target.date, 1, 7)
+    )
+    - (
+      SELECT coalesce(sum(signedAmountMinor), 0) FROM transactions
+      WHERE accountId = ${accountId}
+        AND date BETWEEN target.date AND substr(target.date, 1, 7) || '-31'
+        AND (date > target.date OR sequence > target.sequence)
+    )
+  `;
+}
 
 /** Queries the running balance of each row. The cost depends on the size of a month, not of the ledger. */
 export async function addBalancesToNonAdjacentRows(
   database: Database,
+  accountId: string,
   rows: readonly TransactionSummary[],
 ): Promise<RegisterRow[]> {
   const balances = await database
     .selectFrom('transactions as target')
-    .select(['sequence', runningBalanceMinor])
+    .select(['sequence', buildRunningBalance(accountId).as('runningBalanceMinor')])
     .where('sequence', 'in', selectValues(rows.map((row) => row.sequence)))
     .execute();
   const balancesBySequence = new Map(balances.map((balance) => [balance.sequence, balance]));
@@ -44,9 +51,10 @@ export async function addBalancesToNonAdjacentRows(
 /** rows must be consecutive and newest first. Queries the first balance and derives the others by subtraction. */
 export async function addBalancesToAdjacentRows(
   database: Database,
+  accountId: string,
   rows: readonly TransactionSummary[],
 ): Promise<RegisterRow[]> {
-  const [newestRow] = await addBalancesToNonAdjacentRows(database, rows.slice(0, 1));
+  const [newestRow] = await addBalancesToNonAdjacentRows(database, accountId, rows.slice(0, 1));
   if (newestRow === undefined) return [];
   let balanceMinor = newestRow.runningBalanceMinor;
   return rows.map((row) => {
