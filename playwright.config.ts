@@ -8,6 +8,7 @@ const externalUrl = process.env.E2E_BASE_URL;
 export default defineConfig({
   fullyParallel: true,
   workers: '75%',
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

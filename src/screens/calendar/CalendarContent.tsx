@@ -1,4 +1,4 @@
-import { memo, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { getMonthKey, type IsoDate } from '../../domain/dates';
 import type { CalendarDay, DayMarker } from '../../ledger/reports/calendarQueries';
 import { useIsHeightCompact } from '../../ui/useIsHeightCompact';
@@ -10,6 +10,8 @@ import { MonthCard } from './MonthCard';
 const GRID_OFFSET = 80;
 
 interface CalendarContentProps {
+  selectedDate: IsoDate;
+  /** The previous selection's day until the rows of selectedDate have loaded. */
   day: CalendarDay;
   markersByDate: Record<IsoDate, DayMarker[]>;
   /** Null while all accounts are selected. */
@@ -17,8 +19,8 @@ interface CalendarContentProps {
   onSelectDate: (date: IsoDate) => void;
 }
 
-/** The month and rows of day. It is memoized so that a new selection renders once, when its data arrives. */
-export const CalendarContent = memo(function CalendarContent({
+export function CalendarContent({
+  selectedDate,
   day,
   markersByDate,
   accountId,
@@ -30,7 +32,7 @@ export const CalendarContent = memo(function CalendarContent({
   function selectDate(date: IsoDate): void {
     onSelectDate(date);
     // On a compact screen the day's rows start out of view. A change of month leaves the arrows in position.
-    if (isHeightCompact && getMonthKey(date) === getMonthKey(day.date)) {
+    if (isHeightCompact && getMonthKey(date) === getMonthKey(selectedDate)) {
       listRef.current?.scrollToOffset({ offset: GRID_OFFSET, animated: true });
     }
   }
@@ -38,11 +40,11 @@ export const CalendarContent = memo(function CalendarContent({
   return (
     <DayList ref={listRef} day={day} accountId={accountId} footer={isHeightCompact && <DotLegend />}>
       <MonthCard
-        selectedDate={day.date}
+        selectedDate={selectedDate}
         markersByDate={markersByDate}
         hasLegend={!isHeightCompact}
         onSelectDate={selectDate}
       />
     </DayList>
   );
-});
+}

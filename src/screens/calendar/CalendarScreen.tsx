@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AccountFilterChip } from '../../components/AccountFilterChip';
 import { QueryFallback } from '../../components/QueryFallback';
 import { useAccountFilter } from '../../components/useAccountFilter';
@@ -30,11 +30,9 @@ export function CalendarScreen({ route }: CalendarScreenProps): ReactNode {
     }),
     { shouldKeepPreviousData: true },
   );
-  const selectDate = useCallback(
-    (nextDate: IsoDate) =>
-      navigation.dispatch(CommonActions.replaceParams(nextDate === today ? {} : { date: nextDate })),
-    [navigation, today],
-  );
+  function selectDate(nextDate: IsoDate): void {
+    navigation.dispatch(CommonActions.replaceParams(nextDate === today ? {} : { date: nextDate }));
+  }
 
   return (
     <Screen>
@@ -44,7 +42,7 @@ export function CalendarScreen({ route }: CalendarScreenProps): ReactNode {
           <QueryFallback query={query} />
         </ScrollContent>
       ) : (
-        <CalendarContent {...query.data} onSelectDate={selectDate} />
+        <CalendarContent {...query.data} selectedDate={date} onSelectDate={selectDate} />
       )}
     </Screen>
   );
