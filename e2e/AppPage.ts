@@ -1,7 +1,7 @@
 import { test as baseTest, type Page } from '@playwright/test';
+import { getKeyLabels } from '../test/getKeyLabels';
 import { waitUntilSettled } from './waitUntilSettled';
 
-const KEY_LABELS = { '.': 'Decimal point', '+': 'Plus', '−': 'Subtract', '×': 'Multiply', '÷': 'Divide' };
 const CONTROL_ROLES = ['button', 'radio', 'checkbox', 'switch'] as const;
 
 /** Drives the dev entry by accessible names. A string must match the whole name. */
@@ -46,7 +46,7 @@ export class AppPage {
   }
 
   async enterAmount(keys: string) {
-    await this.pressControls(...[...keys].map((key) => KEY_LABELS[key] ?? key));
+    await this.pressControls(...getKeyLabels(keys));
   }
 
   async enterPayee(name: string) {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getKeyLabels } from './getKeyLabels';
 
-const KEY_LABELS = { '.': 'Decimal point', '+': 'Plus', '−': 'Subtract', '×': 'Multiply', '÷': 'Divide' };
 const CONTROL_ROLE_PATTERN = /^(button|radio|checkbox|switch)$/;
 /** A write, its invalidation and the dependent reads each notify React from their own timer. */
 const TIMER_ROUND_COUNT = 3;
@@ -35,7 +35,7 @@ export async function enterText(label: string, text: string) {
 }
 
 export async function enterAmount(keys: string) {
-  await pressControls(...[...keys].map((key) => KEY_LABELS[key] ?? key));
+  await pressControls(...getKeyLabels(keys));
 }
 
 export async function enterPayee(name: string) {

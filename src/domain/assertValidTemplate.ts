@@ -1,5 +1,4 @@
-import { sumAmounts } from './money';
-import type { TransactionTemplate } from './transaction';
+import { sumSplitParts, type TransactionTemplate } from './transaction';
 
 /** Throws if template breaks an invariant that spans rows, which the database's CHECK constraints cannot express. */
 export function assertValidTemplate(template: TransactionTemplate): void {
@@ -14,7 +13,7 @@ export function assertValidTemplate(template: TransactionTemplate): void {
   if (kind === 'transfer') {
     throw new Error(`splits must be empty for kind transfer, received ${splits.length} parts`);
   }
-  const splitTotalMinor = sumAmounts(splits.map((part) => part.amountMinor));
+  const splitTotalMinor = sumSplitParts(splits);
   if (splitTotalMinor !== amountMinor) {
     throw new Error(`splits must sum to amountMinor ${amountMinor}, received ${splitTotalMinor}`);
   }

@@ -65,7 +65,11 @@ export function isRefund(row: { kind: TransactionKind; direction: Direction }): 
   return row.kind === 'expense' && row.direction === 'inflow';
 }
 
+export function sumSplitParts(parts: readonly { amountMinor: number }[]): number {
+  return sumAmounts(parts.map((part) => part.amountMinor));
+}
+
 /** Returns the part of totalMinor that parts leave unassigned. It is negative if they exceed totalMinor. */
 export function getSplitRemainderMinor(totalMinor: number, parts: readonly { amountMinor: number }[]): number {
-  return totalMinor - sumAmounts(parts.map((part) => part.amountMinor));
+  return totalMinor - sumSplitParts(parts);
 }

@@ -2,8 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { evaluateAmountExpression } from '../../domain/amountExpression';
 import type { CategoryKind } from '../../domain/category';
-import { sumAmounts, toDecimalText } from '../../domain/money';
-import { getSplitRemainderMinor, type SplitPart } from '../../domain/transaction';
+import { toDecimalText } from '../../domain/money';
+import { getSplitRemainderMinor, sumSplitParts, type SplitPart } from '../../domain/transaction';
 import { useFormatter } from '../../state/FormatterProvider';
 import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
@@ -33,7 +33,7 @@ export function SplitSheet({ kind, onClose }: SplitSheetProps): ReactNode {
     changeValues({ splits: parts.length > 1 ? parts : [] });
     if (firstPart === undefined) return;
     changeValues({ categoryId: parts.length > 1 ? null : firstPart.categoryId, isCategoryPicked: true });
-    const partTotalMinor = sumAmounts(parts.map((part) => part.amountMinor));
+    const partTotalMinor = sumSplitParts(parts);
     if (totalMinor === 0 && partTotalMinor > 0) {
       changeValues({ amountExpression: toDecimalText(partTotalMinor, currency), amountSource: 'stored' });
     }

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { DateAxis } from '../../components/DateAxis';
 import { LargeAmount } from '../../components/LargeAmount';
 import type { DatedTotal } from '../../domain/cumulativeSeries';
 import type { ChartReport } from '../../ledger/reports/getChartReport';
@@ -8,7 +9,6 @@ import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { TOTAL_LABELS } from './chartLabels';
 import { CumulativeLine } from './CumulativeLine';
-import { DateAxis } from './DateAxis';
 
 /** While a finger scrubs the line, the figure is the total through the date under it. */
 export function TotalCard({ report }: { report: ChartReport }): ReactNode {
@@ -30,7 +30,9 @@ export function TotalCard({ report }: { report: ChartReport }): ReactNode {
         <PeriodComparison report={report} />
       </Box>
       <CumulativeLine series={report.cumulativeSeries} onScrub={setScrubbedPoint} />
-      <DateAxis range={range} />
+      <Box paddingHorizontal="l">
+        <DateAxis range={range} />
+      </Box>
     </Card>
   );
 }

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
+import { DateAxis } from '../../components/DateAxis';
 import { LargeAmount } from '../../components/LargeAmount';
-import { addDays, countDaysBetween } from '../../domain/dates';
 import type { Projection } from '../../ledger/rules/buildProjection';
 import { useFormatter } from '../../state/FormatterProvider';
 import { Box } from '../../ui/Box';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme/useTheme';
 import { BalanceStepChart } from './BalanceStepChart';
 import { describeOverdraft, isLowestPointOwed } from './describeProjection';
 
@@ -31,23 +30,7 @@ export function LowestBalanceCard({ projection }: { projection: Projection }): R
         )}
       </Box>
       <BalanceStepChart projection={projection} />
-      <DateAxis range={range} />
+      <DateAxis range={range} startLabel="Today" />
     </Card>
-  );
-}
-
-function DateAxis({ range }: Pick<Projection, 'range'>): ReactNode {
-  const { formatDate } = useFormatter();
-  const { isLargeText } = useTheme();
-  const middleDate = addDays(range.from, Math.round(countDaysBetween(range.from, range.to) / 2));
-  const laterDates = isLargeText ? [range.to] : [middleDate, range.to];
-  return (
-    <Box aria-hidden flexDirection="row" justifyContent="space-between">
-      {['Today', ...laterDates.map((date) => formatDate(date, 'monthDay'))].map((label) => (
-        <Text key={label} variant="detail" color="textSecondary">
-          {label}
-        </Text>
-      ))}
-    </Box>
   );
 }
