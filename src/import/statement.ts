@@ -17,6 +17,8 @@ export interface StatementRow {
   date: IsoDate;
   /** Money out is negative. Zero only for a void row. */
   amountMinor: number;
+  /** The running balance as the file prints it, or null. */
+  balanceMinor: number | null;
   payeeName: string;
   memo: string | null;
   checkNumber: string | null;

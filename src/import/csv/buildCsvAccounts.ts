@@ -35,7 +35,7 @@ export function isVoidRecord(record: CsvRecord): boolean {
   return record.getCell('status').toLowerCase() === 'void';
 }
 
-function buildRow({ record, date, amountMinor }: CsvEntry, isOwnExport: boolean): StatementRow {
+function buildRow({ record, date, amountMinor, balanceMinor }: CsvEntry, isOwnExport: boolean): StatementRow {
   const { getCell } = record;
   const payerName = amountMinor > 0 ? getCell('payer') : '';
   // Some banks put an apostrophe before all text.
@@ -45,6 +45,7 @@ function buildRow({ record, date, amountMinor }: CsvEntry, isOwnExport: boolean)
   return buildStatementRow({
     date,
     amountMinor,
+    balanceMinor,
     payeeName,
     memo: unescapeFormula(getCell('memo')),
     checkNumber: getCell('checkNumber'),

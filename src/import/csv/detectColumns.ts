@@ -16,10 +16,17 @@ import {
 /** A column with more distinct accounts than this lists counterparties. */
 const MAX_ACCOUNT_COUNT = 40;
 const TYPE_HEADER_PATTERN = /type|indicator|direction/;
+/** These ISO 4217 codes are also words, as in `AMOUNT ALL` and `TOP UP AMOUNT`, so they count only in brackets. */
+const CODE_AS_WORD_PATTERN = /\b(ALL|TOP)\b(?![)\]])/g;
 
 /** Returns the currency in a header such as `Amount (EUR)`, or an empty string. */
 export function getHeaderCurrency(name: string): string {
-  return name.match(/\b[A-Z]{3}\b|\p{Sc}/gu)?.find(isCurrencyLabel) ?? '';
+  return (
+    name
+      .replace(CODE_AS_WORD_PATTERN, '')
+      .match(/\b[A-Z]{3}\b|\p{Sc}/gu)
+      ?.find(isCurrencyLabel) ?? ''
+  );
 }
 
 /** Counts the cells that state a direction, an indicator twice. Outside a type column, only one word can. */

@@ -266,6 +266,21 @@ test.each([
   expect(accounts[0].closingBalance).toEqual({ statementDate: '2026-03-04', statementBalanceMinor });
 });
 
+test.each(['AMOUNT ALL', 'TOP UP AMOUNT', 'AMOUNT (ALL CARDS)'])('the header %s names no currency', async (name) => {
+  const rows = await readRowTexts(joinLines(`DATE,PAYEE,${name}`, '2026-03-04,Cafe,-5.00'));
+
+  expect(rows).toEqual(['2026-03-04 Cafe -500']);
+});
+
+test.each([
+  ['AMOUNT (ALL)', 'ALL'],
+  ['AMOUNT EUR', 'EUR'],
+])('the header %s names the currency %s', async (name, fileCurrency) => {
+  const result = await readContent(joinLines(`DATE,PAYEE,${name}`, '2026-03-04,Cafe,-5.00'));
+
+  expect(result).toMatchObject({ refusal: { kind: 'other_currency', fileCurrency } });
+});
+
 test('dated summary lines give the opening and closing balances', async () => {
   const file = buildCsv(
     '2026-03-01,Opening balance,100.00',

@@ -8,6 +8,8 @@ export interface BalanceStep {
   balanceMinor: number | null;
 }
 
+type DatedStep = BalanceStep & { date: IsoDate };
+
 /** Counts the steps whose balance is the previous balance plus sign times their amount. */
 function countForwardSteps(steps: readonly BalanceStep[], sign: 1 | -1): number {
   let stepCount = 0;
@@ -43,17 +45,26 @@ export function findBalanceDirections(steps: readonly BalanceStep[]): (Direction
   return directions.includes('inflow') && directions.includes('outflow') ? directions : null;
 }
 
-/** Returns the balance after the newest of rows, which are in file order with money out negative. */
-export function findClosingBalance(rows: readonly (BalanceStep & { date: IsoDate })[]): ClosingBalance | null {
+/** Returns -1 if the balance is the amount owed on a card, which grows as money goes out. */
+function getBalanceSign(steps: readonly BalanceStep[]): 1 | -1 {
+  return countConfirmedSteps(steps, -1) > countConfirmedSteps(steps, 1) ? -1 : 1;
+}
+
+/** The dates decide or, if the first and last are equal, the running balance. rows are in file order. */
+export function isNewestFirst(rows: readonly DatedStep[]): boolean {
   const [firstRow, lastRow] = [rows[0], rows.at(-1)];
-  if (!firstRow || !lastRow) return null;
-  // The balance of a card can be the amount owed, which grows as money goes out.
-  const sign = countConfirmedSteps(rows, -1) > countConfirmedSteps(rows, 1) ? -1 : 1;
-  const isNewestFirst =
-    firstRow.date === lastRow.date
-      ? countForwardSteps(rows.toReversed(), sign) > countForwardSteps(rows, sign)
-      : firstRow.date > lastRow.date;
-  const { date, balanceMinor } = isNewestFirst ? firstRow : lastRow;
+  if (!firstRow || !lastRow) return false;
+  if (firstRow.date !== lastRow.date) return firstRow.date > lastRow.date;
+  const sign = getBalanceSign(rows);
+  return countForwardSteps(rows.toReversed(), sign) > countForwardSteps(rows, sign);
+}
+
+/** Returns the balance after the newest of rows, which are in file order with money out negative. */
+export function findClosingBalance(rows: readonly DatedStep[]): ClosingBalance | null {
+  const newestRow = isNewestFirst(rows) ? rows[0] : rows.at(-1);
+  if (newestRow === undefined) return null;
+  const { date, balanceMinor } = newestRow;
   if (balanceMinor === null || rows.some((row) => row.date > date)) return null;
-  return { statementDate: date, statementBalanceMinor: sign === 1 ? balanceMinor : negateAmount(balanceMinor) };
+  const statementBalanceMinor = getBalanceSign(rows) === 1 ? balanceMinor : negateAmount(balanceMinor);
+  return { statementDate: date, statementBalanceMinor };
 }

@@ -2,6 +2,7 @@ import { MAX_ACCOUNT_NAME_LENGTH, type AccountInput, type AccountType } from '..
 import { getMaxAmountMinor, sumAmounts } from '../../domain/money';
 import { sortByDate } from '../../domain/sortByDate';
 import { compareText, foldCase, normalizeName, truncateText } from '../../domain/text';
+import { isNewestFirst } from '../csv/runningBalance';
 import type { ClosingBalance, StatementAccount, StatementRow } from '../statement';
 
 /** Where the user sends one account of a file. */
@@ -69,8 +70,7 @@ export function findAccountByName(
 
 /** Reverses a newest-first file before sorting, so that the rows of one day keep their real order. */
 function sortRows(rows: StatementRow[]): StatementRow[] {
-  const isNewestFirst = (rows[0]?.date ?? '') > (rows.at(-1)?.date ?? '');
-  return sortByDate(isNewestFirst ? rows.toReversed() : rows);
+  return sortByDate(isNewestFirst(rows) ? rows.toReversed() : rows);
 }
 
 /** Without a stated opening balance, returns the one that leads to the closing balance. */

@@ -60,6 +60,7 @@ export function buildStatementRow(
   return {
     date: fields.date,
     amountMinor: fields.amountMinor,
+    balanceMinor: fields.balanceMinor ?? null,
     payeeName,
     memo: memo === payeeName ? null : memo,
     checkNumber,
