@@ -17,6 +17,8 @@ interface AmountParts {
 }
 
 const MAX_AMOUNT_LENGTH = 40;
+/** Most cells have this form, which needs none of the normalization that AMOUNT_PATTERN does. */
+const PLAIN_AMOUNT_PATTERN = /^-?\d[\d.,]*\d$/;
 const AMOUNT_PATTERN = /^(\D*?(?:[A-Z]\.)?)([.,]?\d(?:[\d.,' ]*\d)?(?:E[+-]?\d\d?)?)(\D*)$/;
 const MINUS_PATTERN = /[-−–—]|\(.*\)/;
 const DIRECTION_MARK_PATTERN = /\b(CR?|D[RB]?)\b/;
@@ -31,6 +33,10 @@ const MAX_FRACTION_LENGTH = 6;
 /** Returns null if text is not a number with, at most, a sign, a direction mark and a currency. */
 export function splitAmountText(text: string): AmountParts | null {
   if (text === '' || text.length > MAX_AMOUNT_LENGTH) return null;
+  if (PLAIN_AMOUNT_PATTERN.test(text)) {
+    const sign = text.startsWith('-') ? '-' : null;
+    return { numberText: text.replace('-', ''), currencyLabel: '', sign, markedDirection: null };
+  }
   const match = AMOUNT_PATTERN.exec(text.normalize('NFKC').toUpperCase().replaceAll('’', "'"));
   if (match === null) return null;
   const [, prefix = '', numberText = '', suffix = ''] = match;

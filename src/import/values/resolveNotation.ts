@@ -53,6 +53,16 @@ function findDateOrders(texts: string[]): DateOrder[] {
   return isYearFirstClosest ? dateOrders : yearLastOrders;
 }
 
+/** Caches each result, because the rows of a long file repeat their dates. */
+function createDateParser(dateOrder: DateOrder): Notation['parseDate'] {
+  const datesByText = new Map<string, IsoDate | null>();
+  return (text) => {
+    const date = datesByText.get(text) ?? parseDate(text, dateOrder);
+    datesByText.set(text, date);
+    return date;
+  };
+}
+
 function findSampleRows(rows: readonly RowText[], isSample: (row: RowText) => boolean): RowText[] {
   const sampleRows: RowText[] = [];
   for (const row of rows) {
@@ -98,7 +108,7 @@ export function resolveNotation(
   return {
     settings: { ...(dateOrders.length === 1 && { dateOrder }), ...(marks.length === 1 && { decimalMark }) },
     exponent,
-    parseDate: (text) => parseDate(text, dateOrder),
+    parseDate: createDateParser(dateOrder),
     parseAmount: (text) => parseWithMark(text, decimalMark),
   };
 }
