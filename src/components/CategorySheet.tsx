@@ -18,10 +18,16 @@ import { IconTile } from '../ui/IconTile';
 import { OptionRow } from '../ui/OptionRow';
 import { SheetFrame, SheetPortal } from '../ui/overlays/Sheet';
 import { SearchField } from '../ui/SearchField';
+import { SegmentedControl } from '../ui/SegmentedControl';
 import { useDisclosure } from '../ui/useDisclosure';
 import { CategoryFormSheet } from './category-form/CategoryFormSheet';
 import { getCategoryAppearance } from './categoryAppearance';
 import { CATEGORY_ICONS } from './categoryIcons';
+
+const DEPOSIT_KIND_OPTIONS = [
+  { value: 'income', label: 'Income' },
+  { value: 'expense', label: 'Refund' },
+] as const;
 
 interface CategorySelection {
   /** Null is "Uncategorized". Undefined selects nothing. */
@@ -32,6 +38,8 @@ interface CategorySelection {
 interface CategorySheetProps extends CategorySelection {
   title?: string;
   kind: CategoryKind;
+  /** Lets the user switch kind, because a deposit under an expense category is a refund. */
+  isDeposit?: boolean;
   /** Left out with its subcategories. */
   excludedCategoryId?: string;
   onClose: () => void;
@@ -48,17 +56,20 @@ export function CategorySheet(props: CategorySheetProps): ReactNode {
 
 function CategorySearch({
   title = 'Category',
-  kind,
+  kind: initialKind,
+  isDeposit = false,
   excludedCategoryId,
   value,
   onChange,
   onClose,
 }: CategorySheetProps): ReactNode {
   const categories = useCategories().categories.filter(({ id }) => id !== excludedCategoryId);
+  const [kind, setKind] = useState(initialKind);
   const [searchText, setSearchText] = useState('');
   const formSheet = useDisclosure();
   const parents = filterCategoryTree(buildCategoryTree(categories, kind), searchText);
   const hasNoMatch = parents.length === 0 && searchText !== '';
+  const isRefund = isDeposit && kind === 'expense';
   // A new category could be filed under the excluded one.
   const canAdd = excludedCategoryId === undefined;
 
@@ -87,10 +98,18 @@ function CategorySearch({
       footer={canAdd ? addButton : undefined}
     >
       <Box gap="s">
+        {isDeposit && (
+          <SegmentedControl
+            accessibilityLabel="Income or refund"
+            options={DEPOSIT_KIND_OPTIONS}
+            value={kind}
+            onChange={setKind}
+          />
+        )}
         {parents.map((parent) => (
           <CategoryGroup key={parent.id} parent={parent} value={value} onChange={selectCategory} />
         ))}
-        {searchText === '' && (
+        {searchText === '' && !isRefund && (
           <Card>
             <CategoryOption value={value} onChange={selectCategory} />
           </Card>

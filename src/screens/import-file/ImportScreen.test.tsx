@@ -41,6 +41,19 @@ test('a deselected row and a chosen category reach the register', async () => {
   ]);
 });
 
+test('an uncategorized deposit can be filed as a refund', async () => {
+  const { context, accountId } = await openImport(buildOfx(['2026-03-06,FARM STAND,8.00']));
+
+  await pressControls('Choose a file', /^Farm Stand, /, 'Refund', 'Groceries', 'Add 1 transaction');
+
+  const [newestRow] = await getRegisterRows(context, accountId);
+  expect(newestRow).toMatchObject({
+    kind: 'expense',
+    direction: 'inflow',
+    categoryId: await getCategoryId(context, 'Groceries'),
+  });
+});
+
 test('Reconcile opens with the closing balance of the file', async () => {
   await openImport(STATEMENT);
 

@@ -20,7 +20,7 @@ const CHOOSE_CATEGORY_TAG: TagProps = { label: 'Category', icon: Plus, tone: 'sl
 
 /** A matched row leads with the user's words and a suggested one with the file's. detail gives the other side. */
 function describeRow(
-  { row, action }: RowProps,
+  { row, action, category }: RowProps,
   { formatDate, formatMoney }: Formatter,
 ): { title: string; detail: string; isPair: boolean } {
   const { source, candidate } = row;
@@ -38,7 +38,9 @@ function describeRow(
       isPair: true,
     };
   }
-  return { title: row.payeeName, detail: formatDate(source.date), isPair: false };
+  const dateText = formatDate(source.date);
+  const isRefund = source.amountMinor > 0 && category?.kind === 'expense';
+  return { title: row.payeeName, detail: isRefund ? `${dateText} · Refund` : dateText, isPair: false };
 }
 
 /** Returns what will happen to the row, where the heading of its group does not say so. */

@@ -15,9 +15,11 @@ type RowSheetProps = RowProps & { onClose: () => void };
 export function RowSheet(props: RowSheetProps): ReactNode {
   const { row, category, onChange, onClose } = props;
   if (row.group !== 'new') return <MatchSheet {...props} />;
+  const isDeposit = row.source.amountMinor > 0;
   return (
     <CategorySheet
-      kind={row.source.amountMinor > 0 ? (category?.kind ?? 'income') : 'expense'}
+      kind={isDeposit ? (category?.kind ?? 'income') : 'expense'}
+      isDeposit={isDeposit}
       value={category?.id ?? null}
       onChange={(categoryId) => onChange({ categoryId })}
       onClose={onClose}
