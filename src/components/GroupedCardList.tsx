@@ -10,21 +10,28 @@ import { buildGroupedItems, type GroupedItem } from './buildGroupedItems';
 interface GroupedCardListProps<Row> {
   rows: readonly Row[];
   getGroupTitle: (row: Row) => string;
+  /** Returns the text at the end of the heading of groupRows, such as a total. */
+  getGroupValue?: (groupRows: Row[]) => string;
   getKey: (row: Row) => string;
   renderRow: (row: Row) => ReactNode;
   inset: SeparatorInset;
   /** Scrolls with the list, above its first group. */
   header: ReactElement;
+  emptyState?: ReactElement;
+  onEndReached?: () => void;
 }
 
 /** A virtualized list that draws each group of rows as a card under a heading. */
 export function GroupedCardList<Row>({
   rows,
   getGroupTitle,
+  getGroupValue,
   getKey,
   renderRow,
   inset,
   header,
+  emptyState,
+  onEndReached,
 }: GroupedCardListProps<Row>): ReactNode {
   const padding = useContentPadding();
 
@@ -32,7 +39,7 @@ export function GroupedCardList<Row>({
     if (item.type === 'heading') {
       return (
         <Box paddingTop="l">
-          <Section title={item.title} />
+          <Section title={item.title} value={getGroupValue?.(item.rows)} />
         </Box>
       );
     }
@@ -50,6 +57,9 @@ export function GroupedCardList<Row>({
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
     />

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { AmountText } from '../../components/AmountText';
 import { describeStatementRow } from '../../components/describeTransaction';
+import { GroupedCardList } from '../../components/GroupedCardList';
 import { QueryFallback } from '../../components/QueryFallback';
 import type { StatementLabels } from '../../components/statementLabels';
 import { StatusMark } from '../../components/StatusMark';
@@ -10,12 +10,8 @@ import { getReconciledRows, type ReconciliationSummary } from '../../ledger/reco
 import type { TransactionSummary } from '../../ledger/transactions/transactionSummary';
 import { useFormatter } from '../../state/FormatterProvider';
 import { useLedgerQuery } from '../../state/useLedgerQuery';
-import { Box } from '../../ui/Box';
-import { CardSegment } from '../../ui/CardSegment';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
-import { Section } from '../../ui/Section';
-import { useContentPadding } from '../../ui/useContentPadding';
 
 /** A first reconciliation can hold years of imported rows. The limit doubles each time the user reaches it. */
 const INITIAL_ROW_LIMIT = 200;
@@ -29,7 +25,6 @@ interface ReconciledRowListProps {
 
 export function ReconciledRowList({ labels, summary, children }: ReconciledRowListProps): ReactNode {
   const { formatInteger, formatSignedMoney } = useFormatter();
-  const padding = useContentPadding();
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
   const query = useLedgerQuery(
     ['reconciledRows', summary.id, rowLimit],
@@ -38,24 +33,9 @@ export function ReconciledRowList({ labels, summary, children }: ReconciledRowLi
   );
   const rows = query.data ?? [];
 
-  function renderRow({ item: row, index }: { item: TransactionSummary; index: number }): ReactElement {
-    const isFirst = rows[index - 1]?.direction !== row.direction;
-    const total = summary.totals.find(({ direction }) => direction === row.direction);
-    return (
-      <>
-        {isFirst && total !== undefined && (
-          <Box paddingTop="l">
-            <Section
-              title={`${labels.headings[row.direction]} · ${formatInteger(total.rowCount)}`}
-              value={formatSignedMoney(total.totalMinor)}
-            />
-          </Box>
-        )}
-        <CardSegment isFirst={isFirst} isLast={rows[index + 1]?.direction !== row.direction} inset="smallTile">
-          <ReconciledRow row={row} />
-        </CardSegment>
-      </>
-    );
+  /** The total covers the whole statement, including the rows beyond rowLimit. */
+  function getGroupTotal(row: TransactionSummary | undefined): { rowCount: number; totalMinor: number } {
+    return summary.totals.find(({ direction }) => direction === row?.direction) ?? { rowCount: 0, totalMinor: 0 };
   }
 
   const emptyState = (
@@ -66,17 +46,18 @@ export function ReconciledRowList({ labels, summary, children }: ReconciledRowLi
     />
   );
   return (
-    <FlashList
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => row.id}
-      ListHeaderComponent={children}
-      ListEmptyComponent={summary.totals.length === 0 ? emptyState : <QueryFallback query={query} />}
+    <GroupedCardList
+      rows={rows}
+      getGroupTitle={(row) => `${labels.headings[row.direction]} · ${formatInteger(getGroupTotal(row).rowCount)}`}
+      getGroupValue={([firstRow]) => formatSignedMoney(getGroupTotal(firstRow).totalMinor)}
+      getKey={(row) => row.id}
+      renderRow={(row) => <ReconciledRow row={row} />}
+      inset="smallTile"
+      header={children}
+      emptyState={summary.totals.length === 0 ? emptyState : <QueryFallback query={query} />}
       onEndReached={() => {
         if (rows.length === rowLimit) setRowLimit(rowLimit * 2);
       }}
-      onEndReachedThreshold={2}
-      contentContainerStyle={padding}
     />
   );
 }
