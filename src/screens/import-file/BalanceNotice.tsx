@@ -18,25 +18,21 @@ export function BalanceNotice({ check, isAccountNamed, isCommitted, onReconcile 
   const { account, statement, clearedBalanceMinor, differenceMinor } = check;
   const prefix = isAccountNamed ? `${account.name} · ` : '';
   const clearedText = `Cleared balance ${isCommitted ? 'is' : 'will be'} ${formatMoney(clearedBalanceMinor)}`;
-  const action = onReconcile && { label: 'Reconcile', onPress: onReconcile };
+  const bankText = `Bank shows ${formatMoney(statement.statementBalanceMinor)} on ${formatDate(statement.statementDate)}`;
+  // Both results have the same lines, so the rows below do not move when a change to one of them alters the result.
+  const sharedProps = {
+    message: `${clearedText}\n${bankText}`,
+    action: onReconcile && { label: 'Reconcile', onPress: onReconcile },
+  };
   if (differenceMinor === 0) {
-    return (
-      <Notice
-        icon={BadgeCheck}
-        tone="accent"
-        title={`${prefix}Agrees with your bank`}
-        message={clearedText}
-        action={action}
-      />
-    );
+    return <Notice {...sharedProps} icon={BadgeCheck} tone="accent" title={`${prefix}Agrees with your bank`} />;
   }
   return (
     <Notice
+      {...sharedProps}
       icon={Scale}
       tone="warning"
-      title={`${prefix}Differs from your bank by ${formatMoney(differenceMinor)}`}
-      message={`${clearedText}. Your bank shows ${formatMoney(statement.statementBalanceMinor)} on ${formatDate(statement.statementDate)}.`}
-      action={action}
+      title={`${prefix}Differs by ${formatMoney(differenceMinor)}`}
     />
   );
 }

@@ -12,10 +12,12 @@ interface WorksheetFooterProps {
   differenceMinor: number;
   isFinishing: boolean;
   onFinish: () => void;
+  /** Stays in view above the buttons. */
+  children: ReactNode;
 }
 
 /** Repeats the difference where DifferenceCard scrolls away. Later only leaves: each check is already stored. */
-export function WorksheetFooter({ differenceMinor, isFinishing, onFinish }: WorksheetFooterProps): ReactNode {
+export function WorksheetFooter({ differenceMinor, isFinishing, onFinish, children }: WorksheetFooterProps): ReactNode {
   const navigation = useNavigation();
   const isHeightCompact = useIsHeightCompact();
   const differenceText = `Difference ${useFormatter().formatMoney(Math.abs(differenceMinor))}`;
@@ -23,6 +25,7 @@ export function WorksheetFooter({ differenceMinor, isFinishing, onFinish }: Work
   useAnnouncement(differenceText);
   return (
     <Footer>
+      {children}
       {isHeightCompact && (
         <Text variant="label" color={isBalanced ? 'accent' : 'text'} textAlign="center" isTabular>
           {differenceText}

@@ -19,7 +19,7 @@ interface WorksheetNoticeProps {
   onShowHelp: () => void;
 }
 
-/** Always shows one notice, so that the rows below do not move under the user's finger when a hint appears. */
+/** Always shows one notice, so that a hint never appears where the user is about to press a row. */
 export function WorksheetNotice({ labels, worksheet, onToggleRows, onShowHelp }: WorksheetNoticeProps): ReactNode {
   const formatter = useFormatter();
   const applyCorrection = useApplyCorrection(worksheet.statement);

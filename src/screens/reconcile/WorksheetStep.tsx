@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, type ReactNode } from 'react';
 import { ScreenFallback } from '../../components/QueryFallback';
 import { getStatementLabels } from '../../components/statementLabels';
+import { useStepBack } from '../../components/useStepBack';
 import type { AccountType } from '../../domain/account';
 import { getDifferenceMinor, type Statement, type Worksheet } from '../../domain/reconciliation/worksheet';
 import type { WorksheetRow } from '../../ledger/reconciliations/worksheetQueries';
@@ -12,7 +13,6 @@ import { IconButton } from '../../ui/IconButton';
 import { useSnackbar } from '../../ui/overlays/SnackbarProvider';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
-import { useBackButton } from '../../ui/useBackButton';
 import { useDisclosure } from '../../ui/useDisclosure';
 import { useIsHeightCompact } from '../../ui/useIsHeightCompact';
 import { DifferenceCard } from './DifferenceCard';
@@ -55,7 +55,7 @@ function LoadedWorksheet({
   const differenceMinor = getDifferenceMinor(worksheet);
   const editStatement = (): void => sendEvent({ type: 'editStatement' });
   useCheckAddedRows(statement);
-  useBackButton(editStatement);
+  useStepBack(editStatement);
 
   function addTransaction(): void {
     const defaults = { accountId: statement.accountId, date: statement.statementDate };
@@ -63,7 +63,7 @@ function LoadedWorksheet({
   }
 
   const card = <DifferenceCard accountType={accountType} worksheet={worksheet} />;
-  // In a short window the notice follows the rows, because its changing height would shift them as they are checked.
+  // The notice is always below the rows, because its changing height would shift them as they are checked.
   const notice = (
     <WorksheetNotice labels={labels} worksheet={worksheet} onToggleRows={toggleRows} onShowHelp={helpSheet.open} />
   );
@@ -75,9 +75,8 @@ function LoadedWorksheet({
         action={<IconButton icon={Plus} label="Add transaction" onPress={addTransaction} />}
       />
       {!isHeightCompact && (
-        <Box gap="s" paddingHorizontal="l" paddingBottom="xs">
+        <Box paddingHorizontal="l" paddingBottom="xs">
           {card}
-          {notice}
         </Box>
       )}
       <WorksheetList labels={labels} worksheet={worksheet} onToggleRows={toggleRows} header={isHeightCompact && card}>
@@ -90,7 +89,9 @@ function LoadedWorksheet({
         differenceMinor={differenceMinor}
         isFinishing={isFinishing}
         onFinish={() => sendEvent({ type: 'finish', differenceMinor })}
-      />
+      >
+        {!isHeightCompact && notice}
+      </WorksheetFooter>
       {helpSheet.isOpen && (
         <DifferenceHelpSheet
           differenceMinor={differenceMinor}

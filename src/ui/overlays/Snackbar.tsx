@@ -20,7 +20,14 @@ export interface SnackbarContent {
   action?: { label: string; onPress: () => void };
 }
 
-export function Snackbar({ content, onHide }: { content: SnackbarContent; onHide: () => void }): ReactNode {
+interface SnackbarProps {
+  content: SnackbarContent;
+  /** The height of the footer or bottom bar of the focused screen, or 0. */
+  anchorHeight: number;
+  onHide: () => void;
+}
+
+export function Snackbar({ content, anchorHeight, onHide }: SnackbarProps): ReactNode {
   const { message, action } = content;
   const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
   useAnnouncement(message);
@@ -33,7 +40,7 @@ export function Snackbar({ content, onHide }: { content: SnackbarContent; onHide
     <Animated.View
       entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
       exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
-      style={[styles.container, { bottom: bottom + BOTTOM_BAR_HEIGHT + MARGIN }]}
+      style={[styles.container, { bottom: bottom + Math.max(anchorHeight, BOTTOM_BAR_HEIGHT) + MARGIN }]}
     >
       <ContentColumn
         flexDirection="row"

@@ -8,6 +8,8 @@ interface SnackbarControls {
   /** Replaces any snackbar that is showing. */
   showSnackbar: (content: SnackbarContent) => void;
   hideSnackbar: () => void;
+  /** Called by SnackbarAnchor. */
+  setAnchorHeight: (height: number) => void;
 }
 
 const SnackbarContext = createContext<SnackbarControls | null>(null);
@@ -17,11 +19,17 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
   const { topOverlayId } = useRequiredContext(OverlayStackContext, 'OverlayStackContext');
   const isUncovered = use(ScreenFocusContext) && topOverlayId === undefined;
   const [content, setContent] = useState<SnackbarContent | null>(null);
-  const controls = useMemo(() => ({ showSnackbar: setContent, hideSnackbar: () => setContent(null) }), []);
+  const [anchorHeight, setAnchorHeight] = useState(0);
+  const controls = useMemo(
+    () => ({ showSnackbar: setContent, hideSnackbar: () => setContent(null), setAnchorHeight }),
+    [],
+  );
   return (
     <SnackbarContext value={controls}>
       {children}
-      {content && isUncovered && <Snackbar content={content} onHide={controls.hideSnackbar} />}
+      {content && isUncovered && (
+        <Snackbar content={content} anchorHeight={anchorHeight} onHide={controls.hideSnackbar} />
+      )}
     </SnackbarContext>
   );
 }
