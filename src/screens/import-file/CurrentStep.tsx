@@ -49,6 +49,7 @@ export function CurrentStep({ request, step, flow }: FlowEntry & { flow: ImportF
           fileName={fileName}
           preview={step.preview}
           csvMapping={csvLayout?.mapping}
+          onBack={flow.goBack}
           onChangeAccounts={() => flow.updateRequest({ choices: [] })}
           onEditColumns={onEditColumns}
           onRestart={flow.restart}

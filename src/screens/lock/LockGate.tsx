@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useLockStatus } from '../../state/LockProvider';
 import type { DataErasure } from '../../state/useDataErasure';
+import { HiddenByLockContext } from '../../ui/HiddenByLockContext';
 import { OverlayProvider } from '../../ui/overlays/OverlayProvider';
 import { ScreenFocusContext } from '../../ui/ScreenFocusContext';
 import { AppSwitcherCover } from './AppSwitcherCover';
@@ -16,7 +17,9 @@ export function LockGate({ erasure, children }: { erasure: DataErasure; children
   return (
     <View style={styles.container}>
       <View collapsable={false} aria-hidden={isLocked} style={[styles.container, isLocked && styles.hidden]}>
-        <ScreenFocusContext value={!isLocked}>{children}</ScreenFocusContext>
+        <HiddenByLockContext value={isLocked}>
+          <ScreenFocusContext value={!isLocked}>{children}</ScreenFocusContext>
+        </HiddenByLockContext>
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>

@@ -1,5 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
+import { useStepBack } from '../../components/useStepBack';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../lock/pinRecord';
 import { useLockStatus } from '../../state/LockProvider';
 import { useServices } from '../../state/ServicesContext';
@@ -8,7 +9,6 @@ import { Footer } from '../../ui/Footer';
 import { useSnackbar } from '../../ui/overlays/SnackbarProvider';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
-import { useBackButton } from '../../ui/useBackButton';
 import { PinEntry } from '../lock/PinEntry';
 import { useLockChange } from './useLockChange';
 
@@ -29,7 +29,7 @@ export function NewPinForm({ onClose }: { onClose: () => void }): ReactNode {
   const [chosenPin, setChosenPin] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
   const step = chosenPin === null ? CHOICE_STEP : CONFIRMATION_STEP;
-  useBackButton(onClose);
+  useStepBack(onClose);
 
   function changePin(nextPin: string): void {
     setPin(nextPin);
