@@ -2,6 +2,8 @@ import { isRefund, type TransactionStatus } from '../domain/transaction';
 import type { TransactionSummary } from '../ledger/transactions/transactionSummary';
 import type { Formatter } from '../state/FormatterProvider';
 
+type DetailField = 'date' | 'checkNumber' | 'kind' | 'direction';
+
 const STATUS_LABELS: Record<TransactionStatus, string> = {
   uncleared: 'not cleared',
   cleared: 'cleared',
@@ -16,7 +18,7 @@ export function getTransactionTitle(row: Pick<TransactionSummary, 'payeeName'>):
 
 /** Returns the second line of a row, such as `Jan 20 · #1042`. */
 export function formatTransactionDetail(
-  row: TransactionSummary,
+  row: Pick<TransactionSummary, DetailField>,
   formatter: Formatter,
   dateText = formatter.formatRelativeDate(row.date),
 ): string {
@@ -45,7 +47,7 @@ export function describeTransaction(row: TransactionSummary, categoryLabel: stri
 
 /** Returns the text props of a ListRow that shows no category. */
 export function describeStatementRow(
-  row: TransactionSummary,
+  row: Pick<TransactionSummary, DetailField | 'payeeName' | 'signedAmountMinor'>,
   formatter: Formatter,
 ): { title: string; subtitle: string; accessibilityLabel: string } {
   const title = row.payeeName;

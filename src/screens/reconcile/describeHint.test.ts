@@ -11,21 +11,16 @@ const FORMATTER = {
   ...createDateFormatter('en-US', '2026-03-15', () => 'UTC'),
 };
 const CAFE: WorksheetRow = {
-  sequence: 1,
   id: 'cafe',
-  accountId: 'checking',
   kind: 'expense',
   direction: 'outflow',
   payeeName: 'Cafe',
-  categoryId: null,
   splitCount: 0,
   amountMinor: 12_75,
   signedAmountMinor: -12_75,
   date: '2026-03-10',
   checkNumber: null,
-  memo: null,
   status: 'uncleared',
-  isAdjustment: 0,
   isChecked: false,
   isLater: false,
 };
