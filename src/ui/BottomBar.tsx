@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from './Box';
 import { ContentColumn } from './ContentColumn';
 import { Icon } from './Icon';
+import { SnackbarAnchor } from './overlays/SnackbarAnchor';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,9 +14,11 @@ export function BottomBar({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <Box backgroundColor="surface" borderTopWidth={1} borderColor="separator" style={{ paddingBottom: bottom }}>
-      <ContentColumn flexDirection="row" alignItems="center" paddingHorizontal="s">
-        {children}
-      </ContentColumn>
+      <SnackbarAnchor>
+        <ContentColumn flexDirection="row" alignItems="center" paddingHorizontal="s">
+          {children}
+        </ContentColumn>
+      </SnackbarAnchor>
     </Box>
   );
 }
