@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/tables';
+import { writeAccount } from '../../ledger/accounts/accountCommands';
 import type { LedgerContext } from '../../ledger/LedgerContext';
 import { runCommand } from '../../ledger/runCommand';
 import type { CsvMapping } from '../csvMapping';
@@ -13,7 +14,6 @@ import {
 } from '../preview/importPreview';
 import type { ReportProgress } from '../progress';
 import { addImportedRows } from './addImportedRows';
-import { insertAccounts } from './insertDependencies';
 import { isVisibleChange, type RowChange, type UndoRecord } from './undoRecord';
 
 export interface ImportInput {
@@ -41,9 +41,14 @@ function planRowChange(row: PreviewRow): RowChange[] {
 
 async function applyRowChanges(database: Database, changes: readonly RowChange[]): Promise<void> {
   await sql`
-    UPDATE transactions
-    SET status = value ->> 'status', amountMinor = value ->> 'amountMinor', importKey = value ->> 'importKey'
+    UPDATE transactions SET importKey = value ->> 'importKey'
     FROM jsonb_each(${JSON.stringify(changes.map((change) => change.after))})
+    WHERE transactions.id = value ->> 'id'
+  `.execute(database);
+  // Assigning these columns rewrites three indexes and the monthly totals, even if their values stay the same.
+  await sql`
+    UPDATE transactions SET status = value ->> 'status', amountMinor = value ->> 'amountMinor'
+    FROM jsonb_each(${JSON.stringify(changes.filter(isVisibleChange).map((change) => change.after))})
     WHERE transactions.id = value ->> 'id'
   `.execute(database);
 }
@@ -85,7 +90,7 @@ export function commitImport(context: LedgerContext, input: ImportInput): Promis
   return runCommand(context, async (database) => {
     if (await isCommitted(database, preview)) return;
     const newAccounts = preview.accounts.filter(({ isNew }) => isNew).map(({ account }) => account);
-    await insertAccounts(context, database, newAccounts);
+    for (const account of newAccounts) await writeAccount(context, database, account);
     const previousMappings = csvMapping ? await saveCsvMapping(database, preview, csvMapping) : [];
 
     const rowChanges = preview.accounts

@@ -1,31 +1,11 @@
-import { sql } from 'kysely';
 import { insertRows } from '../../database/bulkStatements';
 import type { Database } from '../../database/tables';
-import type { AccountInput } from '../../domain/account';
 import { foldCase } from '../../domain/text';
 import { getCategories } from '../../ledger/categories/getCategories';
 import type { LedgerContext } from '../../ledger/LedgerContext';
 import { getPayeeNameColumns } from '../../ledger/payees/recordPayeeUse';
 import type { TransactionRecord } from '../../ledger/transactions/transactionRecords';
 import type { ImportPreview } from '../preview/importPreview';
-
-/** Inserts accounts last in the user's order. */
-export async function insertAccounts(
-  context: LedgerContext,
-  database: Database,
-  accounts: readonly AccountInput[],
-): Promise<void> {
-  const { firstSortOrder } = await database
-    .selectFrom('accounts')
-    .select(sql<number>`coalesce(max(sortOrder), -1) + 1`.as('firstSortOrder'))
-    .executeTakeFirstOrThrow();
-  const createdAt = context.clock.getTimestamp();
-  await insertRows(
-    database,
-    'accounts',
-    accounts.map((account, index) => ({ ...account, createdAt, sortOrder: firstSortOrder + index })),
-  );
-}
 
 /** Inserts the categories that records use, and their parents, where the ledger lacks them. Returns their ids. */
 export async function insertMissingCategories(

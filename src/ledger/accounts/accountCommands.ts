@@ -18,23 +18,26 @@ async function renameTransferPayees(database: Database, accountId: string, name:
     .execute();
 }
 
-/** Inserts the account last in the order, or updates it if input.id exists. */
-export async function saveAccount(context: LedgerContext, input: AccountInput): Promise<void> {
+/** The body of saveAccount, for a command that has its own database transaction. */
+export async function writeAccount(context: LedgerContext, database: Database, input: AccountInput): Promise<void> {
   const { id, type, openingBalanceMinor, openingDate } = input;
   const fields = { name: normalizeName(input.name), type, openingBalanceMinor, openingDate };
-  await runCommand(context, async (database) => {
-    await renameTransferPayees(database, id, fields.name);
-    await database
-      .insertInto('accounts')
-      .values({
-        ...fields,
-        id,
-        sortOrder: sql`(SELECT coalesce(max(sortOrder), -1) + 1 FROM accounts)`,
-        createdAt: context.clock.getTimestamp(),
-      })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
-      .execute();
-  });
+  await renameTransferPayees(database, id, fields.name);
+  await database
+    .insertInto('accounts')
+    .values({
+      ...fields,
+      id,
+      sortOrder: sql`(SELECT coalesce(max(sortOrder), -1) + 1 FROM accounts)`,
+      createdAt: context.clock.getTimestamp(),
+    })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
+    .execute();
+}
+
+/** Inserts the account last in the order, or updates it if input.id exists. */
+export function saveAccount(context: LedgerContext, input: AccountInput): Promise<void> {
+  return runCommand(context, (database) => writeAccount(context, database, input));
 }
 
 /** Arranges accountIds in the positions that they already occupy. Other accounts do not move. */
