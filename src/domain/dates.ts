@@ -1,7 +1,6 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
-import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 /** A calendar date as `YYYY-MM-DD`, with no time and no zone. String order equals date order. */
 export type IsoDate = string;
@@ -49,6 +48,11 @@ export function getYear(date: IsoDate): number {
   return Number(date.slice(0, 4));
 }
 
+/** Returns 1 to 12. */
+export function getMonth(date: IsoDate): number {
+  return Number(date.slice(5, 7));
+}
+
 /** Returns `YYYY-MM`. */
 export function getMonthKey(date: IsoDate): string {
   return date.slice(0, 7);
@@ -63,8 +67,13 @@ export function getWeekday(date: IsoDate): number {
   return new Date(date).getUTCDay();
 }
 
+export function countDaysInMonth(date: IsoDate): number {
+  // Date.UTC counts months from 0, and day 0 is the last day of the previous month.
+  return new Date(Date.UTC(getYear(date), getMonth(date), 0)).getUTCDate();
+}
+
 export function getMonthRange(date: IsoDate): DateRange {
-  return { from: `${getMonthKey(date)}-01`, to: toIsoDate(lastDayOfMonth(toUtcDate(date))) };
+  return { from: `${getMonthKey(date)}-01`, to: `${getMonthKey(date)}-${countDaysInMonth(date)}` };
 }
 
 export function listDates({ from, to }: DateRange): IsoDate[] {

@@ -1,9 +1,10 @@
 import {
   addDays,
-  addMonths,
+  buildDate,
   countDaysBetween,
+  countDaysInMonth,
   getDayOfMonth,
-  getMonthRange,
+  getMonth,
   getWeekday,
   getYear,
   type IsoDate,
@@ -42,6 +43,7 @@ export interface Schedule {
 }
 
 const DAYS_PER_WEEK = 7;
+const MONTHS_PER_YEAR = 12;
 
 const INTERVALS: Record<Frequency, { unit: 'day' | 'month'; count: number }> = {
   daily: { unit: 'day', count: 1 },
@@ -90,38 +92,47 @@ export function getWeekdayOrdinal(date: IsoDate): number {
   return Math.ceil(getDayOfMonth(date) / DAYS_PER_WEEK);
 }
 
+/** Counts the months since January of year 0. */
 function getMonthIndex(date: IsoDate): number {
-  return getYear(date) * 12 + Number(date.slice(5, 7));
+  return getYear(date) * MONTHS_PER_YEAR + getMonth(date) - 1;
+}
+
+function buildDateInMonth(monthIndex: number, day: number): IsoDate {
+  return buildDate(Math.floor(monthIndex / MONTHS_PER_YEAR), (monthIndex % MONTHS_PER_YEAR) + 1, day);
+}
+
+/** Returns the day of the month of the weekday with ordinal, or of the last such weekday if the month has fewer. */
+function getDayOfWeekday(monthStart: IsoDate, weekday: number, ordinal: number): number {
+  const firstDay = 1 + ((weekday - getWeekday(monthStart) + DAYS_PER_WEEK) % DAYS_PER_WEEK);
+  const laterWeekCount = Math.floor((countDaysInMonth(monthStart) - firstDay) / DAYS_PER_WEEK);
+  return firstDay + Math.min(ordinal - 1, laterWeekCount) * DAYS_PER_WEEK;
 }
 
 /** Returns the days on which schedule falls in the month that begins on monthStart, ascending. */
-function getDaysInMonth(schedule: Schedule, monthStart: IsoDate): number[] {
+function getScheduledDays(schedule: Schedule, monthStart: IsoDate): number[] {
   const { anchorDay, secondAnchorDay, startDate } = schedule;
-  const lastDay = getDayOfMonth(getMonthRange(monthStart).to);
+  const lastDay = countDaysInMonth(monthStart);
   if (schedule.frequency === 'semimonthly' && secondAnchorDay !== null) {
     return [anchorDay, secondAnchorDay].map((day) => Math.min(day, lastDay)).sort((left, right) => left - right);
   }
-  const firstMatchingDay = 1 + ((getWeekday(startDate) - getWeekday(monthStart) + DAYS_PER_WEEK) % DAYS_PER_WEEK);
-  const lastMatchingDay = lastDay - ((lastDay - firstMatchingDay) % DAYS_PER_WEEK);
   switch (schedule.monthlyPattern) {
     case 'day_of_month':
       return [Math.min(anchorDay, lastDay)];
     case 'last_day':
       return [lastDay];
     case 'nth_weekday':
-      return [Math.min(firstMatchingDay + (getWeekdayOrdinal(startDate) - 1) * DAYS_PER_WEEK, lastMatchingDay)];
+      return [getDayOfWeekday(monthStart, getWeekday(startDate), getWeekdayOrdinal(startDate))];
     case 'last_weekday':
-      return [lastMatchingDay];
+      return [getDayOfWeekday(monthStart, getWeekday(startDate), Infinity)];
   }
 }
 
 function findDateByMonths(schedule: Schedule, from: IsoDate, monthCount: number): IsoDate {
-  const firstMonthStart = getMonthRange(schedule.startDate).from;
-  const elapsedMonthCount = getMonthIndex(from) - getMonthIndex(schedule.startDate);
-  for (let periodIndex = Math.ceil(elapsedMonthCount / monthCount); ; periodIndex++) {
-    const monthStart = addMonths(firstMonthStart, periodIndex * monthCount);
-    const dates = getDaysInMonth(schedule, monthStart).map((day) => addDays(monthStart, day - 1));
-    const date = dates.find((candidate) => candidate >= from);
+  const firstMonthIndex = getMonthIndex(schedule.startDate);
+  const periodCount = Math.ceil((getMonthIndex(from) - firstMonthIndex) / monthCount);
+  for (let monthIndex = firstMonthIndex + periodCount * monthCount; ; monthIndex += monthCount) {
+    const days = getScheduledDays(schedule, buildDateInMonth(monthIndex, 1));
+    const date = days.map((day) => buildDateInMonth(monthIndex, day)).find((candidate) => candidate >= from);
     if (date !== undefined) return date;
   }
 }

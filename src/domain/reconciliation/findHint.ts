@@ -31,10 +31,13 @@ function getToggleEffectMinor(row: WorksheetEntry): number {
 /** Compares the amounts as they are written, so 0.05 is a transposition of 0.50. */
 function isTransposition(leftMinor: number, rightMinor: number, currencyExponent: number): boolean {
   if (Math.sign(leftMinor) !== Math.sign(rightMinor)) return false;
-  const digits = String(Math.abs(leftMinor)).padStart(currencyExponent + 1, '0');
-  for (let index = 0; index < digits.length - 1; index++) {
-    const swapped = digits.slice(0, index) + digits.charAt(index + 1) + digits.charAt(index) + digits.slice(index + 2);
-    if (Number(swapped) === Math.abs(rightMinor)) return true;
+  const magnitudeMinor = Math.abs(leftMinor);
+  const maxWeight = Math.max(magnitudeMinor, 10 ** currencyExponent);
+  for (let lowWeight = 1; lowWeight * 10 <= maxWeight; lowWeight *= 10) {
+    const lowDigit = Math.floor(magnitudeMinor / lowWeight) % 10;
+    const highDigit = Math.floor(magnitudeMinor / (lowWeight * 10)) % 10;
+    const swappedMinor = magnitudeMinor + 9 * lowWeight * (lowDigit - highDigit);
+    if (swappedMinor === Math.abs(rightMinor)) return true;
   }
   return false;
 }

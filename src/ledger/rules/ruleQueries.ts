@@ -1,20 +1,26 @@
+import { sql, type RawBuilder } from 'kysely';
 import { runReadTransaction } from '../../database/runReadTransaction';
 import type { Database } from '../../database/tables';
 import type { IsoDate } from '../../domain/dates';
 import { getNextPostingDate, type RecurringRule } from '../../domain/recurringRule';
 
-/** Returns every rule with its split parts. Inflows come first, which is the order of posting within a day. */
-export function getRules(database: Database): Promise<RecurringRule[]> {
+/** Returns the rules that satisfy condition, with their split parts, in the order of getRules. */
+function getRulesWhere(database: Database, condition: RawBuilder<boolean>): Promise<RecurringRule[]> {
   return runReadTransaction(database, async (snapshot) => {
-    const rows = await snapshot
-      .selectFrom('recurringRules')
+    const rules = snapshot.selectFrom('recurringRules').where(condition);
+    const rows = await rules
       .selectAll()
       .orderBy('direction')
       .orderBy('kind', 'desc')
       .orderBy('payeeName')
       .orderBy('id')
       .execute();
-    const splitRows = await snapshot.selectFrom('ruleSplits').selectAll().orderBy('partIndex').execute();
+    const splitRows = await snapshot
+      .selectFrom('ruleSplits')
+      .selectAll()
+      .where('ruleId', 'in', rules.select('id'))
+      .orderBy('partIndex')
+      .execute();
     const splitRowsByRuleId = Map.groupBy(splitRows, (row) => row.ruleId);
     return rows.map((row) => ({
       ...row,
@@ -24,8 +30,13 @@ export function getRules(database: Database): Promise<RecurringRule[]> {
   });
 }
 
-export async function getActiveRules(database: Database): Promise<RecurringRule[]> {
-  return (await getRules(database)).filter((rule) => rule.isActive);
+/** Returns every rule. Inflows come first, which is the order of posting within a day. */
+export function getRules(database: Database): Promise<RecurringRule[]> {
+  return getRulesWhere(database, sql`TRUE`);
+}
+
+export function getActiveRules(database: Database): Promise<RecurringRule[]> {
+  return getRulesWhere(database, sql`isActive = 1`);
 }
 
 export async function hasDueRule(database: Database, today: IsoDate): Promise<boolean> {
@@ -33,7 +44,8 @@ export async function hasDueRule(database: Database, today: IsoDate): Promise<bo
 }
 
 export async function findRule(database: Database, ruleId: string): Promise<RecurringRule | null> {
-  return (await getRules(database)).find((rule) => rule.id === ruleId) ?? null;
+  const [rule] = await getRulesWhere(database, sql`id = ${ruleId}`);
+  return rule ?? null;
 }
 
 /** Throws if ruleId does not exist. */
