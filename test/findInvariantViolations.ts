@@ -8,6 +8,14 @@ const COMPUTED_TOTALS = `
     status = 'uncleared' AS unclearedCount
   FROM transactions`;
 
+/** Written without the schema's views, so that it checks them too. */
+const CHARTED_PARTS = `
+  SELECT accountId, kind, substr(date, 1, 7) AS month,
+    ifnull(iif(partIndex IS NULL, transactions.categoryId, splits.categoryId), '') AS categoryKey,
+    iif(direction = 'inflow', 1, -1) * ifnull(splits.amountMinor, transactions.amountMinor) AS totalMinor
+  FROM transactions LEFT JOIN splits ON transactionId = id
+  WHERE kind IN ('expense', 'income') AND status <> 'void' AND NOT isAdjustment`;
+
 const VIOLATION_QUERIES = {
   monthlyTotals: `
     SELECT accountId, month FROM (
@@ -16,6 +24,16 @@ const VIOLATION_QUERIES = {
     )
     GROUP BY accountId, month
     HAVING sum(totalMinor) OR sum(clearedMinor) OR sum(reconciledMinor) OR sum(unclearedCount)`,
+  categoryTotals: `
+    WITH parts AS (${CHARTED_PARTS})
+    SELECT accountKey, kind, month, categoryKey FROM (
+      SELECT * FROM categoryTotals
+      UNION ALL SELECT accountId, kind, month, categoryKey, -totalMinor, -1 FROM parts
+      UNION ALL SELECT '', kind, month, categoryKey, -totalMinor, -1 FROM parts
+    )
+    GROUP BY accountKey, kind, month, categoryKey
+    HAVING sum(totalMinor) OR sum(partCount)`,
+  emptyCategoryTotals: 'SELECT * FROM categoryTotals WHERE partCount = 0',
   transferPairs: `
     SELECT id FROM transactions AS side WHERE transferPeerId IS NOT NULL AND NOT EXISTS (
       SELECT 1 FROM transactions AS peer

@@ -1,18 +1,23 @@
 import { createDatabase } from './createDatabase';
 import { DatabaseError, toDatabaseError } from './DatabaseError';
 import { INITIAL_SCHEMA } from './migrations/001-initialSchema';
+import { CATEGORY_TOTALS } from './migrations/002-categoryTotals';
 import type { SqlConnection } from './SqlConnection';
 import type { Database } from './tables';
 
 /** The script at index n upgrades user_version n to n + 1. A released script never changes. */
-const MIGRATIONS = [INITIAL_SCHEMA];
+const MIGRATIONS = [INITIAL_SCHEMA, CATEGORY_TOTALS];
 
-/** A page cache of 32 MB holds the indexes that search and charts scan at 100,000 transactions. */
+/**
+ * A page cache of 32 MB holds the indexes that search and charts scan at 100,000 transactions. temp_store keeps
+ * statement journals and sorts off the disk, as expo-sqlite's phone builds do by default.
+ */
 const PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA cache_size = -32000;
+  PRAGMA temp_store = MEMORY;
 `;
 
 async function getSchemaVersion(connection: SqlConnection): Promise<number> {

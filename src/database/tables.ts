@@ -60,7 +60,7 @@ export interface TransactionTable {
   /** Identifies the statement line that this row was imported from or matched with. */
   importKey: string | null;
   createdAt: string;
-  /** Derived by getSearchColumns. */
+  /** Derived by insertTransactionRecords. */
   payeeSearchText: string;
   detailSearchText: string;
   /** The effect on the balance: negative for an outflow, 0 for a void row. */
@@ -82,6 +82,29 @@ interface MonthlyTotalTable {
   clearedMinor: number;
   reconciledMinor: number;
   unclearedCount: number;
+}
+
+/** What charts count: each split part, and each row without parts. Transfers, void rows and adjustments have none. */
+interface ReportPartView {
+  transactionId: string;
+  sequence: number;
+  accountId: string;
+  kind: CategoryKind;
+  date: IsoDate;
+  /** A category's id, or the empty string if uncategorized. */
+  categoryKey: string;
+  signedAmountMinor: number;
+}
+
+/** The sums of reportParts. Maintained by triggers on transactions and splits. */
+interface CategoryTotalTable extends Pick<ReportPartView, 'kind' | 'categoryKey'> {
+  /** An account's id, or the empty string for all accounts. */
+  accountKey: string;
+  /** `YYYY-MM`. */
+  month: string;
+  totalMinor: number;
+  /** At least 1. */
+  partCount: number;
 }
 
 interface RecurringRuleTable extends Schedule {
@@ -168,6 +191,8 @@ export interface Tables {
   transactions: TransactionTable;
   splits: SplitTable;
   monthlyTotals: MonthlyTotalTable;
+  categoryTotals: CategoryTotalTable;
+  reportParts: ReportPartView;
   recurringRules: RecurringRuleTable;
   ruleSplits: RuleSplitTable;
   reconciliations: ReconciliationTable;

@@ -9,8 +9,12 @@ export function normalizeMemo(text: string | null): string | null {
   return memo === '' ? null : memo;
 }
 
+/** Text that matches needs no Unicode normalization, which is the slow part of folding. */
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
+
 /** Returns a key that is equal for names that differ only in case. SQLite's own folding covers ASCII alone. */
 export function foldCase(text: string): string {
+  if (PRINTABLE_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text.normalize('NFC').toUpperCase().toLowerCase().replaceAll('ς', 'σ');
 }
 
@@ -19,6 +23,7 @@ const SEARCH_REPLACEMENTS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd',
 
 /** Folds case and removes accents. */
 export function foldForSearch(text: string): string {
+  if (PRINTABLE_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return foldCase(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]|[øłđ’]/g, (character) => SEARCH_REPLACEMENTS[character] ?? '');

@@ -1,9 +1,11 @@
+import { sumTotals } from '../../src/domain/categoryBars';
 import { getAccounts } from '../../src/ledger/accounts/accountQueries';
+import { getCategoryTotals } from '../../src/ledger/reports/getCategoryTotals';
 import { findInvariantViolations } from '../findInvariantViolations';
 import { getRegisterRows } from '../ledgerFixtures';
 import { ACCOUNT_STEPS } from './accountSteps';
 import { createSimulation } from './createSimulation';
-import { getExpectedAccounts } from './ledgerModel';
+import { getExpectedAccounts, getExpectedSpendingMinor } from './ledgerModel';
 import { RULE_STEPS } from './ruleSteps';
 import { STATEMENT_STEPS } from './statementSteps';
 import { TRANSACTION_STEPS } from './transactionSteps';
@@ -26,6 +28,12 @@ async function getStoredAccounts(context) {
   );
 }
 
+/** The range is so wide that every amount comes from categoryTotals. */
+async function getStoredSpendingMinor({ database }) {
+  const range = { from: '2000-01-01', to: '2099-12-31' };
+  return sumTotals(await getCategoryTotals(database, { kind: 'expense', accountId: null, range }));
+}
+
 /** Counts the commands that changed a row. */
 async function getCommandCount({ database }) {
   return (await database.selectFrom('backupState').select('revision').executeTakeFirst()).revision;
@@ -43,10 +51,12 @@ test.each(SEEDS)('the ledger agrees with the model after each random step of see
     expect({
       stepName,
       accounts: await getStoredAccounts(context),
+      spendingMinor: await getStoredSpendingMinor(context),
       violations: await findInvariantViolations(context.database),
     }).toEqual({
       stepName,
       accounts: getExpectedAccounts(model, context.clock.getToday()),
+      spendingMinor: getExpectedSpendingMinor(model),
       violations: [],
     });
   }

@@ -59,3 +59,8 @@ export function getExpectedAccounts(model, today) {
     };
   });
 }
+
+/** Returns what the charts must show as the spending of all accounts. */
+export function getExpectedSpendingMinor(model) {
+  return 0 - sumEffects(model.rows.filter((row) => row.kind === 'expense' && !row.isAdjustment));
+}

@@ -7,6 +7,7 @@ const EXCLUDED_COLUMNS_BY_TABLE = {
   payees: ['nameKey', 'searchText'],
   transactions: ['payeeSearchText', 'detailSearchText', 'signedAmountMinor'],
   monthlyTotals: ['accountId', 'month', 'totalMinor', 'clearedMinor', 'reconciledMinor', 'unclearedCount'],
+  categoryTotals: ['accountKey', 'kind', 'month', 'categoryKey', 'totalMinor', 'partCount'],
   // Specific to one device.
   latestImport: ['id', 'fileName', 'importedAt', 'undoJson'],
   settings: [

@@ -6,25 +6,26 @@ import { insertTransactionRecords } from '../../ledger/transactions/transactionR
 import type { ProgressListener } from '../BackupStore';
 import { BACKUP_TABLE_NAMES, type Backup } from '../format/backupSchema';
 
-const BATCH_SIZE = 10_000;
+/** Small enough that the copies made of one batch are collected as short-lived garbage. */
+const BATCH_SIZE = 2000;
 
 const CLEARED_TABLE_NAMES = [
   ...BACKUP_TABLE_NAMES.filter((table) => table !== 'settings'),
   'monthlyTotals',
+  'categoryTotals',
   'latestImport',
 ] as const;
 
-/** Drops each index or trigger of the transactions table, runs write, and creates them again. */
-async function runWithoutSchemaObjects(
-  database: Database,
-  type: 'index' | 'trigger',
-  write: () => Promise<void>,
-): Promise<void> {
-  const { rows } = await sql<{ name: string; definition: string }>`
-    SELECT name, sql AS definition FROM sqlite_schema
-    WHERE type = ${type} AND tbl_name = 'transactions' AND sql IS NOT NULL
+/**
+ * Drops the indexes and triggers of transactions and splits, runs write, and creates them again. SQLite then
+ * truncates those tables without visiting their rows, and builds each index once instead of updating it per row.
+ */
+async function runWithoutIndexesAndTriggers(database: Database, write: () => Promise<void>): Promise<void> {
+  const { rows } = await sql<{ type: string; name: string; definition: string }>`
+    SELECT type, name, sql AS definition FROM sqlite_schema
+    WHERE type IN ('index', 'trigger') AND tbl_name IN ('transactions', 'splits') AND sql IS NOT NULL
   `.execute(database);
-  for (const { name } of rows) await sql`DROP ${sql.raw(type)} ${sql.id(name)}`.execute(database);
+  for (const { type, name } of rows) await sql`DROP ${sql.raw(type)} ${sql.id(name)}`.execute(database);
   await write();
   for (const { definition } of rows) await sql.raw(definition).execute(database);
 }
@@ -44,11 +45,8 @@ async function insertTransactions(database: Database, backup: Backup, onProgress
   }
 }
 
-/** database must be a transaction with foreign keys off: without indexes, each check would scan a table. */
-export async function replaceLedger(database: Database, backup: Backup, onProgress?: ProgressListener): Promise<void> {
+async function insertBackup(database: Database, backup: Backup, onProgress?: ProgressListener): Promise<void> {
   const payees = backup.payees.map((payee) => ({ ...payee, ...getPayeeNameColumns(payee.name) }));
-  // SQLite truncates a table that has no trigger without visiting its rows.
-  await runWithoutSchemaObjects(database, 'trigger', () => clearTables(database));
   await database
     .updateTable('settings')
     .set({ ...backup.settings[0], lastAccountId: null })
@@ -60,6 +58,15 @@ export async function replaceLedger(database: Database, backup: Backup, onProgre
   await insertRows(database, 'ruleSplits', backup.ruleSplits);
   await insertRows(database, 'reconciliations', backup.reconciliations);
   await insertRows(database, 'reconciliationDrafts', backup.reconciliationDrafts);
-  // Building an index once is faster than updating it for each row.
-  await runWithoutSchemaObjects(database, 'index', () => insertTransactions(database, backup, onProgress));
+  await insertTransactions(database, backup, onProgress);
+}
+
+/** database must be a transaction with foreign keys off: without indexes, each check would scan a table. */
+export function replaceLedger(database: Database, backup: Backup, onProgress?: ProgressListener): Promise<void> {
+  return runWithoutIndexesAndTriggers(database, async () => {
+    await clearTables(database);
+    await insertBackup(database, backup, onProgress);
+    await sql`INSERT INTO monthlyTotals SELECT * FROM computedMonthlyTotals`.execute(database);
+    await sql`INSERT INTO categoryTotals SELECT * FROM computedCategoryTotals`.execute(database);
+  });
 }

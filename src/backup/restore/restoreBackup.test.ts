@@ -128,6 +128,14 @@ test('foreign keys are enforced after a restore', async () => {
   await expect(insertExpense(context, { accountId: 'checking', categoryId: 'missing' })).rejects.toThrow('FOREIGN KEY');
 });
 
+test('a second restore on one connection turns foreign keys back on', async () => {
+  const context = await createRestoredContext();
+
+  await restoreText(context, VERSION_1_TEXT);
+
+  await expect(insertExpense(context, { accountId: 'checking', categoryId: 'missing' })).rejects.toThrow('FOREIGN KEY');
+});
+
 test.each([
   ['drive', { revision: 1, backedUpRevision: 1, firstPendingChangeAt: null }],
   ['file', { revision: 1, backedUpRevision: 0, firstPendingChangeAt: null }],

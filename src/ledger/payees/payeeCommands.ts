@@ -1,8 +1,10 @@
+import { sql } from 'kysely';
 import { selectValues } from '../../database/bulkStatements';
 import type { Database } from '../../database/tables';
 import { foldCase, foldForSearch, normalizeName } from '../../domain/text';
 import type { LedgerContext } from '../LedgerContext';
 import { runCommand } from '../runCommand';
+import { SEARCH_TEXT } from '../transactions/transactionRecords';
 import { getPayeeNameColumns } from './recordPayeeUse';
 
 /** A transfer is named after an account, so it belongs to no payee. SQLite cannot fold case beyond ASCII. */
@@ -12,11 +14,13 @@ function filterByPayee<Row extends { kind: string; payeeName: string }>(rows: Ro
 }
 
 async function renameInTransactions(database: Database, oldName: string, newName: string): Promise<void> {
-  // The subquery reads an index alone. It also matches names that differ by an accent, which are other payees.
+  const firstLine = `${foldForSearch(oldName)}\n`;
+  // The subquery reads the register's index alone. It also matches other payees whose names differ by an accent.
   const candidateSequences = database
     .selectFrom('transactions')
     .select('sequence')
-    .where('payeeSearchText', '=', foldForSearch(oldName));
+    .where('accountId', 'in', database.selectFrom('accounts').select('id'))
+    .where(sql`instr(${SEARCH_TEXT}, ${firstLine})`, '=', 1);
   const candidates = await database
     .selectFrom('transactions')
     .select(['sequence', 'kind', 'payeeName'])

@@ -1,10 +1,10 @@
 import { sql, type RawBuilder } from 'kysely';
-import { runReadTransaction } from '../../database/runReadTransaction';
 import type { Database } from '../../database/tables';
 import type { IsoDate } from '../../domain/dates';
 import type { SearchTerm } from '../../domain/parseSearchTerm';
-import { TRANSACTION_SUMMARY_COLUMNS, type TransactionSummary } from '../transactions/transactionSummary';
-import { addBalancesToAdjacentRows, addBalancesToNonAdjacentRows, type RegisterRow } from './runningBalances';
+import { SEARCH_TEXT } from '../transactions/transactionRecords';
+import { TRANSACTION_SUMMARY_COLUMNS } from '../transactions/transactionSummary';
+import { buildEndingBalance, buildRunningBalance, deriveRunningBalances, type RegisterRow } from './runningBalances';
 
 const DEFAULT_PAGE_SIZE = 50;
 
@@ -24,6 +24,8 @@ export interface RegisterPageRequest extends RegisterFilter {
   pageSize?: number;
 }
 
+type SizedRequest = RegisterPageRequest & { pageSize: number };
+
 export interface RegisterPage {
   rows: RegisterRow[];
   /** Null on the last page. */
@@ -31,34 +33,55 @@ export interface RegisterPage {
 }
 
 function buildSearchCondition({ text, amountRange }: SearchTerm): RawBuilder<boolean> {
-  const matchesText = sql`instr(payeeSearchText, ${text}) OR instr(detailSearchText, ${text})`;
-  if (amountRange === null) return sql<boolean>`(${matchesText})`;
+  const matchesText = sql<boolean>`instr(${SEARCH_TEXT}, ${text})`;
+  if (amountRange === null) return matchesText;
   const isInRange = sql`BETWEEN ${amountRange.minMinor} AND ${amountRange.maxMinor}`;
   return sql<boolean>`(${matchesText} OR amountMinor ${isInRange} OR sequence IN (
     SELECT sequence FROM splits CROSS JOIN transactions ON id = transactionId WHERE abs(splits.amountMinor) ${isInRange}
   ))`;
 }
 
-function selectRows(database: Database, request: RegisterPageRequest, limit: number): Promise<TransactionSummary[]> {
-  const { accountId, cursor, searchTerm, isUnclearedOnly } = request;
+/** Returns one row more than pageSize if there is a next page. */
+function getRows(database: Database, request: SizedRequest, balance: RawBuilder<number>): Promise<RegisterRow[]> {
+  const { accountId, cursor, searchTerm, isUnclearedOnly, pageSize } = request;
   let query = database
     .selectFrom('transactions')
-    .select(TRANSACTION_SUMMARY_COLUMNS)
+    .select([...TRANSACTION_SUMMARY_COLUMNS, balance.as('runningBalanceMinor')])
     .where('accountId', '=', accountId);
   if (cursor) query = query.where(sql<boolean>`(date, sequence) < (${cursor.date}, ${cursor.sequence})`);
   if (searchTerm) query = query.where(buildSearchCondition(searchTerm));
   if (isUnclearedOnly) query = query.where('status', '=', 'uncleared');
-  return query.orderBy('date', 'desc').orderBy('sequence', 'desc').limit(limit).execute();
+  return query
+    .orderBy('date', 'desc')
+    .orderBy('sequence', 'desc')
+    .limit(pageSize + 1)
+    .execute();
 }
 
-/** Returns at most pageSize matching rows that precede cursor, ordered by (date, sequence) descending. */
-export function getRegisterPage(database: Database, request: RegisterPageRequest): Promise<RegisterPage> {
+/** Queries the running balance of each row. Its cost depends on the size of a month, not of the ledger. */
+function getFilteredRows(database: Database, request: SizedRequest): Promise<RegisterRow[]> {
+  const balance = buildRunningBalance(request.accountId, sql`transactions.date`, sql`transactions.sequence`);
+  return getRows(database, request, balance);
+}
+
+/** Queries one running balance, that of the newest row. */
+async function getConsecutiveRows(database: Database, request: SizedRequest): Promise<RegisterRow[]> {
+  const { accountId, cursor } = request;
+  const balance = cursor
+    ? buildRunningBalance(accountId, cursor.date, cursor.sequence - 1)
+    : buildEndingBalance(accountId);
+  return deriveRunningBalances(await getRows(database, request, balance));
+}
+
+/**
+ * Returns at most pageSize matching rows that precede cursor, ordered by (date, sequence) descending.
+ * One statement reads the rows and their balances, so no write can fall between them.
+ */
+export async function getRegisterPage(database: Database, request: RegisterPageRequest): Promise<RegisterPage> {
   const { pageSize = DEFAULT_PAGE_SIZE, searchTerm = null, isUnclearedOnly = false } = request;
-  const addBalances = searchTerm !== null || isUnclearedOnly ? addBalancesToNonAdjacentRows : addBalancesToAdjacentRows;
-  return runReadTransaction(database, async (snapshot) => {
-    const rowsWithLookahead = await selectRows(snapshot, request, pageSize + 1);
-    const rows = await addBalances(snapshot, request.accountId, rowsWithLookahead.slice(0, pageSize));
-    const lastRow = rowsWithLookahead.length > pageSize ? rows.at(-1) : undefined;
-    return { rows, nextCursor: lastRow ? { date: lastRow.date, sequence: lastRow.sequence } : null };
-  });
+  const getPageRows = searchTerm !== null || isUnclearedOnly ? getFilteredRows : getConsecutiveRows;
+  const rowsWithLookahead = await getPageRows(database, { ...request, pageSize });
+  const rows = rowsWithLookahead.slice(0, pageSize);
+  const lastRow = rowsWithLookahead.length > pageSize ? rows.at(-1) : undefined;
+  return { rows, nextCursor: lastRow ? { date: lastRow.date, sequence: lastRow.sequence } : null };
 }

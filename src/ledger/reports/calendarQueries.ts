@@ -6,7 +6,7 @@ import { isRuleOfAccount, type RecurringRule } from '../../domain/recurringRule'
 import { TRANSACTION_KINDS, type TransactionKind } from '../../domain/transaction';
 import { getScheduledOccurrences, type ScheduledOccurrence } from '../rules/getScheduledOccurrences';
 import { TRANSACTION_SUMMARY_COLUMNS, type TransactionSummary } from '../transactions/transactionSummary';
-import { IS_NOT_VOID, selectRowsInRange } from './reportFilter';
+import { selectRowsInRange } from './reportFilter';
 
 export interface DayMarker {
   kind: TransactionKind;
@@ -27,6 +27,9 @@ export interface CalendarDay {
   /** The change that the posted rows make to the sum of the selected balances. */
   netMinor: number;
 }
+
+/** Only a void row has a signedAmountMinor of 0. Unlike status, that column is in transactionsByDate. */
+const IS_NOT_VOID = sql<boolean>`signedAmountMinor <> 0`;
 
 const PEER_ACCOUNT_ID = sql<string | null>`(
   SELECT accountId FROM transactions AS peer WHERE peer.id = transactions.transferPeerId

@@ -1,9 +1,9 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { selectValues } from '../../database/bulkStatements';
 import type { Database } from '../../database/tables';
 import type { RegisterCursor } from '../register/getRegisterPage';
 import { TRANSACTION_SUMMARY_COLUMNS, type TransactionSummary } from '../transactions/transactionSummary';
-import { selectReportRows, type ReportFilter } from './reportFilter';
+import { buildPartCondition, type ReportFilter } from './reportFilter';
 
 const DEFAULT_PAGE_SIZE = 50;
 
@@ -26,32 +26,29 @@ export interface CategoryRowPage {
   nextCursor: RegisterCursor | null;
 }
 
-/** Evaluates to NULL for a row that has nothing filed under categoryIds. */
-function buildShareExpression(categoryIds: readonly (string | null)[]): RawBuilder<number> {
-  // IN never matches NULL, so the empty string stands for it.
-  const isInCategories = sql`coalesce(categoryId, '') IN ${selectValues(categoryIds.map((id) => id ?? ''))}`;
-  const parts = sql`splits WHERE transactionId = transactions.id`;
-  return sql<number>`CASE
-    WHEN categoryId IS NULL AND EXISTS (SELECT 1 FROM ${parts})
-      THEN sign(signedAmountMinor) * (SELECT sum(amountMinor) FROM ${parts} AND ${isInCategories})
-    WHEN ${isInCategories} THEN signedAmountMinor
-  END`;
-}
-
 /** Returns at most pageSize rows of categoryIds that precede cursor, ordered by (date, sequence) descending. */
 export async function getCategoryRowPage(database: Database, request: CategoryRowRequest): Promise<CategoryRowPage> {
   const { filter, categoryIds, cursor, pageSize = DEFAULT_PAGE_SIZE } = request;
-  const signedShareMinor = buildShareExpression(categoryIds);
   // The index scan starts at range.to, so a later page does not read the rows of earlier ones.
   const range = { from: filter.range.from, to: cursor?.date ?? filter.range.to };
-  let query = selectReportRows(database, { ...filter, range })
-    .select([...TRANSACTION_SUMMARY_COLUMNS, signedShareMinor.as('signedShareMinor')])
-    .where(signedShareMinor, 'is not', null)
+  let shares = database
+    .selectFrom('reportParts')
+    .select(['sequence as rowSequence', sql<number>`sum(signedAmountMinor)`.as('signedShareMinor')])
+    .where(buildPartCondition({ ...filter, range }))
+    .where('categoryKey', 'in', selectValues(categoryIds.map((id) => id ?? '')))
+    .groupBy(['date', 'sequence'])
     .orderBy('date', 'desc')
-    .orderBy('sequence', 'desc');
-  if (cursor) query = query.where(sql<boolean>`(date, sequence) < (${cursor.date}, ${cursor.sequence})`);
+    .orderBy('sequence', 'desc')
+    .limit(pageSize);
+  if (cursor) shares = shares.where(sql<boolean>`(date, sequence) < (${cursor.date}, ${cursor.sequence})`);
 
-  const rows = await query.limit(pageSize).execute();
+  const rows = await database
+    .selectFrom(shares.as('shares'))
+    .innerJoin('transactions', 'sequence', 'rowSequence')
+    .select([...TRANSACTION_SUMMARY_COLUMNS, 'signedShareMinor'])
+    .orderBy('date', 'desc')
+    .orderBy('sequence', 'desc')
+    .execute();
   const lastRow = rows[pageSize - 1];
   return { rows, nextCursor: lastRow ? { date: lastRow.date, sequence: lastRow.sequence } : null };
 }

@@ -149,3 +149,33 @@ test('changeMinor is null if the previous period has no rows', async () => {
 
   expect((await getReport()).changeMinor).toBeNull();
 });
+
+test('a range of several months counts only its own days of the first and last months', async () => {
+  const { context, accountId, getReport } = await createLedger();
+  await insertExpense(context, { accountId, date: '2026-01-14', amountMinor: 1_00 });
+  await insertExpense(context, { accountId, date: '2026-01-15', amountMinor: 2_00 });
+  await insertExpense(context, { accountId, date: '2026-02-10', amountMinor: 4_00 });
+  await insertExpense(context, { accountId, date: '2026-03-10', amountMinor: 8_00 });
+  await insertExpense(context, { accountId, date: '2026-03-11', amountMinor: 16_00 });
+
+  const report = await getReport({ period: { kind: 'custom', range: { from: '2026-01-15', to: '2026-03-10' } } });
+
+  expect(report.categoryTotals).toEqual([{ categoryId: null, totalMinor: 14_00 }]);
+});
+
+test('the line of a range of more than two years has the total through each month end', async () => {
+  const { context, accountId, getReport } = await createLedger();
+  await insertExpense(context, { accountId, date: '2020-01-15', amountMinor: 1_00 });
+  await insertExpense(context, { accountId, date: '2020-01-16', amountMinor: 2_00 });
+  await insertExpense(context, { accountId, date: '2020-02-29', amountMinor: 4_00 });
+  await insertExpense(context, { accountId, date: '2020-03-01', amountMinor: 8_00 });
+
+  const report = await getReport({ period: { kind: 'custom', range: { from: '2020-01-15', to: '2026-03-15' } } });
+
+  expect(report.cumulativeSeries.slice(0, 4)).toEqual([
+    { date: '2020-01-15', totalMinor: 1_00 },
+    { date: '2020-01-31', totalMinor: 3_00 },
+    { date: '2020-02-29', totalMinor: 7_00 },
+    { date: '2020-03-31', totalMinor: 15_00 },
+  ]);
+});

@@ -1,11 +1,12 @@
 import type { Database } from '../../database/tables';
 import type { CategoryKind } from '../../domain/category';
 import { sumTotals, type CategoryTotal } from '../../domain/categoryBars';
-import { buildCumulativeSeries, type DatedTotal } from '../../domain/cumulativeSeries';
+import { buildCumulativeSeries, isSampledMonthly, type DatedTotal } from '../../domain/cumulativeSeries';
 import type { DateRange, IsoDate } from '../../domain/dates';
 import { getChartRange, getPeriodRange, getPreviousRange, type ReportPeriod } from '../../domain/reportPeriod';
+import { getDailyTotals, getMonthlyTotals } from './datedTotals';
 import { getCategoryTotals } from './getCategoryTotals';
-import { selectReportRows, sumForKind, type ReportFilter } from './reportFilter';
+import type { ReportFilter } from './reportFilter';
 
 export interface ChartRequest {
   kind: CategoryKind;
@@ -26,34 +27,22 @@ export interface ChartReport {
   changeMinor: number | null;
 }
 
-function getDailyTotals(database: Database, filter: ReportFilter): Promise<DatedTotal[]> {
-  return selectReportRows(database, filter)
-    .select(['date', sumForKind(filter.kind).as('totalMinor')])
-    .groupBy('date')
-    .orderBy('date')
-    .execute();
-}
-
-/** Returns null if filter selects no rows. */
-async function getTotalMinor(database: Database, filter: ReportFilter): Promise<number | null> {
-  const query = selectReportRows(database, filter).select(sumForKind(filter.kind).as('totalMinor'));
-  return (await query.executeTakeFirstOrThrow()).totalMinor;
-}
-
 export async function getChartReport(database: Database, request: ChartRequest): Promise<ChartReport> {
   const { kind, accountId, period, today } = request;
-  const dailyTotals = await getDailyTotals(database, { kind, accountId, range: getPeriodRange(period, today) });
-  const filter = { kind, accountId, range: getChartRange(period, today, dailyTotals.at(-1)?.date) };
-  const totalMinor = sumTotals(dailyTotals);
+  const periodRange = getPeriodRange(period, today);
+  const getDatedTotals = isSampledMonthly(periodRange) ? getMonthlyTotals : getDailyTotals;
+  const datedTotals = await getDatedTotals(database, { kind, accountId, range: periodRange });
+  const filter = { kind, accountId, range: getChartRange(period, today, datedTotals.at(-1)?.date) };
+  const totalMinor = sumTotals(datedTotals);
   const previousRange = getPreviousRange(period.kind, filter.range);
-  const previousTotalMinor = await getTotalMinor(database, { ...filter, range: previousRange });
+  const previousTotals = await getMonthlyTotals(database, { ...filter, range: previousRange });
 
   return {
     filter,
     totalMinor,
     categoryTotals: await getCategoryTotals(database, filter),
-    cumulativeSeries: buildCumulativeSeries(dailyTotals, filter.range),
+    cumulativeSeries: buildCumulativeSeries(datedTotals, filter.range),
     previousRange,
-    changeMinor: previousTotalMinor === null ? null : totalMinor - previousTotalMinor,
+    changeMinor: previousTotals.length === 0 ? null : totalMinor - sumTotals(previousTotals),
   };
 }

@@ -1,11 +1,10 @@
-import type { Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import { insertRows, selectValues } from '../../database/bulkStatements';
 import type { Database, TransactionTable } from '../../database/tables';
 import { foldForSearch } from '../../domain/text';
 import type { SplitPart } from '../../domain/transaction';
 
-type SearchColumns = Pick<TransactionTable, 'payeeSearchText' | 'detailSearchText'>;
-type DerivedColumn = keyof SearchColumns | 'signedAmountMinor';
+type DerivedColumn = 'payeeSearchText' | 'detailSearchText' | 'signedAmountMinor';
 
 /** One register row with its split parts and without derived columns. A transfer is two records. */
 export interface TransactionRecord extends Omit<Selectable<TransactionTable>, DerivedColumn | 'sequence'> {
@@ -14,11 +13,36 @@ export interface TransactionRecord extends Omit<Selectable<TransactionTable>, De
   splits: readonly SplitPart[];
 }
 
-function getSearchColumns({ payeeName, memo, checkNumber, splits }: TransactionRecord): SearchColumns {
+/** The payee, then the details, one per line. SQLite reads this exact expression from transactionsByRegisterOrder. */
+export const SEARCH_TEXT = sql<string>`payeeSearchText || char(10) || detailSearchText`;
+
+function getDetailText({ memo, checkNumber, splits }: TransactionRecord): string {
   const details = [memo, checkNumber === null ? null : `#${checkNumber}`, ...splits.map((part) => part.memo)];
+  return details.filter((text) => text !== null).join('\n');
+}
+
+function toTransactionRow(record: TransactionRecord): Insertable<TransactionTable> {
   return {
-    payeeSearchText: foldForSearch(payeeName),
-    detailSearchText: foldForSearch(details.filter((text) => text !== null).join('\n')),
+    sequence: record.sequence ?? undefined,
+    id: record.id,
+    accountId: record.accountId,
+    kind: record.kind,
+    direction: record.direction,
+    payeeName: record.payeeName,
+    categoryId: record.categoryId,
+    amountMinor: record.amountMinor,
+    date: record.date,
+    checkNumber: record.checkNumber,
+    memo: record.memo,
+    status: record.status,
+    isAdjustment: record.isAdjustment,
+    transferPeerId: record.transferPeerId,
+    recurringId: record.recurringId,
+    reconciliationId: record.reconciliationId,
+    importKey: record.importKey,
+    createdAt: record.createdAt,
+    payeeSearchText: foldForSearch(record.payeeName),
+    detailSearchText: foldForSearch(getDetailText(record)),
   };
 }
 
@@ -27,14 +51,10 @@ export async function insertTransactionRecords(
   database: Database,
   records: readonly TransactionRecord[],
 ): Promise<void> {
-  const transactionRows = records.map((record) => {
-    const { splits, sequence, ...columns } = record;
-    return { ...columns, ...getSearchColumns(record), sequence: sequence ?? undefined };
-  });
   const splitRows = records.flatMap((record) =>
     record.splits.map((part, partIndex) => ({ ...part, transactionId: record.id, partIndex })),
   );
-  await insertRows(database, 'transactions', transactionRows);
+  await insertRows(database, 'transactions', records.map(toTransactionRow));
   await insertRows(database, 'splits', splitRows);
 }
 

@@ -1,0 +1,97 @@
+import { createHouseholdData } from '../../../dev/sample-data/createHouseholdData';
+import { insertDataSet } from '../../../dev/sample-data/insertDataSet';
+import { dumpDatabase } from '../../../test/backupFixtures';
+import { createNodeConnection } from '../../../test/createNodeConnection';
+import { createTestContext } from '../../../test/createTestContext';
+import { FakeClock } from '../../../test/FakeClock';
+import { findInvariantViolations } from '../../../test/findInvariantViolations';
+import { getCategoryId, insertAccount, insertExpense, insertTransfer } from '../../../test/ledgerFixtures';
+import { nodeCryptography } from '../../../test/nodeCryptography';
+import { getCurrency } from '../../domain/currency';
+import { initializeLedger } from '../../ledger/initializeLedger';
+import type { LedgerContext } from '../../ledger/LedgerContext';
+import { createDatabase } from '../createDatabase';
+import { openDatabase } from '../openDatabase';
+import { INITIAL_SCHEMA } from './001-initialSchema';
+
+async function createVersion1Ledger() {
+  const connection = createNodeConnection();
+  await connection.executeScript(`${INITIAL_SCHEMA}; PRAGMA user_version = 1; PRAGMA foreign_keys = ON`);
+  const { generateId } = nodeCryptography;
+  const context = { database: createDatabase(connection), clock: new FakeClock(), generateId };
+  await initializeLedger(context, getCurrency('USD'));
+  return { connection, context };
+}
+
+/** Inserts the account `checking` with one expense of March: 70.00 of groceries and 30.00 uncategorized. */
+async function insertSplitExpense(context: LedgerContext) {
+  await insertAccount(context, { id: 'checking' });
+  const splits = [
+    { categoryId: await getCategoryId(context, 'Groceries'), amountMinor: 70_00, memo: null },
+    { categoryId: null, amountMinor: 30_00, memo: null },
+  ];
+  await insertExpense(context, { accountId: 'checking', date: '2026-03-01', amountMinor: 100_00, splits });
+}
+
+describe('opening a version 1 database', () => {
+  async function createHouseholdLedger() {
+    const ledger = await createVersion1Ledger();
+    const today = ledger.context.clock.getToday();
+    await insertDataSet(ledger.context, createHouseholdData({ today, monthCount: 14, scale: 1 }));
+    return ledger;
+  }
+
+  test('keeps every row', async () => {
+    const { connection, context } = await createHouseholdLedger();
+    const { schema, ...expectedTables } = await dumpDatabase(context);
+
+    const database = await openDatabase(connection);
+
+    expect(await dumpDatabase({ ...context, database })).toMatchObject(expectedTables);
+  });
+
+  test('leaves no invariant violated', async () => {
+    const { connection } = await createHouseholdLedger();
+
+    const database = await openDatabase(connection);
+
+    expect(await findInvariantViolations(database)).toEqual([]);
+  });
+
+  test('totals split parts and refunds, but no transfer or void row', async () => {
+    const { connection, context } = await createVersion1Ledger();
+    const categoryId = await getCategoryId(context, 'Groceries');
+    const fields = { accountId: 'checking', date: '2026-03-02', amountMinor: 10_00 };
+    await insertSplitExpense(context);
+    await insertAccount(context, { id: 'savings' });
+    await insertExpense(context, { ...fields, categoryId, direction: 'inflow' });
+    await insertExpense(context, { ...fields, categoryId, isVoid: true });
+    await insertTransfer(context, { fromAccountId: 'checking', toAccountId: 'savings' });
+
+    const database = await openDatabase(connection);
+
+    const totals = database.selectFrom('categoryTotals').where('accountKey', '=', '').orderBy('totalMinor');
+    expect(await totals.select(['month', 'categoryKey', 'totalMinor']).execute()).toEqual([
+      { month: '2026-03', categoryKey: categoryId, totalMinor: -60_00 },
+      { month: '2026-03', categoryKey: '', totalMinor: -30_00 },
+    ]);
+  });
+});
+
+test.each([
+  "UPDATE transactions SET date = '2026-04-01'",
+  "UPDATE transactions SET direction = 'inflow'",
+  "UPDATE transactions SET status = 'void'",
+  'UPDATE transactions SET isAdjustment = 1',
+  'DELETE FROM transactions',
+  'UPDATE splits SET categoryId = NULL',
+  'DELETE FROM splits',
+])('the triggers keep categoryTotals correct after %s', async (statement) => {
+  const connection = createNodeConnection();
+  const context = await createTestContext({ connection });
+  await insertSplitExpense(context);
+
+  await connection.executeScript(statement);
+
+  expect(await findInvariantViolations(context.database)).toEqual([]);
+});
