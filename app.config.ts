@@ -51,6 +51,7 @@ export default {
   icon: './assets/icon.png',
   primaryColor: LIGHT_COLORS.accent,
   updates: { enabled: false },
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,

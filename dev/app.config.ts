@@ -8,5 +8,6 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: '../assets/icon.png',
+  experiments: { reactCompiler: true },
   web: { bundler: 'metro', output: 'single' },
 } satisfies ExpoConfig;

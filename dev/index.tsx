@@ -1,15 +1,24 @@
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
 import { ActivityIndicator, Platform } from 'react-native';
+import { App } from '../src/App';
+import { cancelClicksAfterDrags } from './browser/cancelClicksAfterDrags';
+import './browser/coveredScreens.css';
 import { loadCanvasKit } from './browser/loadCanvasKit';
+import { createDevServices } from './createDevServices';
 import { readDevOptions } from './devOptions';
 
-// The app is imported late, because the browser must load Skia first.
+async function prepareBrowser(): Promise<void> {
+  cancelClicksAfterDrags();
+  await loadCanvasKit();
+}
+
+// Metro evaluates a module on first use, so Skia starts only after the browser has loaded CanvasKit.
 const DevApp = lazy(async () => {
-  if (Platform.OS === 'web') await loadCanvasKit();
-  const { createDevServices } = await import('./createDevServices');
-  const { App } = await import('../src/App');
-  const services = await createDevServices(readDevOptions());
+  const [services] = await Promise.all([
+    createDevServices(readDevOptions()),
+    Platform.OS === 'web' && prepareBrowser(),
+  ]);
   return { default: () => <App services={services} /> };
 });
 

@@ -7,12 +7,12 @@ import { addDays, addMonths, type IsoDate } from '../domain/dates';
 import { useFormatter } from '../state/FormatterProvider';
 import { useToday } from '../state/TodayProvider';
 import { Box } from '../ui/Box';
-import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/overlays/Sheet';
 import { Text } from '../ui/Text';
 import { MonthGrid } from './MonthGrid';
+import { MonthGridCard } from './MonthGridCard';
 
 /** Fits six weeks, so that the arrows stay in position from month to month. */
 const GRID_MIN_HEIGHT = 292;
@@ -53,8 +53,8 @@ export function DateSheet({ title, value, onChange, onClose, footer }: DateSheet
   );
   return (
     <Sheet title={title} onClose={onClose} header={shortcuts} footer={footer}>
-      <Card padding="xs">
-        <Box flexDirection="row" alignItems="center" padding="xs">
+      <MonthGridCard>
+        <Box flexDirection="row" alignItems="center" padding="s" paddingBottom="xs">
           <IconButton icon={ChevronsLeft} label="Previous year" onPress={() => moveMonth(-12)} />
           <IconButton icon={ChevronLeft} label="Previous month" onPress={() => moveMonth(-1)} />
           <Box flex={1}>
@@ -65,10 +65,10 @@ export function DateSheet({ title, value, onChange, onClose, footer }: DateSheet
           <IconButton icon={ChevronRight} label="Next month" onPress={() => moveMonth(1)} />
           <IconButton icon={ChevronsRight} label="Next year" onPress={() => moveMonth(12)} />
         </Box>
-        <Box minHeight={GRID_MIN_HEIGHT}>
+        <Box minHeight={GRID_MIN_HEIGHT} marginHorizontal="xs" marginBottom="xs">
           <MonthGrid month={month} selectedDate={value} onSelectDate={selectDate} />
         </Box>
-      </Card>
+      </MonthGridCard>
     </Sheet>
   );
 }

@@ -1,49 +1,65 @@
 import type { ReactNode } from 'react';
-import { addDays, getDayOfMonth, getMonthWeeks, getWeekday, type IsoDate } from '../domain/dates';
+import { addDays, getDayOfMonth, getMonthRange, getWeekday, listDates, type IsoDate } from '../domain/dates';
+import type { DayMarker } from '../ledger/reports/calendarQueries';
 import { useFormatter } from '../state/FormatterProvider';
 import { useServices } from '../state/ServicesContext';
 import { useToday } from '../state/TodayProvider';
 import { Box } from '../ui/Box';
+import { memoByValue } from '../ui/memoByValue';
 import { Text } from '../ui/Text';
 import { MIN_TOUCH_SIZE, type ThemeColor } from '../ui/theme/createTheme';
 import { useTheme } from '../ui/theme/useTheme';
 import { Touchable } from '../ui/Touchable';
+import { DayDots, describeMarker } from './DayDots';
+
+/** One seventh, rounded down so that seven days always fit on a line. */
+const DAY_WIDTH_PERCENT = 14.28;
 
 interface MonthGridProps {
   /** Any date in the month to show. */
   month: IsoDate;
   selectedDate: IsoDate | null;
   onSelectDate: (date: IsoDate) => void;
-  /** Draws markers under the number of a day. */
-  renderMarkers?: (date: IsoDate) => ReactNode;
-  /** Returns the phrases that a screen reader hears for the markers. */
-  describeMarkers?: (date: IsoDate) => string[];
+  /** Omitted in a date picker, which leaves no room for dots. */
+  markersByDate?: Record<IsoDate, DayMarker[]>;
 }
 
 /** The days of one month, in weeks that start on the locale's first weekday. */
-export function MonthGrid({ month, ...dayProps }: MonthGridProps): ReactNode {
+export function MonthGrid({ month, selectedDate, onSelectDate, markersByDate }: MonthGridProps): ReactNode {
   const { firstWeekday } = useServices().locale;
-  const { formatDate } = useFormatter();
-  const weekStart = addDays(month, firstWeekday - getWeekday(month));
+  const range = getMonthRange(month);
+  const leadingDayCount = (getWeekday(range.from) - firstWeekday + 7) % 7;
   return (
     <Box>
-      <Box aria-hidden flexDirection="row" paddingVertical="xs">
-        {Array.from({ length: 7 }, (_, dayIndex) => (
-          <Box key={dayIndex} flex={1} alignItems="center">
-            <Text variant="detail" color="textSecondary">
-              {formatDate(addDays(weekStart, dayIndex), 'weekdayInitial')}
-            </Text>
-          </Box>
+      <WeekdayInitials firstWeekday={firstWeekday} />
+      <Box flexDirection="row" flexWrap="wrap">
+        <Box width={`${leadingDayCount * DAY_WIDTH_PERCENT}%`} />
+        {listDates(range).map((date) => (
+          // With this key, a change of month moves the cells instead of mounting new ones.
+          <DayCell
+            key={getDayOfMonth(date)}
+            date={date}
+            isSelected={date === selectedDate}
+            markers={markersByDate && (markersByDate[date] ?? [])}
+            onSelectDate={onSelectDate}
+          />
         ))}
       </Box>
-      {getMonthWeeks(month, firstWeekday).map((week, weekIndex) => (
-        <Box key={weekIndex} flexDirection="row">
-          {week.map((date, dayIndex) => (
-            <Box key={dayIndex} flex={1}>
-              {/* The key keeps a press that began in one month from ending on a day of another. */}
-              {date !== null && <DayCell key={date} date={date} {...dayProps} />}
-            </Box>
-          ))}
+    </Box>
+  );
+}
+
+function WeekdayInitials({ firstWeekday }: { firstWeekday: number }): ReactNode {
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  const weekStart = addDays(today, firstWeekday - getWeekday(today));
+  return (
+    <Box aria-hidden flexDirection="row" paddingVertical="xs">
+      {listDates({ from: weekStart, to: addDays(weekStart, 6) }).map((date) => (
+        <Box key={date} flex={1} alignItems="center">
+          <Text variant="detail" color="textSecondary">
+            {formatDate(date, 'weekdayInitial')}
+          </Text>
         </Box>
       ))}
     </Box>
@@ -56,24 +72,28 @@ function getDayColors(isSelected: boolean, isToday: boolean): { background: Them
   return { background: 'transparent', foreground: 'text' };
 }
 
-function DayCell({
-  date,
-  selectedDate,
-  onSelectDate,
-  renderMarkers,
-  describeMarkers,
-}: Omit<MonthGridProps, 'month'> & { date: IsoDate }): ReactNode {
+interface DayCellProps {
+  date: IsoDate;
+  isSelected: boolean;
+  markers: DayMarker[] | undefined;
+  onSelectDate: (date: IsoDate) => void;
+}
+
+const DayCell = memoByValue(DayButton);
+
+function DayButton({ date, isSelected, markers, onSelectDate }: DayCellProps): ReactNode {
   const { formatDate } = useFormatter();
   const { isLargeText } = useTheme();
-  const { background, foreground } = getDayColors(date === selectedDate, date === useToday());
+  const { background, foreground } = getDayColors(isSelected, date === useToday());
   // The smaller circle keeps markers nearer to their own number than to the one below.
-  const circleSize = renderMarkers && !isLargeText ? 30 : 34;
+  const circleSize = markers && !isLargeText ? 30 : 34;
   return (
     <Touchable
       role="radio"
-      aria-label={[formatDate(date, 'long'), ...(describeMarkers?.(date) ?? [])].join(', ')}
-      aria-checked={date === selectedDate}
+      aria-label={[formatDate(date, 'long'), ...(markers ?? []).map(describeMarker)].join(', ')}
+      aria-checked={isSelected}
       onPress={() => onSelectDate(date)}
+      width={`${DAY_WIDTH_PERCENT}%`}
       minHeight={MIN_TOUCH_SIZE}
       alignItems="center"
       justifyContent="center"
@@ -91,7 +111,7 @@ function DayCell({
           {getDayOfMonth(date)}
         </Text>
       </Box>
-      {renderMarkers?.(date)}
+      {markers && <DayDots markers={markers} />}
     </Touchable>
   );
 }

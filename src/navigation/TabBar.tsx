@@ -28,7 +28,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     <BottomBar>
       {renderTab('Accounts', Wallet)}
       {renderTab('Calendar', CalendarDays)}
-      {/* The Calendar tab has its selected date as a param. Other tabs have none. */}
+      {/* The Calendar tab has its selected date and account as params. Other tabs have none. */}
       <AddTransactionButton
         onPress={() => navigation.navigate('TransactionForm', { defaults: focusedRoute?.params })}
       />

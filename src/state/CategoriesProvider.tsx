@@ -19,7 +19,9 @@ export function CategoriesProvider({
   initialCategories: Category[];
   children: ReactNode;
 }): ReactNode {
-  const { data: categories = initialCategories } = useLedgerQuery(['categories'], getCategories);
+  const { data: categories = initialCategories } = useLedgerQuery(['categories'], getCategories, {
+    initialData: initialCategories,
+  });
   const index = useMemo<CategoryIndex>(() => {
     const categoriesById = new Map<string | null, Category>(categories.map((category) => [category.id, category]));
     return { categories, findCategory: (categoryId) => categoriesById.get(categoryId) };

@@ -15,7 +15,9 @@ export function SettingsProvider({
   initialSettings: Settings;
   children: ReactNode;
 }): ReactNode {
-  const { data: settings = initialSettings } = useLedgerQuery(['settings'], getSettings);
+  const { data: settings = initialSettings } = useLedgerQuery(['settings'], getSettings, {
+    initialData: initialSettings,
+  });
   return (
     <SettingsContext value={settings}>
       <AppThemeProvider themeId={settings.themeId}>{children}</AppThemeProvider>

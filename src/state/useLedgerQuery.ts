@@ -5,7 +5,9 @@ import type { Database } from '../database/tables';
 import { ScreenFocusContext } from '../ui/ScreenFocusContext';
 import { useLedger } from './SessionContext';
 
-interface LedgerQueryOptions {
+interface LedgerQueryOptions<Data> {
+  /** A current result, which saves the first read. */
+  initialData?: Data;
   isEnabled?: boolean;
   /** Shows the previous key's data while the new key loads, for a query that follows typing or paging. */
   shouldKeepPreviousData?: boolean;
@@ -18,13 +20,14 @@ interface LedgerQueryOptions {
 export function useLedgerQuery<Data>(
   queryKey: QueryKey,
   read: (database: Database) => Promise<Data>,
-  { isEnabled = true, shouldKeepPreviousData = false }: LedgerQueryOptions = {},
+  { initialData, isEnabled = true, shouldKeepPreviousData = false }: LedgerQueryOptions<Data> = {},
 ): UseQueryResult<Data> {
   const { database } = useLedger();
   const isScreenFocused = use(ScreenFocusContext);
   return useQuery({
     queryKey,
     queryFn: () => runReadTransaction(database, read),
+    initialData,
     enabled: isEnabled && isScreenFocused,
     notifyOnChangeProps: isScreenFocused ? undefined : [],
     placeholderData: shouldKeepPreviousData ? keepPreviousData : undefined,

@@ -1,6 +1,6 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { Box } from './Box';
+import type { ReactNode } from 'react';
+import { Box, type BoxProps } from './Box';
 
-export function Card(props: ComponentProps<typeof Box>): ReactNode {
+export function Card(props: BoxProps): ReactNode {
   return <Box borderRadius="card" backgroundColor="surface" overflow="hidden" {...props} />;
 }

@@ -25,11 +25,11 @@ export function ProgressBar({ fraction, color = 'accent', accessibilityLabel }: 
       backgroundColor="fill"
     >
       <Box
-        width={`${percent}%`}
         minWidth={percent > 0 ? 6 : 0}
         height={6}
         borderRadius="pill"
         backgroundColor={color}
+        style={{ width: `${percent}%` }}
       />
     </Box>
   );

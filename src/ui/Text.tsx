@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { createStyleCache } from './theme/createStyleCache';
 import type { ThemeColor } from './theme/createTheme';
 import type { TextVariant } from './theme/textVariants';
 import { useTheme } from './theme/useTheme';
@@ -12,6 +13,8 @@ export interface TextProps extends NativeTextProps {
   isStruckThrough?: boolean;
 }
 
+const getCachedStyle = createStyleCache<TextStyle>();
+
 /** The theme's variants already include the system text size, so native scaling would apply it twice. */
 export function Text({
   variant = 'body',
@@ -23,24 +26,20 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const theme = useTheme();
+  const variantStyle = getCachedStyle(theme, `${variant} ${color} ${textAlign}`, () => {
+    const text = { ...theme.textVariants[variant], flexShrink: 1, color: theme.colors[color], textAlign };
+    return StyleSheet.create({ text }).text;
+  });
   return (
     <NativeText
       allowFontScaling={false}
-      style={[
-        styles.shrinkable,
-        theme.textVariants[variant],
-        { color: theme.colors[color], textAlign },
-        isTabular && styles.tabular,
-        isStruckThrough && styles.struckThrough,
-        style,
-      ]}
+      style={[variantStyle, isTabular && styles.tabular, isStruckThrough && styles.struckThrough, style]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  shrinkable: { flexShrink: 1 },
   tabular: { fontVariant: ['tabular-nums'] },
   struckThrough: { textDecorationLine: 'line-through' },
 });

@@ -1,18 +1,15 @@
-import { createBox } from '@shopify/restyle';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type Role, type StyleProp, type ViewStyle } from 'react-native';
-import type { Theme } from './theme/createTheme';
+import { useBoxStyle, type BoxStyleProps } from './useBoxStyle';
 
-interface FeedbackPressableProps extends Omit<PressableProps, 'style'> {
-  role: Role;
-  style?: StyleProp<ViewStyle>;
-}
-
-function FeedbackPressable({ role, style, ...props }: FeedbackPressableProps): ReactNode {
-  return <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />;
-}
+type TouchableProps = BoxStyleProps & Omit<PressableProps, 'style'> & { role: Role; style?: StyleProp<ViewStyle> };
 
 /** A Pressable that takes Box props and dims while pressed. */
-export const Touchable = createBox<Theme, FeedbackPressableProps>(FeedbackPressable);
+export function Touchable({ role, style, ...props }: TouchableProps): ReactNode {
+  const { boxStyle, otherProps } = useBoxStyle(props);
+  return (
+    <Pressable {...otherProps} role={role} style={({ pressed }) => [boxStyle, style, pressed && styles.pressed]} />
+  );
+}
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

@@ -1,8 +1,8 @@
 import { useRef, type ReactNode } from 'react';
-import { getMonthKey, type IsoDate } from '../../domain/dates';
+import { DotLegend } from '../../components/DayDots';
+import type { IsoDate } from '../../domain/dates';
 import type { CalendarDay, DayMarker } from '../../ledger/reports/calendarQueries';
 import { useIsHeightCompact } from '../../ui/useIsHeightCompact';
-import { DotLegend } from './DayDots';
 import { DayList, type DayListRef } from './DayList';
 import { MonthCard } from './MonthCard';
 
@@ -29,12 +29,10 @@ export function CalendarContent({
   const isHeightCompact = useIsHeightCompact();
   const listRef = useRef<DayListRef>(null);
 
-  function selectDate(date: IsoDate): void {
+  function showDay(date: IsoDate): void {
     onSelectDate(date);
-    // On a compact screen the day's rows start out of view. A change of month leaves the arrows in position.
-    if (isHeightCompact && getMonthKey(date) === getMonthKey(selectedDate)) {
-      listRef.current?.scrollToOffset({ offset: GRID_OFFSET, animated: true });
-    }
+    // On a compact screen the day's rows start out of view.
+    if (isHeightCompact) listRef.current?.scrollToOffset({ offset: GRID_OFFSET, animated: true });
   }
 
   return (
@@ -43,7 +41,8 @@ export function CalendarContent({
         selectedDate={selectedDate}
         markersByDate={markersByDate}
         hasLegend={!isHeightCompact}
-        onSelectDate={selectDate}
+        onSelectDate={onSelectDate}
+        onPressDay={showDay}
       />
     </DayList>
   );

@@ -1,48 +1,46 @@
-import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AccountFilterChip } from '../../components/AccountFilterChip';
 import { QueryFallback } from '../../components/QueryFallback';
-import { useAccountFilter } from '../../components/useAccountFilter';
-import { getMonthRange, type IsoDate } from '../../domain/dates';
+import { addMonths, getMonthRange } from '../../domain/dates';
 import { getCalendarDay, getCalendarMarkers } from '../../ledger/reports/calendarQueries';
-import { useToday } from '../../state/TodayProvider';
 import { useLedgerQuery } from '../../state/useLedgerQuery';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { TabHeader } from '../../ui/TabHeader';
 import { CalendarContent } from './CalendarContent';
+import { useCalendarSelection, type CalendarParams } from './useCalendarSelection';
 
-/** date is the selected day, and absent for today. It is a param so that the tab bar can add a transaction on it. */
-type CalendarScreenProps = StaticScreenProps<{ date?: IsoDate } | undefined>;
-
-export function CalendarScreen({ route }: CalendarScreenProps): ReactNode {
-  const navigation = useNavigation();
-  const today = useToday();
-  const date = route.params?.date ?? today;
-  const [accountId, setAccountId] = useAccountFilter();
-  const query = useLedgerQuery(
-    ['calendar', date, accountId],
-    async (database) => ({
-      // Keeps the previous rows paired with their own filter while the next ones load.
-      accountId,
-      markersByDate: await getCalendarMarkers(database, getMonthRange(date), accountId),
-      day: await getCalendarDay(database, date, accountId),
-    }),
+export function CalendarScreen({ route }: StaticScreenProps<Partial<CalendarParams> | undefined>): ReactNode {
+  const { date, accountId, selectDate, selectAccount } = useCalendarSelection(route.params);
+  // Includes both adjacent months, so that either one appears with its dots.
+  const range = { from: getMonthRange(addMonths(date, -1)).from, to: getMonthRange(addMonths(date, 1)).to };
+  const dayQuery = useLedgerQuery(
+    ['calendarDay', date, accountId],
+    // accountId keeps the previous rows paired with their own filter while the next ones load.
+    async (database) => ({ accountId, day: await getCalendarDay(database, date, accountId) }),
     { shouldKeepPreviousData: true },
   );
-  function selectDate(nextDate: IsoDate): void {
-    navigation.dispatch(CommonActions.replaceParams(nextDate === today ? {} : { date: nextDate }));
-  }
+  const markersQuery = useLedgerQuery(
+    ['calendarMarkers', range, accountId],
+    (database) => getCalendarMarkers(database, range, accountId),
+    { shouldKeepPreviousData: true },
+  );
 
   return (
     <Screen>
-      <TabHeader title="Calendar" action={<AccountFilterChip value={accountId} onChange={setAccountId} />} />
-      {query.data === undefined || query.isError ? (
-        <ScrollContent>
-          <QueryFallback query={query} />
-        </ScrollContent>
+      <TabHeader title="Calendar" action={<AccountFilterChip value={accountId} onChange={selectAccount} />} />
+      {dayQuery.isSuccess && markersQuery.isSuccess ? (
+        <CalendarContent
+          {...dayQuery.data}
+          markersByDate={markersQuery.data}
+          selectedDate={date}
+          onSelectDate={selectDate}
+        />
       ) : (
-        <CalendarContent {...query.data} selectedDate={date} onSelectDate={selectDate} />
+        <ScrollContent>
+          <QueryFallback query={markersQuery.isError ? markersQuery : dayQuery} />
+        </ScrollContent>
       )}
     </Screen>
   );

@@ -4,13 +4,14 @@ import type { ReactNode } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { DateSheet } from '../../components/DateSheet';
+import { DotLegend } from '../../components/DayDots';
 import { MonthGrid } from '../../components/MonthGrid';
+import { MonthGridCard } from '../../components/MonthGridCard';
 import { addMonths, getMonthKey, getMonthRange, type IsoDate } from '../../domain/dates';
 import type { DayMarker } from '../../ledger/reports/calendarQueries';
 import { useFormatter } from '../../state/FormatterProvider';
 import { useToday } from '../../state/TodayProvider';
 import { Box } from '../../ui/Box';
-import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
 import { Separator } from '../../ui/Separator';
@@ -19,7 +20,6 @@ import { MIN_TOUCH_SIZE } from '../../ui/theme/createTheme';
 import { Touchable } from '../../ui/Touchable';
 import { useDisclosure } from '../../ui/useDisclosure';
 import { useIsHeightCompact } from '../../ui/useIsHeightCompact';
-import { DayDots, describeMarker, DotLegend } from './DayDots';
 import { useMonthSwipe } from './useMonthSwipe';
 
 interface MonthCardProps {
@@ -27,10 +27,18 @@ interface MonthCardProps {
   markersByDate: Record<IsoDate, DayMarker[]>;
   hasLegend: boolean;
   onSelectDate: (date: IsoDate) => void;
+  /** Called instead of onSelectDate for a press on a day of the grid. */
+  onPressDay: (date: IsoDate) => void;
 }
 
 /** Shows the month of selectedDate. Moving to another month selects its first day, or today if it contains it. */
-export function MonthCard({ selectedDate, markersByDate, hasLegend, onSelectDate }: MonthCardProps): ReactNode {
+export function MonthCard({
+  selectedDate,
+  markersByDate,
+  hasLegend,
+  onSelectDate,
+  onPressDay,
+}: MonthCardProps): ReactNode {
   const today = useToday();
 
   function moveMonth(monthCount: number): void {
@@ -41,7 +49,7 @@ export function MonthCard({ selectedDate, markersByDate, hasLegend, onSelectDate
   const { swipeGesture, swipeStyle } = useMonthSwipe(moveMonth);
 
   return (
-    <Card>
+    <MonthGridCard>
       <Box flexDirection="row" alignItems="center" paddingTop="s" paddingStart="l" paddingEnd="s">
         <MonthTitle selectedDate={selectedDate} onSelectDate={onSelectDate} />
         {selectedDate !== today && (
@@ -58,9 +66,8 @@ export function MonthCard({ selectedDate, markersByDate, hasLegend, onSelectDate
             <MonthGrid
               month={selectedDate}
               selectedDate={selectedDate}
-              onSelectDate={onSelectDate}
-              renderMarkers={(date) => <DayDots markers={markersByDate[date] ?? []} />}
-              describeMarkers={(date) => markersByDate[date]?.map(describeMarker) ?? []}
+              onSelectDate={onPressDay}
+              markersByDate={markersByDate}
             />
           </Box>
         </Animated.View>
@@ -71,7 +78,7 @@ export function MonthCard({ selectedDate, markersByDate, hasLegend, onSelectDate
           <DotLegend />
         </>
       )}
-    </Card>
+    </MonthGridCard>
   );
 }
 

@@ -74,11 +74,10 @@ export const CumulativeLine = memo(function CumulativeLine({ series, onScrub }: 
       {/* LineGraph's own end indicator has a fixed size and a white ring in every theme. */}
       <Box
         position="absolute"
-        top={getOffsetY(series.at(-1)?.totalMinor ?? 0) - END_DOT_RADIUS}
         right={spacing.l - END_DOT_RADIUS}
         borderRadius="pill"
         backgroundColor="accent"
-        style={styles.endDot}
+        style={[styles.endDot, { top: getOffsetY(series.at(-1)?.totalMinor ?? 0) - END_DOT_RADIUS }]}
       />
     </Box>
   );
@@ -88,7 +87,13 @@ function ZeroLine({ offsetY }: { offsetY: number }): ReactNode {
   const { formatMoney } = useFormatter();
   const { lineHeight } = useTheme().textVariants.detail;
   return (
-    <Box top={offsetY - lineHeight / 2} flexDirection="row" alignItems="center" gap="s" paddingHorizontal="l">
+    <Box
+      flexDirection="row"
+      alignItems="center"
+      gap="s"
+      paddingHorizontal="l"
+      style={{ top: offsetY - lineHeight / 2 }}
+    >
       <Box flex={1} height={1} backgroundColor="separator" />
       <Text variant="detail" color="textSecondary">
         {formatMoney(0)}

@@ -2,8 +2,9 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Statement, Worksheet } from '../../domain/reconciliation/worksheet';
 import { saveChecks, type RowChange } from '../../ledger/reconciliations/worksheetCommands';
 import { getWorksheet, type WorksheetRow } from '../../ledger/reconciliations/worksheetQueries';
+import { patchQueries } from '../../state/patchQueries';
 import { useServices } from '../../state/ServicesContext';
-import { useLedgerMutation } from '../../state/useLedgerMutation';
+import { SESSION_QUERY_NAMES, useLedgerMutation } from '../../state/useLedgerMutation';
 import { useLedgerQuery } from '../../state/useLedgerQuery';
 
 const QUERY_NAME = 'worksheet';
@@ -29,16 +30,12 @@ export function useToggleRows(statement: Statement): ToggleRows {
     (context, rows: readonly WorksheetRow[]) =>
       saveChecks(context, { statement, checks: rows.map((row) => ({ id: row.id, isChecked: !row.isChecked })) }),
     {
-      patchedQueryName: QUERY_NAME,
+      skippedQueryNames: [...SESSION_QUERY_NAMES, QUERY_NAME],
       onSuccess(changes) {
         haptics.playSelection();
-        const queryKey = [QUERY_NAME];
-        queryClient.setQueriesData<Worksheet<WorksheetRow>>(
-          { queryKey, stale: false },
-          (worksheet) => worksheet && applyRowChanges(worksheet, changes),
+        patchQueries<Worksheet<WorksheetRow>>(queryClient, QUERY_NAME, (worksheet) =>
+          applyRowChanges(worksheet, changes),
         );
-        // A read that is in progress may have started before the write.
-        void queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
       },
     },
   ).mutate;

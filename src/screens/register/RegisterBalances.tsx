@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
 import { BalanceText } from '../../components/AmountText';
 import { LargeAmount } from '../../components/LargeAmount';
-import type { Account } from '../../domain/account';
 import { useFormatter } from '../../state/FormatterProvider';
+import { useAccount } from '../../state/useAccounts';
 import { Box } from '../../ui/Box';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme/createTheme';
 import { Touchable } from '../../ui/Touchable';
 
 interface RegisterBalancesProps {
-  account: Account;
+  accountId: string;
   onShowUncleared: () => void;
 }
 
-export function RegisterBalances({ account, onShowUncleared }: RegisterBalancesProps): ReactNode {
+export function RegisterBalances({ accountId, onShowUncleared }: RegisterBalancesProps): ReactNode {
   const { formatMoney, formatInteger } = useFormatter();
+  const account = useAccount(accountId);
+  if (account === undefined) return null;
   const { balanceMinor, todayBalanceMinor, clearedBalanceMinor, unclearedCount } = account;
   return (
     <Box alignItems="center" paddingHorizontal="l">

@@ -1,77 +1,101 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { QueryFallback } from '../../components/QueryFallback';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useDeleteTransaction } from '../../components/useDeleteTransaction';
 import type { IsoDate } from '../../domain/dates';
-import type { RegisterFilter } from '../../ledger/register/getRegisterPage';
+import type { RegisterRow } from '../../ledger/register/runningBalances';
 import { useFormatter } from '../../state/FormatterProvider';
 import { useToday } from '../../state/TodayProvider';
 import { Box } from '../../ui/Box';
 import { Section } from '../../ui/Section';
 import { useContentPadding } from '../../ui/useContentPadding';
-import { buildRegisterItems, type RegisterItem } from './buildRegisterItems';
-import { OpeningBalanceRow } from './OpeningBalanceRow';
+import { buildRegisterItems, isHeading, type RegisterItem } from './buildRegisterItems';
+import { findItemAt } from './findItemAt';
 import { RegisterListRow } from './RegisterListRow';
-import { useRegisterPages, useToggleStatus } from './useRegisterPages';
+import { SwipedRow } from './SwipedRow';
+import { useToggleStatus } from './useRegisterPages';
+import { useRowSwipe } from './useRowSwipe';
 import { useSavedRowHighlight } from './useSavedRowHighlight';
 
+/** Rows are mounted up to this many points outside the viewport. */
+const DRAW_DISTANCE = 200;
+/** A phone's viewport is filled in one render, instead of two rows at a time. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
+
 interface RegisterListProps {
-  accountId: string;
-  filter?: RegisterFilter;
-  emptyState: ReactElement;
-  /** Scrolls with the list, above its first row. */
-  children?: ReactNode;
+  rows: readonly RegisterRow[];
+  /** False while rows may lack the latest write. */
+  areRowsCurrent: boolean;
+  /** The list scrolls to its top when this value changes. */
+  scrollResetKey: unknown;
+  header: ReactElement | null;
+  footer: ReactElement | null;
+  emptyState: ReactElement | null;
+  onEndReached: () => void;
 }
 
-export function RegisterList({ accountId, filter, emptyState, children }: RegisterListProps): ReactNode {
-  const today = useToday();
+export function RegisterList({
+  rows,
+  areRowsCurrent,
+  scrollResetKey,
+  header,
+  footer,
+  emptyState,
+  onEndReached,
+}: RegisterListProps): ReactNode {
   const { paddingBottom } = useContentPadding();
-  const query = useRegisterPages(accountId, filter);
-  const items = useMemo(
-    () => buildRegisterItems(query.data?.pages.flatMap((page) => page.rows) ?? [], today),
-    [query.data, today],
-  );
+  const items = buildRegisterItems(rows, useToday());
   const listRef = useRef<FlashListRef<RegisterItem>>(null);
-  const highlightedId = useSavedRowHighlight(listRef, items, query.isEnabled && !query.isRefetching);
+  const highlightedId = useSavedRowHighlight(listRef, items, areRowsCurrent);
   const toggleStatus = useToggleStatus();
   const deleteTransaction = useDeleteTransaction();
-
-  const renderItem = useCallback<ListRenderItem<RegisterItem>>(
-    ({ item }) =>
-      item.type === 'heading' ? (
-        <MonthHeading month={item.month} />
-      ) : (
-        <RegisterListRow
-          row={item.row}
-          isHighlighted={item.row.id === highlightedId}
-          onToggleStatus={toggleStatus}
-          onDelete={deleteTransaction}
-        />
-      ),
-    [highlightedId, toggleStatus, deleteTransaction],
+  const { gesture, swipedRowId, offsetX, closeRow } = useRowSwipe(
+    (touchY) => (listRef.current && findItemAt(listRef.current, touchY)?.id) ?? null,
   );
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
 
-  if (query.data === undefined || query.isError) return <QueryFallback query={query} />;
-  const hasOpeningBalanceRow = filter === undefined && items.length > 0 && !query.hasNextPage;
+  function renderItem({ item }: { item: RegisterItem }): ReactElement {
+    if (isHeading(item)) return <MonthHeading month={item.month} />;
+    const row = (
+      <RegisterListRow
+        row={item}
+        isHighlighted={item.id === highlightedId}
+        onToggleStatus={toggleStatus}
+        onDelete={deleteTransaction}
+      />
+    );
+    if (item.id !== swipedRowId) return row;
+    return (
+      <SwipedRow offsetX={offsetX} onClose={closeRow} onDelete={() => deleteTransaction(item.id)}>
+        {row}
+      </SwipedRow>
+    );
+  }
+
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      ListHeaderComponent={<>{children}</>}
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={hasOpeningBalanceRow ? <OpeningBalanceRow accountId={accountId} /> : null}
-      onEndReached={() => {
-        if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-      }}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingBottom }}
-    />
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <Box flex={1} collapsable={false}>
+        <FlashList
+          ref={listRef}
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.id}
+          getItemType={(item) => (isHeading(item) ? 'heading' : 'row')}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          ListEmptyComponent={emptyState}
+          onEndReached={onEndReached}
+          onEndReachedThreshold={2}
+          onScrollBeginDrag={closeRow}
+          drawDistance={DRAW_DISTANCE}
+          overrideProps={FIRST_RENDER_OPTIONS}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ paddingBottom }}
+        />
+      </Box>
+    </GestureDetector>
   );
 }
 

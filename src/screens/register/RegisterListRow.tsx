@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { replaceEqualDeep } from '@tanstack/react-query';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { AccessibilityActionEvent } from 'react-native';
 import { AmountText, BalanceText } from '../../components/AmountText';
 import { UNCATEGORIZED_APPEARANCE, useRowAppearance } from '../../components/categoryAppearance';
@@ -16,12 +15,12 @@ import type { RegisterRow } from '../../ledger/register/runningBalances';
 import { useFormatter } from '../../state/FormatterProvider';
 import { useToday } from '../../state/TodayProvider';
 import { Box } from '../../ui/Box';
+import { memoByValue } from '../../ui/memoByValue';
 import { RowContent } from '../../ui/RowContent';
 import { Separator } from '../../ui/Separator';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { SwipeToDelete } from './SwipeToDelete';
 
 /** Aligns the text with the separator's smallTile inset. */
 const STATUS_COLUMN_WIDTH = 58;
@@ -33,10 +32,9 @@ interface RegisterListRowProps {
   onDelete: (transactionId: string) => void;
 }
 
-/** Compares by value, because reading the pages again after a save gives every row a new object. */
-export const RegisterListRow = memo(SwipeableRow, (previous, next) => replaceEqualDeep(previous, next) === previous);
+export const RegisterListRow = memoByValue(TransactionRow);
 
-function SwipeableRow({ row, isHighlighted, onToggleStatus, onDelete }: RegisterListRowProps): ReactNode {
+function TransactionRow({ row, isHighlighted, onToggleStatus, onDelete }: RegisterListRowProps): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { label: categoryLabel } = useRowAppearance(row);
@@ -51,40 +49,35 @@ function SwipeableRow({ row, isHighlighted, onToggleStatus, onDelete }: Register
   }
 
   return (
-    <SwipeToDelete itemId={row.id} onDelete={onDelete}>
-      {(isRevealed) => (
-        <Box backgroundColor={isHighlighted ? 'accentFill' : 'surface'}>
-          <Box flexDirection="row">
-            <Touchable
-              role="checkbox"
-              aria-label={`Cleared: ${getTransactionTitle(row)}`}
-              aria-checked={row.status === 'cleared' || row.status === 'reconciled'}
-              disabled={isVoid || isRevealed}
-              onPress={() => onToggleStatus(row)}
-              width={STATUS_COLUMN_WIDTH}
-              justifyContent="center"
-              paddingStart="l"
-            >
-              <StatusMark status={row.status} />
-            </Touchable>
-            <Touchable
-              role="button"
-              aria-label={`${describeTransaction(row, categoryLabel, formatter)}, balance ${formatter.formatMoney(row.runningBalanceMinor)}`}
-              accessibilityActions={[...statusActions, { name: 'delete', label: 'Delete' }]}
-              onAccessibilityAction={runAccessibilityAction}
-              disabled={isRevealed}
-              onPress={() => navigation.navigate('TransactionForm', { transactionId: row.id })}
-              flex={1}
-              paddingVertical="m"
-              paddingEnd="l"
-            >
-              <RowText row={row} />
-            </Touchable>
-          </Box>
-          <Separator inset="smallTile" />
-        </Box>
-      )}
-    </SwipeToDelete>
+    <Box backgroundColor={isHighlighted ? 'accentFill' : 'surface'}>
+      <Box flexDirection="row">
+        <Touchable
+          role="checkbox"
+          aria-label={`Cleared: ${getTransactionTitle(row)}`}
+          aria-checked={row.status === 'cleared' || row.status === 'reconciled'}
+          disabled={isVoid}
+          onPress={() => onToggleStatus(row)}
+          width={STATUS_COLUMN_WIDTH}
+          justifyContent="center"
+          paddingStart="l"
+        >
+          <StatusMark status={row.status} />
+        </Touchable>
+        <Touchable
+          role="button"
+          aria-label={`${describeTransaction(row, categoryLabel, formatter)}, balance ${formatter.formatMoney(row.runningBalanceMinor)}`}
+          accessibilityActions={[...statusActions, { name: 'delete', label: 'Delete' }]}
+          onAccessibilityAction={runAccessibilityAction}
+          onPress={() => navigation.navigate('TransactionForm', { transactionId: row.id })}
+          flex={1}
+          paddingVertical="m"
+          paddingEnd="l"
+        >
+          <RowText row={row} />
+        </Touchable>
+      </Box>
+      <Separator inset="smallTile" />
+    </Box>
   );
 }
 

@@ -13,6 +13,8 @@ export interface RegisterSearch {
   isUnclearedOnly: boolean;
 }
 
+export const EMPTY_SEARCH: RegisterSearch = { text: '', isUnclearedOnly: false };
+
 interface RegisterSearchBarProps {
   account: Account;
   search: RegisterSearch;

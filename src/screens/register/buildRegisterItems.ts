@@ -1,15 +1,20 @@
 import { getMonthKey, type IsoDate } from '../../domain/dates';
 import type { RegisterRow } from '../../ledger/register/runningBalances';
 
-/** A heading's month is null for the rows dated after today. */
-export type RegisterItem =
-  { type: 'heading'; key: string; month: IsoDate | null } | { type: 'row'; key: string; row: RegisterRow };
+interface RegisterHeading {
+  id: string;
+  /** Null for the rows dated after today. */
+  month: IsoDate | null;
+}
+
+export type RegisterItem = RegisterHeading | RegisterRow;
+
+export function isHeading(item: RegisterItem): item is RegisterHeading {
+  return 'month' in item;
+}
 
 /** Inserts a heading before the upcoming rows and before each month. rows are newest first. */
 export function buildRegisterItems(rows: readonly RegisterRow[], today: IsoDate): RegisterItem[] {
   const rowsByMonth = Map.groupBy(rows, (row) => (row.date > today ? null : `${getMonthKey(row.date)}-01`));
-  return [...rowsByMonth].flatMap<RegisterItem>(([month, monthRows]) => [
-    { type: 'heading', key: month ?? 'upcoming', month },
-    ...monthRows.map((row) => ({ type: 'row' as const, key: row.id, row })),
-  ]);
+  return [...rowsByMonth].flatMap(([month, monthRows]) => [{ id: month ?? 'upcoming', month }, ...monthRows]);
 }

@@ -16,16 +16,19 @@ import {
 } from '../../ledger/register/getRegisterPage';
 import type { RegisterRow } from '../../ledger/register/runningBalances';
 import { setTransactionStatus, type StatusChange } from '../../ledger/transactions/transactionCommands';
+import { describeWriteFailure } from '../../state/describeWriteFailure';
+import { patchQueries } from '../../state/patchQueries';
 import { useServices } from '../../state/ServicesContext';
 import { useLedger } from '../../state/SessionContext';
-import { useLedgerMutation } from '../../state/useLedgerMutation';
+import { SESSION_QUERY_NAMES, useLedgerMutation } from '../../state/useLedgerMutation';
+import { useDialogs } from '../../ui/overlays/DialogProvider';
 import { ScreenFocusContext } from '../../ui/ScreenFocusContext';
 
 const QUERY_NAME = 'register';
 
 type RegisterPages = InfiniteData<RegisterPage>;
 
-export function useRegisterPages(accountId: string, filter?: RegisterFilter): UseInfiniteQueryResult<RegisterPages> {
+export function useRegisterPages(accountId: string, filter: RegisterFilter): UseInfiniteQueryResult<RegisterPages> {
   const { database } = useLedger();
   return useInfiniteQuery({
     queryKey: [QUERY_NAME, accountId, filter],
@@ -53,6 +56,7 @@ function applyStatusChange(data: RegisterPages, { transactionId, status }: Statu
 export function useToggleStatus(): (row: RegisterRow) => void {
   const queryClient = useQueryClient();
   const { haptics } = useServices();
+  const { showAlert } = useDialogs();
   const confirmReconciledChange = useConfirmReconciledChange();
   return useLedgerMutation(
     async (context, row: RegisterRow) => {
@@ -64,16 +68,18 @@ export function useToggleStatus(): (row: RegisterRow) => void {
         transactionId: row.id,
         status: row.status === 'cleared' ? 'uncleared' : 'cleared',
       };
-      await setTransactionStatus(context, change);
+      // The mark changes at once. Any later read waits behind the write, and a failure has the pages read again.
+      const write = setTransactionStatus(context, change);
       haptics.playSelection();
-      const queryKey = [QUERY_NAME];
-      queryClient.setQueriesData<RegisterPages>(
-        { queryKey, stale: false },
-        (data) => data && applyStatusChange(data, change),
-      );
-      // A read that is in progress started from unpatched pages and would overwrite the patch.
-      void queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
+      patchQueries<RegisterPages>(queryClient, QUERY_NAME, (data) => applyStatusChange(data, change));
+      await write;
     },
-    { patchedQueryName: QUERY_NAME },
+    {
+      skippedQueryNames: [...SESSION_QUERY_NAMES, QUERY_NAME],
+      onError(error) {
+        void queryClient.invalidateQueries({ queryKey: [QUERY_NAME] });
+        showAlert(describeWriteFailure(error));
+      },
+    },
   ).mutate;
 }

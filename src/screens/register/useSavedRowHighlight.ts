@@ -19,7 +19,7 @@ export function useSavedRowHighlight(
 
   const scrollToRow = useEffectEvent((transactionId: string) => {
     const list = listRef.current;
-    const index = items.findIndex((item) => item.key === transactionId);
+    const index = items.findIndex((item) => item.id === transactionId);
     if (list === null || index === -1) return;
     const { startIndex, endIndex } = list.computeVisibleIndices();
     // The rows at startIndex and endIndex can be partly hidden.

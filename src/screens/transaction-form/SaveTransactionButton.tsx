@@ -11,7 +11,7 @@ import { getAccountNamesUnreconciledBySave } from '../../ledger/transactions/tra
 import { useFormatter } from '../../state/FormatterProvider';
 import { useSavedTransaction } from '../../state/SavedTransactionProvider';
 import { useServices } from '../../state/ServicesContext';
-import { useLedgerMutation } from '../../state/useLedgerMutation';
+import { SESSION_QUERY_NAMES, useLedgerMutation } from '../../state/useLedgerMutation';
 import { Button } from '../../ui/Button';
 import { useSnackbar } from '../../ui/overlays/SnackbarProvider';
 import type { TransactionFormResult, TransactionFormValues } from './transactionFormSchema';
@@ -41,6 +41,7 @@ export function SaveTransactionButton({ isNew }: { isNew: boolean }): ReactNode 
       return { isSaved: isConfirmed };
     },
     {
+      skippedQueryNames: SESSION_QUERY_NAMES,
       onSuccess({ isSaved }, input) {
         if (!isSaved) return;
         haptics.playSuccess();

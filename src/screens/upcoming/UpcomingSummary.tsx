@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import type { Account } from '../../domain/account';
 import { useFormatter } from '../../state/FormatterProvider';
 import { Box } from '../../ui/Box';
 import { Card } from '../../ui/Card';
@@ -14,13 +13,13 @@ import { DEFAULT_DAY_COUNT, findProjection, MAX_DAY_COUNT, useProjections } from
 const CARD_MARGINS = { marginHorizontal: 'l', marginBottom: 'xs' } as const;
 
 /** The line of the Register that opens Upcoming. Renders nothing if even its longest period is empty. */
-export function UpcomingSummary({ account }: { account: Account }): ReactNode {
+export function UpcomingSummary({ accountId }: { accountId: string }): ReactNode {
   const formatter = useFormatter();
-  const projection = findProjection(useProjections().data, account.id);
+  const projection = findProjection(useProjections().data, accountId);
   if (projection === undefined) return null;
 
-  const { entries, lowestPoint } = projection;
-  if (entries.length === 0) return <NextEntrySummary accountId={account.id} />;
+  const { account, entries, lowestPoint } = projection;
+  if (entries.length === 0) return <NextEntrySummary accountId={accountId} />;
   const overdraft = describeOverdraft(projection, formatter);
   if (overdraft !== null) {
     return (
@@ -35,7 +34,7 @@ export function UpcomingSummary({ account }: { account: Account }): ReactNode {
     <SummaryCard
       title={`${formatter.formatInteger(entries.length)} upcoming`}
       subtitle={describeBalance(projection, formatter)}
-      accountId={account.id}
+      accountId={accountId}
       dayCount={DEFAULT_DAY_COUNT}
     />
   );

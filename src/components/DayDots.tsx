@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import type { DayMarker } from '../../ledger/reports/calendarQueries';
-import { Box } from '../../ui/Box';
-import { Text } from '../../ui/Text';
-import type { ThemeColor } from '../../ui/theme/createTheme';
-import { useTheme } from '../../ui/theme/useTheme';
+import type { DayMarker } from '../ledger/reports/calendarQueries';
+import { Box } from '../ui/Box';
+import { Text } from '../ui/Text';
+import type { ThemeColor } from '../ui/theme/createTheme';
+import { useTheme } from '../ui/theme/useTheme';
 
 const DOT_SIZE = 7;
 
