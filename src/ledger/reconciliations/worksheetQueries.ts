@@ -1,10 +1,15 @@
 import { sql } from 'kysely';
 import type { Database, SqlBoolean } from '../../database/tables';
 import type { Statement, Worksheet, WorksheetEntry } from '../../domain/reconciliation/worksheet';
-import { TRANSACTION_SUMMARY_COLUMNS, type TransactionSummary } from '../transactions/transactionSummary';
+import { SPLIT_COUNT_COLUMN, type TransactionSummary } from '../transactions/transactionSummary';
 import { getLaterChecks } from './reconciliationDrafts';
 
-export type WorksheetRow = TransactionSummary & WorksheetEntry;
+/** A worksheet can have thousands of rows, and the time to read one grows with its number of columns. */
+const STORED_COLUMNS = ['id', 'kind', 'payeeName', 'signedAmountMinor', 'date', 'checkNumber', 'status'] as const;
+
+type OpenRow = Pick<TransactionSummary, (typeof STORED_COLUMNS)[number] | 'splitCount'>;
+
+export type WorksheetRow = OpenRow & Pick<TransactionSummary, 'direction' | 'amountMinor'> & WorksheetEntry;
 
 /** Returns the opening balance of accountId plus its reconciled rows. */
 export async function getReconciledBalanceMinor(database: Database, accountId: string): Promise<number> {
@@ -18,23 +23,47 @@ export async function getReconciledBalanceMinor(database: Database, accountId: s
   return balanceMinor;
 }
 
+/** Returns the uncleared and cleared rows of accountId in (date, sequence) order. */
+function getOpenRows(database: Database, accountId: string): Promise<(OpenRow & { isImported: SqlBoolean })[]> {
+  const accountRows = database
+    .selectFrom('transactions')
+    .select([
+      ...STORED_COLUMNS,
+      'sequence',
+      SPLIT_COUNT_COLUMN,
+      sql<SqlBoolean>`importKey IS NOT NULL`.as('isImported'),
+    ])
+    .where('accountId', '=', accountId);
+  // transactionsByStatus has the rows of each status in order, so SQLite merges the two and needs no sort.
+  return accountRows
+    .where('status', '=', 'uncleared')
+    .unionAll(accountRows.where('status', '=', 'cleared'))
+    .orderBy('date')
+    .orderBy('sequence')
+    .execute();
+}
+
 /** A cleared row is checked, except that one dated after the statement must also be in the draft's LaterChecks. */
 export async function getWorksheet(database: Database, statement: Statement): Promise<Worksheet<WorksheetRow>> {
   const { accountId, statementDate } = statement;
   const laterChecks = await getLaterChecks(database, accountId);
-  const summaries = await database
-    .selectFrom('transactions')
-    .select([...TRANSACTION_SUMMARY_COLUMNS, sql<SqlBoolean>`importKey IS NOT NULL`.as('isImported')])
-    .where('accountId', '=', accountId)
-    .where('status', 'in', ['uncleared', 'cleared'])
-    // The unary plus stops SQLite from scanning the whole account in register order to avoid a sort.
-    .orderBy(sql`+date`)
-    .orderBy('sequence')
-    .execute();
-  const rows = summaries.map((summary) => {
-    const isLater = summary.date > statementDate;
-    const isChecked = summary.status === 'cleared' && (!isLater || laterChecks.has(summary.id));
-    return { ...summary, isLater, isChecked, isImported: summary.isImported === 1 };
+  const rows = (await getOpenRows(database, accountId)).map((row): WorksheetRow => {
+    const isLater = row.date > statementDate;
+    return {
+      id: row.id,
+      kind: row.kind,
+      direction: row.signedAmountMinor > 0 ? 'inflow' : 'outflow',
+      payeeName: row.payeeName,
+      amountMinor: Math.abs(row.signedAmountMinor),
+      signedAmountMinor: row.signedAmountMinor,
+      date: row.date,
+      checkNumber: row.checkNumber,
+      status: row.status,
+      splitCount: row.splitCount,
+      isLater,
+      isChecked: row.status === 'cleared' && (!isLater || laterChecks.has(row.id)),
+      isImported: row.isImported === 1,
+    };
   });
   return { statement, rows, reconciledBalanceMinor: await getReconciledBalanceMinor(database, accountId) };
 }

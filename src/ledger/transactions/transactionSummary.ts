@@ -24,10 +24,10 @@ export interface TransactionSummary extends Pick<Selectable<TransactionTable>, (
   splitCount: number;
 }
 
-/** Selects a TransactionSummary from transactions. Only a row without a category can have split parts. */
-export const TRANSACTION_SUMMARY_COLUMNS = [
-  ...STORED_COLUMNS,
-  sql<number>`
-    CASE WHEN categoryId IS NULL THEN (SELECT count(*) FROM splits WHERE transactionId = transactions.id) ELSE 0 END
-  `.as('splitCount'),
-] as const;
+/** Only a row without a category can have split parts. */
+export const SPLIT_COUNT_COLUMN = sql<number>`
+  CASE WHEN categoryId IS NULL THEN (SELECT count(*) FROM splits WHERE transactionId = transactions.id) ELSE 0 END
+`.as('splitCount');
+
+/** Selects a TransactionSummary from transactions. */
+export const TRANSACTION_SUMMARY_COLUMNS = [...STORED_COLUMNS, SPLIT_COUNT_COLUMN] as const;
