@@ -18,9 +18,10 @@ export function createBackupFile(context: BackupContext): Promise<BackupFile> {
   return runReadTransaction(context.database, async (database) => {
     const createdAt = context.clock.getTimestamp();
     const { revision } = await getBackupState(database);
-    const json = await serializeLedger(database, { createdAt, appVersion: context.appVersion });
-    assertWithinSizeLimit(new TextEncoder().encode(json).length, 'ledger_too_large');
+    const chunks = await serializeLedger(database, { createdAt, appVersion: context.appVersion });
+    const byteCount = chunks.reduce((count, chunk) => count + new TextEncoder().encode(chunk).length, 0);
+    assertWithinSizeLimit(byteCount, 'ledger_too_large');
     const minute = createdAt.slice(0, 'YYYY-MM-DDTHH:mm'.length);
-    return { name: `backup-${minute.replace(':', '-')}.json`, json, createdAt, revision };
+    return { name: `backup-${minute.replace(':', '-')}.json`, json: chunks.join(''), createdAt, revision };
   });
 }

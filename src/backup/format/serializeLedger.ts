@@ -44,20 +44,23 @@ async function serializeTransactions(database: Database, afterSequence = 0): Pro
   return text === null ? [] : [text, ...(await serializeTransactions(database, lastSequence))];
 }
 
-/** Returns the text of a backup file. The caller must keep writes out, with a transaction or a held connection. */
+/**
+ * Returns the text of a backup file as consecutive chunks, because joining them doubles the memory that they take.
+ * The caller must keep writes out, with a transaction or a held connection.
+ */
 export async function serializeLedger(
   database: Database,
   { createdAt, appVersion }: { createdAt: string; appVersion: string },
-): Promise<string> {
-  const parts = [
+): Promise<string[]> {
+  const chunks = [
     `{"schemaVersion":${BACKUP_SCHEMA_VERSION}`,
     `,"createdAt":${JSON.stringify(createdAt)}`,
     `,"appVersion":${JSON.stringify(appVersion)}`,
   ];
   for (const table of BACKUP_TABLE_NAMES) {
     const batches = await (table === 'transactions' ? serializeTransactions(database) : serializeRows(database, table));
-    parts.push(SEPARATOR, `"${table}":[\n`, JSON.stringify(getColumnNames(table)));
-    parts.push(...batches.flatMap((batch) => [SEPARATOR, batch]), ']');
+    chunks.push(SEPARATOR, `"${table}":[\n`, JSON.stringify(getColumnNames(table)));
+    chunks.push(...batches.flatMap((batch) => [SEPARATOR, batch]), ']');
   }
-  return [...parts, '}\n'].join('');
+  return [...chunks, '}\n'];
 }

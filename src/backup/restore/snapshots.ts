@@ -36,14 +36,14 @@ export async function saveSnapshot(
 ): Promise<string | null> {
   if (!(await getBackupState(database)).hasAccounts) return null;
   const createdAt = clock.getTimestamp();
-  const json = await serializeLedger(database, { createdAt, appVersion });
+  const chunks = await serializeLedger(database, { createdAt, appVersion });
   try {
     const [latest] = await listSnapshots(fileStorage);
     const name = `snapshot-${(latest?.sequence ?? 0) + 1}-${Date.parse(createdAt)}.json`;
-    await fileStorage.writeSnapshot(name, json);
+    await fileStorage.writeSnapshot(name, chunks.join(''));
     return name;
   } catch (cause) {
-    throw new BackupError('snapshot_failed', `writing a snapshot of length ${json.length} failed`, { cause });
+    throw new BackupError('snapshot_failed', `writing the snapshot with createdAt ${createdAt} failed`, { cause });
   }
 }
 
