@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { runWithoutSchemaObjects } from '../../database/runWithoutSchemaObjects';
 import type { Database } from '../../database/tables';
 import type { AccountInput } from '../../domain/account';
 import { foldForSearch, normalizeName } from '../../domain/text';
@@ -78,10 +79,24 @@ export async function unarchiveAccount(context: LedgerContext, accountId: string
   );
 }
 
-/** Foreign keys delete the account's rules and reconciliations, and unlink the other side of each transfer. */
+/** Does in one statement what the triggers of categoryTotals would do for each deleted row of accountId. */
+async function subtractCategoryTotals(database: Database, accountId: string): Promise<void> {
+  await sql`
+    UPDATE categoryTotals AS total
+    SET totalMinor = total.totalMinor - deleted.totalMinor, partCount = total.partCount - deleted.partCount
+    FROM categoryTotals AS deleted
+    WHERE deleted.accountKey = ${accountId} AND total.accountKey IN (${accountId}, '')
+      AND (total.kind, total.month, total.categoryKey) = (deleted.kind, deleted.month, deleted.categoryKey)
+  `.execute(database);
+}
+
+/** Foreign keys delete the account's rules, reconciliations and monthly totals, and unlink each transfer peer. */
 export async function deleteAccount(context: LedgerContext, accountId: string): Promise<void> {
   await runCommand(context, async (database) => {
-    await database.deleteFrom('transactions').where('accountId', '=', accountId).execute();
+    await subtractCategoryTotals(database, accountId);
+    await runWithoutSchemaObjects(database, ['trigger'], () =>
+      database.deleteFrom('transactions').where('accountId', '=', accountId).execute(),
+    );
     await database.deleteFrom('accounts').where('id', '=', accountId).execute();
   });
 }

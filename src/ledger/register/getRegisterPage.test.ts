@@ -60,6 +60,23 @@ test('a back-dated row changes the running balance of later months', async () =>
   expect(getBalances(await getRegisterRows(context, accountId))).toEqual([89_00, 99_00]);
 });
 
+test('running balances continue across pages that end within a day and at a month end', async () => {
+  await insertExpense(context, { accountId, amountMinor: 4_00, date: '2026-03-01' });
+  await insertExpense(context, { accountId, amountMinor: 8_00, date: '2026-03-01' });
+  await insertExpense(context, { accountId, amountMinor: 1_00, date: '2026-01-30' });
+  await insertExpense(context, { accountId, amountMinor: 2_00, date: '2026-01-31' });
+
+  const rows = [];
+  let cursor = null;
+  do {
+    const page = await getRegisterPage(context.database, { accountId, cursor, pageSize: 1 });
+    rows.push(...page.rows);
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+
+  expect(getBalances(rows)).toEqual([85_00, 93_00, 97_00, 99_00]);
+});
+
 describe('a filter keeps the running balances', () => {
   beforeEach(async () => {
     await insertExpense(context, { accountId, payeeName: 'Cafe', amountMinor: 10_00 });
@@ -111,4 +128,10 @@ test.each([
   const { id } = await insertExpense(context, { accountId, amountMinor: 10_00, ...fields });
 
   expect(await searchRegister(text)).toMatchObject([{ id }]);
+});
+
+test('a term does not match across the end of the payee and the start of the memo', async () => {
+  await insertExpense(context, { accountId, payeeName: 'Pass', memo: 'port' });
+
+  expect(await searchRegister('passport')).toEqual([]);
 });
