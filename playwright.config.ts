@@ -4,6 +4,9 @@ import which from 'which';
 const PORT = 4173;
 /** Set E2E_BASE_URL to use a running `npm run dev` instead of a new export. */
 const externalUrl = process.env.E2E_BASE_URL;
+// The headless shell draws no browser window, and so opens each page sooner.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ?? which.sync('chromium-headless-shell', { nothrow: true }) ?? which.sync('chromium');
 
 export default defineConfig({
   fullyParallel: true,
@@ -19,7 +22,7 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/New_York',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: chromiumPath },
   },
   projects: [
     { name: 'checks', testDir: 'e2e/checks' },

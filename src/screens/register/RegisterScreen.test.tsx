@@ -39,6 +39,16 @@ test('a future-dated row is listed as upcoming, with the balance through today',
   expect(screen.getByText('Today $100.00')).toBeOnTheScreen();
 });
 
+test('a status mark reverts if its write fails', async () => {
+  await insertExpense(context, { accountId, payeeName: 'Cafe' });
+  await openRegister();
+  app.services.databaseFailures.push('database:full');
+
+  await pressControls('Cleared: Cafe', 'OK');
+
+  expect(await findControl('Cleared: Cafe')).not.toBeChecked();
+});
+
 test('the date of a row becomes Yesterday after midnight', async () => {
   await insertExpense(context, { accountId });
   await openRegister();
