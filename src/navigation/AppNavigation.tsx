@@ -4,7 +4,7 @@ import {
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useReminderTap } from '../screens/reminder/useReminderTap';
 import { useTheme } from '../ui/theme/useTheme';
 import { RootStack } from './RootStack';
@@ -13,14 +13,11 @@ const Navigation = createStaticNavigation(RootStack);
 
 export function AppNavigation(): ReactNode {
   const { scheme, colors } = useTheme();
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: scheme === 'dark',
-      colors: { ...DefaultTheme.colors, background: colors.background },
-    }),
-    [scheme, colors],
-  );
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   // navigate would replace the params of a form that is already open.

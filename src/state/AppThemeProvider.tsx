@@ -1,6 +1,6 @@
 import { ThemeProvider } from '@shopify/restyle';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import type { ThemeId } from '../domain/settings';
 import { Box } from '../ui/Box';
@@ -18,7 +18,7 @@ export function AppThemeProvider({ themeId, children }: AppThemeProviderProps): 
   const fontScale = useSyncExternalStore(textSize.subscribe, textSize.getFontScale);
   const systemThemeId = useColorScheme() === 'dark' ? 'graphite' : 'paper';
   const activeThemeId = themeId ?? systemThemeId;
-  const theme = useMemo(() => createTheme(activeThemeId, fontScale), [activeThemeId, fontScale]);
+  const theme = createTheme(activeThemeId, fontScale);
   return (
     <ThemeProvider theme={theme}>
       <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />

@@ -1,4 +1,4 @@
-import { createContext, useMemo, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import type { Category } from '../domain/category';
 import { getCategories } from '../ledger/categories/getCategories';
 import { useRequiredContext } from '../ui/useRequiredContext';
@@ -22,10 +22,8 @@ export function CategoriesProvider({
   const { data: categories = initialCategories } = useLedgerQuery(['categories'], getCategories, {
     initialData: initialCategories,
   });
-  const index = useMemo<CategoryIndex>(() => {
-    const categoriesById = new Map<string | null, Category>(categories.map((category) => [category.id, category]));
-    return { categories, findCategory: (categoryId) => categoriesById.get(categoryId) };
-  }, [categories]);
+  const categoriesById = new Map<string | null, Category>(categories.map((category) => [category.id, category]));
+  const index: CategoryIndex = { categories, findCategory: (categoryId) => categoriesById.get(categoryId) };
   return <CategoriesContext value={index}>{children}</CategoriesContext>;
 }
 

@@ -1,4 +1,4 @@
-import { createContext, useMemo, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { createDateFormatter, type DateFormatter } from '../domain/dateFormatter';
 import { createMoneyFormatter, type MoneyFormatter } from '../domain/moneyFormatter';
 import { useRequiredContext } from '../ui/useRequiredContext';
@@ -14,13 +14,10 @@ export function FormatterProvider({ children }: { children: ReactNode }): ReactN
   const { locale, clock } = useServices();
   const { currency } = useSettings();
   const today = useToday();
-  const formatter = useMemo(
-    () => ({
-      ...createMoneyFormatter(locale.languageTag, currency),
-      ...createDateFormatter(locale.languageTag, today, () => clock.getTimeZone()),
-    }),
-    [locale, clock, currency, today],
-  );
+  const formatter = {
+    ...createMoneyFormatter(locale.languageTag, currency),
+    ...createDateFormatter(locale.languageTag, today, () => clock.getTimeZone()),
+  };
   return <FormatterContext value={formatter}>{children}</FormatterContext>;
 }
 

@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { useRequiredContext } from '../ui/useRequiredContext';
 
 interface SavedTransactionState {
@@ -12,8 +12,7 @@ const SavedTransactionContext = createContext<SavedTransactionState | null>(null
 /** Tells other screens that the form saved a transaction. */
 export function SavedTransactionProvider({ children }: { children: ReactNode }): ReactNode {
   const [lastSave, reportSave] = useState<SavedTransactionState['lastSave']>(null);
-  const state = useMemo(() => ({ lastSave, reportSave }), [lastSave]);
-  return <SavedTransactionContext value={state}>{children}</SavedTransactionContext>;
+  return <SavedTransactionContext value={{ lastSave, reportSave }}>{children}</SavedTransactionContext>;
 }
 
 export function useSavedTransaction(): SavedTransactionState {

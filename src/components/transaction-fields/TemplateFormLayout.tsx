@@ -1,4 +1,4 @@
-import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Box } from '../../ui/Box';
 import { Footer } from '../../ui/Footer';
@@ -44,7 +44,7 @@ export function TemplateFormLayout({
 }: TemplateFormLayoutProps): ReactNode {
   const { isLargeText } = useTheme();
   const [isKeypadVisible, setIsKeypadVisible] = useState(isKeypadInitiallyVisible);
-  const keypad = useMemo(() => ({ isKeypadVisible, hideKeypad: () => setIsKeypadVisible(false) }), [isKeypadVisible]);
+  const keypad = { isKeypadVisible, hideKeypad: () => setIsKeypadVisible(false) };
   const { hideSnackbar } = useSnackbar();
   // A snackbar from the previous screen would cover the keypad.
   useEffect(() => hideSnackbar(), [hideSnackbar]);
