@@ -15,9 +15,9 @@ export class MemoryFileStorage implements FileStorage {
     return text === undefined ? Promise.reject(new Error(`snapshot ${name} does not exist`)) : Promise.resolve(text);
   }
 
-  writeSnapshot(name: string, text: string): Promise<void> {
+  writeSnapshot(name: string, chunks: readonly string[]): Promise<void> {
     if (this.isFull) return Promise.reject(new Error('simulated failure fileStorage:full'));
-    this.snapshots.set(name, text);
+    this.snapshots.set(name, chunks.join(''));
     return Promise.resolve();
   }
 

@@ -27,7 +27,7 @@ async function createFailingLedger() {
   };
   const context = await createBackupContext({ connection: failingConnection });
   await insertExpense(context, { accountId: (await insertAccount(context)).id });
-  await context.fileStorage.writeSnapshot('snapshot-1-0.json', VERSION_1_TEXT);
+  await context.fileStorage.writeSnapshot('snapshot-1-0.json', [VERSION_1_TEXT]);
   await context.backupStore.signIn();
 
   const getLocalState = async () => ({

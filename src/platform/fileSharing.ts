@@ -20,7 +20,7 @@ const TYPES_BY_FORMAT = {
 export const deviceFileSharing: FileSharing = {
   async shareFile({ name, format, text }) {
     // The receiving app can read the file after the sheet closes, so it stays until the next launch.
-    const file = await writeTemporaryFile(name, text);
+    const file = await writeTemporaryFile(name, [text]);
     await shareAsync(file.uri, { ...TYPES_BY_FORMAT[format], dialogTitle: name });
   },
 };

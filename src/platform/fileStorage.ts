@@ -5,7 +5,7 @@ export interface FileStorage {
   listSnapshotNames(): Promise<string[]>;
   readSnapshot(name: string): Promise<string>;
   /** The file is listed only once it is complete. */
-  writeSnapshot(name: string, text: string): Promise<void>;
+  writeSnapshot(name: string, chunks: readonly string[]): Promise<void>;
   deleteSnapshot(name: string): Promise<void>;
   /** Deletes shared files, incomplete snapshots and the copies that the file picker makes. */
   deleteTemporaryFiles(): Promise<void>;
@@ -30,10 +30,10 @@ function deleteDirectories(...directories: Directory[]): void {
 }
 
 /** Passes bytes to native code, because Android would copy a string to its size-limited Java heap as UTF-16. */
-export async function writeTemporaryFile(name: string, text: string): Promise<File> {
+export async function writeTemporaryFile(name: string, chunks: readonly string[]): Promise<File> {
   const file = new File(getTemporaryDirectory(), name);
   file.create({ intermediates: true, overwrite: true });
-  await file.write(new TextEncoder().encode(text));
+  for (const chunk of chunks) await file.write(new TextEncoder().encode(chunk), { append: true });
   return file;
 }
 
@@ -44,8 +44,8 @@ export const deviceFileStorage: FileStorage = {
       return directory.exists ? directory.list().map((entry) => entry.name) : [];
     }),
   readSnapshot: async (name) => new TextDecoder().decode(await new File(getSnapshotDirectory(), name).bytes()),
-  async writeSnapshot(name, text) {
-    const file = await writeTemporaryFile(name, text);
+  async writeSnapshot(name, chunks) {
+    const file = await writeTemporaryFile(name, chunks);
     const directory = getSnapshotDirectory();
     directory.create({ idempotent: true });
     await file.move(directory);

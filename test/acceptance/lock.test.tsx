@@ -207,7 +207,7 @@ describe('Erase all data', () => {
 
   test('deletes the database, files, reminder, PIN and drive sign-in', async () => {
     const { services, renderApp } = await createLockedApp({ failureCount: 10 });
-    await services.fileStorage.writeSnapshot('snapshot.json', '{}');
+    await services.fileStorage.writeSnapshot('snapshot.json', ['{}']);
     await services.backupStore.signIn();
     await renderApp();
     await services.reminders.scheduleReminder({ time: '20:00', title: 'Title', body: 'Body' });

@@ -40,7 +40,7 @@ export async function saveSnapshot(
   try {
     const [latest] = await listSnapshots(fileStorage);
     const name = `snapshot-${(latest?.sequence ?? 0) + 1}-${Date.parse(createdAt)}.json`;
-    await fileStorage.writeSnapshot(name, chunks.join(''));
+    await fileStorage.writeSnapshot(name, chunks);
     return name;
   } catch (cause) {
     throw new BackupError('snapshot_failed', `writing the snapshot with createdAt ${createdAt} failed`, { cause });
