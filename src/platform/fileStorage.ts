@@ -33,7 +33,14 @@ function deleteDirectories(...directories: Directory[]): void {
 export async function writeTemporaryFile(name: string, chunks: readonly string[]): Promise<File> {
   const file = new File(getTemporaryDirectory(), name);
   file.create({ intermediates: true, overwrite: true });
-  for (const chunk of chunks) await file.write(new TextEncoder().encode(chunk), { append: true });
+  let byteCount = 0;
+  for (const chunk of chunks) {
+    const bytes = new TextEncoder().encode(chunk);
+    await file.write(bytes, { append: true });
+    byteCount += bytes.length;
+  }
+  // On Android, write resolves although a full disk accepted only part of the bytes.
+  if (file.size !== byteCount) throw new Error(`size of ${name} must be ${byteCount}, received ${file.size}`);
   return file;
 }
 
