@@ -1,4 +1,4 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType, type NetworkState } from 'expo-network';
 
 /** Reads the state that the operating system holds, and sends no request. An unknown state counts as online. */
 export interface Connectivity {
@@ -7,10 +7,15 @@ export interface Connectivity {
   subscribe(listener: (isOffline: boolean) => void): () => void;
 }
 
+/** Does not use isConnected, which Android also sets to false for a transport that expo-network does not know. */
+function isOfflineState({ type }: NetworkState): boolean {
+  return type === NetworkStateType.NONE;
+}
+
 export const deviceConnectivity: Connectivity = {
-  isOffline: async () => (await getNetworkStateAsync()).isConnected === false,
+  isOffline: async () => isOfflineState(await getNetworkStateAsync()),
   subscribe(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => listener(isConnected === false));
+    const subscription = addNetworkStateListener((state) => listener(isOfflineState(state)));
     return () => subscription.remove();
   },
 };
