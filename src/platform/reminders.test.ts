@@ -5,12 +5,14 @@ jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DAILY: 'daily' },
+  addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
 }));
 
 const notifications = jest.mocked(Notifications);
@@ -23,6 +25,15 @@ test('scheduleReminder converts time to a daily trigger', async () => {
 
   const [request] = notifications.scheduleNotificationAsync.mock.lastCall;
   expect(request.trigger).toEqual({ type: 'daily', hour: 7, minute: 5, channelId: 'daily-reminder' });
+});
+
+test('scheduleReminder creates the channel of its trigger', async () => {
+  await deviceReminders.scheduleReminder({ ...REMINDER_TEXT, time: '07:05' });
+
+  expect(notifications.setNotificationChannelAsync).toHaveBeenCalledWith('daily-reminder', {
+    name: 'Daily reminder',
+    importance: 5,
+  });
 });
 
 test('scheduleReminder and cancelReminder use a single identifier', async () => {
@@ -47,4 +58,16 @@ test('requestPermission does not prompt unless canAskAgain', async () => {
 
   expect(await deviceReminders.requestPermission()).toBe(false);
   expect(notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('subscribeToTaps reports the tap that launched the app to the first subscriber alone', () => {
+  let lastResponse = { actionIdentifier: 'default' };
+  notifications.getLastNotificationResponse.mockImplementation(() => lastResponse);
+  notifications.clearLastNotificationResponse.mockImplementation(() => (lastResponse = null));
+  const listener = jest.fn();
+
+  deviceReminders.subscribeToTaps(listener);
+  deviceReminders.subscribeToTaps(listener);
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });

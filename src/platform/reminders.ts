@@ -9,7 +9,6 @@ import {
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
-  setNotificationHandler,
 } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
@@ -35,14 +34,18 @@ export interface Reminders {
   subscribeToTaps(listener: () => void): () => void;
 }
 
+/** Keeps the user's settings for a channel that already exists. */
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await setNotificationChannelAsync(REMINDER_ID, { name: 'Daily reminder', importance: AndroidImportance.DEFAULT });
+}
+
 export const deviceReminders: Reminders = {
   hasPermission: async () => (await getPermissionsAsync()).granted,
 
   async requestPermission() {
     // Android 13 shows its prompt only to an app that has a channel.
-    if (Platform.OS === 'android') {
-      await setNotificationChannelAsync(REMINDER_ID, { name: 'Daily reminder', importance: AndroidImportance.DEFAULT });
-    }
+    await createAndroidChannel();
     const { granted, canAskAgain } = await getPermissionsAsync();
     if (granted || !canAskAgain) return granted;
     return (await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).granted;
@@ -51,16 +54,8 @@ export const deviceReminders: Reminders = {
   openSystemSettings: () => Linking.openSettings(),
 
   async scheduleReminder({ time, title, body }) {
-    // Without a handler, a reminder that is due while the app is open is discarded.
-    setNotificationHandler({
-      handleNotification: () =>
-        Promise.resolve({
-          shouldShowBanner: true,
-          shouldShowList: true,
-          shouldPlaySound: false,
-          shouldSetBadge: false,
-        }),
-    });
+    // A phone-to-phone transfer restores the reminder setting, so requestPermission may never have run.
+    await createAndroidChannel();
     await scheduleNotificationAsync({
       identifier: REMINDER_ID,
       content: { title, body, sound: true },
