@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '../database/SqlConnection';
 
@@ -11,9 +11,12 @@ export interface DatabaseFile {
   quarantine(): Promise<void>;
 }
 
+const QUARANTINE_PREFIX = 'corrupt-';
+
+const getDirectory = (): Directory => new Directory(`file://${String(defaultDatabaseDirectory)}`);
+const getFile = (name: string): File => new File(getDirectory(), name);
+
 export function createDatabaseFile(fileName: string): DatabaseFile {
-  const getFile = (name: string): File => new File(`file://${String(defaultDatabaseDirectory)}`, name);
-  const quarantinePrefix = 'corrupt-';
   return {
     async open() {
       const database = await openDatabaseAsync(fileName, { useNewConnection: true });
@@ -35,13 +38,15 @@ export function createDatabaseFile(fileName: string): DatabaseFile {
       };
     },
     async delete() {
-      for (const entry of getFile(fileName).parentDirectory.list()) {
-        if (entry.name.startsWith(quarantinePrefix)) entry.delete();
+      const directory = getDirectory();
+      if (!directory.exists) return;
+      for (const entry of directory.list()) {
+        if (entry.name.startsWith(QUARANTINE_PREFIX)) entry.delete();
       }
       if (getFile(fileName).exists) await deleteDatabaseAsync(fileName);
     },
     async quarantine() {
-      const prefix = `${quarantinePrefix}${Date.now()}-`;
+      const prefix = `${QUARANTINE_PREFIX}${Date.now()}-`;
       for (const name of [`${fileName}-wal`, `${fileName}-shm`, fileName]) {
         const file = getFile(name);
         if (file.exists) await file.move(getFile(prefix + name));
