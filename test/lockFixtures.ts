@@ -1,7 +1,7 @@
 import { createActor, SimulatedClock, waitFor } from 'xstate';
 import { getLockStatus, submitPin, type LockActor } from '../src/lock/lockActor';
+import type { LockServices } from '../src/lock/LockContext';
 import { lockMachine } from '../src/lock/lockMachine';
-import type { LockServices } from '../src/lock/lockOperations';
 import { createPinRecord, writePinRecord, type PinRecord } from '../src/lock/pinRecord';
 import type { SecureStorage } from '../src/platform/secureStorage';
 import { FakeAppLifecycle } from './FakeAppLifecycle';

@@ -27,6 +27,19 @@ test('submitPin accepts the correct PIN although the secure store rejects writes
   expect(getStatus().isLocked).toBe(false);
 });
 
+test('submitPin stays locked and counts no failure if hashing fails', async () => {
+  const services = await createLockServices('1234');
+  const computeDigest = () => Promise.reject(new Error('simulated failure'));
+  const { actor, getStatus } = await startLock({
+    ...services,
+    cryptography: { ...services.cryptography, computeDigest },
+  });
+
+  await submitPin(actor, '1234');
+
+  expect(getStatus()).toMatchObject({ isLocked: true, failureCount: 0, failureKind: 'verification_failed' });
+});
+
 test('submitPin applies the lockout while the app is unlocked', async () => {
   const { actor, getStatus } = await startLock(await createLockServices('1234'));
   await submitPin(actor, '1234');

@@ -1,6 +1,7 @@
 import { waitFor, type ActorRefFrom, type EventFrom, type SnapshotFrom } from 'xstate';
+import type { LockFailureKind } from './LockContext';
 import type { lockMachine } from './lockMachine';
-import type { LockChange, LockFailureKind } from './lockOperations';
+import type { LockChange } from './lockOperations';
 import { ERASE_FAILURE_COUNT } from './lockPolicy';
 import { MIN_PIN_LENGTH } from './pinRecord';
 

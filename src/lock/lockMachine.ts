@@ -1,16 +1,7 @@
 import { and, assertEvent, assign, enqueueActions, fromCallback, fromPromise, raise, setup, stateIn } from 'xstate';
 import type { LifecycleState } from '../platform/appLifecycle';
-import {
-  getNowMs,
-  requireRecord,
-  saveLockChange,
-  verifyBiometrics,
-  verifyPin,
-  type AttemptResult,
-  type LockChange,
-  type LockContext,
-  type LockServices,
-} from './lockOperations';
+import { getNowMs, requireRecord, type LockContext, type LockServices } from './LockContext';
+import { saveLockChange, verifyBiometrics, verifyPin, type AttemptResult, type LockChange } from './lockOperations';
 import { getLockoutSeconds, hasBackgroundTimedOut, refreshLockout } from './lockPolicy';
 import { readPinRecord, type PinRecord } from './pinRecord';
 
@@ -66,7 +57,7 @@ const lockSetup = setup({
   },
 });
 
-/** Whether the app is on screen. A return from the background can pass through inactive, which keeps the timer. */
+/** Whether the app is on screen. A return from the background can pass through inactive, which is ignored. */
 const visibilityRegion = lockSetup.createStateConfig({
   initial: 'active',
   states: {

@@ -1,31 +1,6 @@
-import type { Clock } from '../domain/Clock';
-import type { AppLifecycle } from '../platform/appLifecycle';
-import type { Biometrics } from '../platform/biometrics';
-import type { Cryptography } from '../platform/cryptography';
-import type { SecureStorage } from '../platform/secureStorage';
+import { getNowMs, requireRecord, type LockContext } from './LockContext';
 import { addFailure, clearFailures } from './lockPolicy';
 import { createPinRecord, isPinCorrect, writePinRecord, type PinRecord } from './pinRecord';
-
-export interface LockServices {
-  appLifecycle: AppLifecycle;
-  biometrics: Biometrics;
-  clock: Clock;
-  cryptography: Cryptography;
-  secureStorage: SecureStorage;
-}
-
-export type LockFailureKind = 'wrong_pin' | 'verification_failed' | 'save_failed';
-
-export interface LockContext {
-  services: LockServices;
-  /** Null while the lock is off, and until the secure store has been read. */
-  record: PinRecord | null;
-  /** Why the latest operation failed; null if it succeeded. */
-  failureKind: LockFailureKind | null;
-  /** Seconds until input is enabled again; 0 outside a lockout. */
-  lockoutSeconds: number;
-  backgroundedAtMs: number;
-}
 
 export type LockChange =
   { kind: 'set_pin'; pin: string } | { kind: 'remove_pin' } | { kind: 'set_biometrics'; isEnabled: boolean };
@@ -33,15 +8,6 @@ export type LockChange =
 export interface AttemptResult {
   isAccepted: boolean;
   record: PinRecord;
-}
-
-export function getNowMs({ services }: LockContext): number {
-  return Date.parse(services.clock.getTimestamp());
-}
-
-export function requireRecord({ record }: LockContext): PinRecord {
-  if (record === null) throw new Error('context.record must not be null while the lock is on');
-  return record;
 }
 
 /** Ignores a failed write: a full disk must not reject the correct PIN, and the count in memory still applies. */

@@ -20,13 +20,17 @@ const pinRecordSchema = z.object({
 /** The whole persistent state of the lock. The lock is on while this record exists. */
 export type PinRecord = z.infer<typeof pinRecordSchema>;
 
+function hashPin(cryptography: Cryptography, salt: string, pin: string): Promise<string> {
+  return cryptography.computeDigest('SHA256', salt + pin);
+}
+
 export async function createPinRecord(cryptography: Cryptography, pin: string): Promise<PinRecord> {
   if (!/^\d+$/.test(pin) || pin.length < MIN_PIN_LENGTH || pin.length > MAX_PIN_LENGTH) {
     throw new Error(`pin must consist of ${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits`);
   }
   const salt = cryptography.generateId();
   return {
-    hash: await cryptography.computeDigest('SHA256', salt + pin),
+    hash: await hashPin(cryptography, salt, pin),
     salt,
     pinLength: pin.length,
     isBiometricsEnabled: false,
@@ -36,7 +40,7 @@ export async function createPinRecord(cryptography: Cryptography, pin: string): 
 }
 
 export async function isPinCorrect(cryptography: Cryptography, record: PinRecord, pin: string): Promise<boolean> {
-  return (await cryptography.computeDigest('SHA256', record.salt + pin)) === record.hash;
+  return (await hashPin(cryptography, record.salt, pin)) === record.hash;
 }
 
 /** Resolves to null if the lock is off. Rejects if the entry is unreadable or malformed. */
