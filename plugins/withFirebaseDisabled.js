@@ -4,8 +4,9 @@ const FIREBASE_FLAGS = ['firebase_messaging_auto_init_enabled', 'firebase_analyt
 
 function disableFlags(config) {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
-  for (const flag of FIREBASE_FLAGS)
+  for (const flag of FIREBASE_FLAGS) {
     AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, flag, 'false');
+  }
   return config;
 }
 

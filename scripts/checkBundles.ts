@@ -11,10 +11,8 @@ for (const platform of ['ios', 'android']) {
   assert(bundlePath, `dist has no Hermes bundle for platform ${platform}`);
   const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')));
   assert(sources.includes('/src/App.tsx'), `sources of ${bundlePath} must be relative to the project root`);
-  assert.deepEqual(
-    sources.filter((path) => DEVELOPMENT_PATH_PATTERN.test(path)),
-    [],
-  );
+  const developmentPaths = sources.filter((path) => DEVELOPMENT_PATH_PATTERN.test(path));
+  assert(developmentPaths.length === 0, `${bundlePath} must not contain ${developmentPaths.join(', ')}`);
   const sizeMib = (statSync(bundlePath).size / 2 ** 20).toFixed(2);
   console.log(`${platform}: ${sizeMib} MiB of bytecode, ${sources.length} modules, none from dev/ or test/`);
 }

@@ -17,10 +17,10 @@ const USAGE =
 const MAX_LISTED_LINE_COUNT = 20;
 
 const HINTS_BY_QUESTION_KIND: Record<Question['kind'], string> = {
-  dateOrder: 'The file does not settle the date order; pass --date-order.',
-  decimalMark: 'The file does not settle the decimal mark; pass --decimal-mark.',
-  sign: 'The file does not settle the sign of its amounts; pass --positive.',
-  columns: 'No column is named as the amount, and the values do not settle it.',
+  dateOrder: 'The file does not determine the date order; pass --date-order.',
+  decimalMark: 'The file does not determine the decimal mark; pass --decimal-mark.',
+  sign: 'The file does not determine the sign of its amounts; pass --positive.',
+  columns: 'No column is named as the amount, and the values do not determine it.',
 };
 
 const argumentsSchema = z.object({
@@ -56,11 +56,16 @@ function describeResult(result: ReadResult): { message: string; rows: object[] }
 }
 
 async function inspectStatement(): Promise<void> {
-  const option = { type: 'string' } as const;
+  const stringOption = { type: 'string' } as const;
   const { positionals, values } = argumentsSchema.parse(
     parseArgs({
       allowPositionals: true,
-      options: { currency: option, 'date-order': option, 'decimal-mark': option, positive: option },
+      options: {
+        currency: stringOption,
+        'date-order': stringOption,
+        'decimal-mark': stringOption,
+        positive: stringOption,
+      },
     }),
   );
   // npm runs a script in the project root and passes the caller's directory as INIT_CWD.
