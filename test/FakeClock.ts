@@ -1,7 +1,7 @@
 import type { Clock } from '../src/domain/Clock';
 import { getDateInTimeZone } from '../src/domain/getDateInTimeZone';
 
-/** Stands still until a test moves it. */
+/** timestamp changes only when a test sets it. */
 export class FakeClock implements Clock {
   timestamp = '2026-03-15T12:00:00.000Z';
   timeZone = 'UTC';
@@ -18,7 +18,7 @@ export class FakeClock implements Clock {
     return getDateInTimeZone(this.timestamp, this.timeZone);
   }
 
-  /** Moves to noon UTC of date. */
+  /** Sets timestamp to 12:00 UTC on date. */
   setToday(date: string) {
     this.timestamp = `${date}T12:00:00.000Z`;
   }

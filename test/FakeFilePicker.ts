@@ -1,12 +1,12 @@
 import type { FilePicker, PickedFile } from '../src/platform/filePicker';
+import { createPickedFile } from './createPickedFile';
 
 export class FakeFilePicker implements FilePicker {
   /** Null simulates a cancelled picker. */
   nextFile: PickedFile | null = null;
 
   setNextFile(name: string, content: string | Uint8Array) {
-    const bytes = typeof content === 'string' ? Uint8Array.from(Buffer.from(content)) : content;
-    this.nextFile = { name, byteCount: bytes.length, readBytes: async () => bytes };
+    this.nextFile = createPickedFile(name, content);
   }
 
   async pickFile() {

@@ -3,6 +3,7 @@ import { App } from '../src/App';
 import type { Locale } from '../src/platform/locale';
 import { openSession } from '../src/state/openSession';
 import { createTestServices } from './createTestServices';
+import { insertAccount } from './ledgerFixtures';
 import { flushUpdates } from './userActions';
 
 /**
@@ -24,4 +25,11 @@ export async function createTestApp({ today = '2026-03-15', locale = {} as Parti
   }
 
   return { services, context, renderApp };
+}
+
+/** As createTestApp on 2026-03-15, with the account Checking, whose opening balance is 100.00. */
+export async function createCheckingApp() {
+  const app = await createTestApp({ today: '2026-03-15' });
+  const { id: accountId } = await insertAccount(app.context, { name: 'Checking', openingBalanceMinor: 100_00 });
+  return { ...app, accountId };
 }

@@ -1,10 +1,7 @@
-import { mkdtempSync, readdirSync, renameSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { FakeReminders } from '../dev/FakeReminders';
 import { simulateDatabaseFailures } from '../dev/simulateDatabaseFailures';
 import type { Locale } from '../src/platform/locale';
-import { createNodeConnection } from './createNodeConnection';
+import { createTemporaryDatabaseFile } from './createTemporaryDatabaseFile';
 import { createTestBackupServices } from './createTestBackupServices';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeAppSwitcherProtection } from './FakeAppSwitcherProtection';
@@ -14,22 +11,6 @@ import { FakeFilePicker } from './FakeFilePicker';
 import { FakeReviewPrompter } from './FakeReviewPrompter';
 import { FakeSecureStorage } from './FakeSecureStorage';
 import { nodeCryptography } from './nodeCryptography';
-
-const rootDirectory = mkdtempSync(join(tmpdir(), 'check-register-'));
-afterAll(() => rmSync(rootDirectory, { recursive: true, force: true }));
-
-function createTemporaryDatabaseFile() {
-  const directory = mkdtempSync(join(rootDirectory, 'database-'));
-  const path = join(directory, 'register.db');
-  return {
-    path,
-    open: async () => createNodeConnection(path),
-    delete: async () => readdirSync(directory).forEach((name) => rmSync(join(directory, name))),
-    async quarantine() {
-      for (const name of readdirSync(directory)) renameSync(join(directory, name), join(directory, `corrupt-${name}`));
-    },
-  };
-}
 
 export function createTestServices(locale: Partial<Locale> = {}) {
   const clock = new FakeClock();

@@ -6,21 +6,21 @@ import type { AccountChoice } from '../src/import/preview/destinations';
 import { getDecision, type RowDecision } from '../src/import/preview/importPreview';
 import { readStatement } from '../src/import/readStatement';
 import type { LedgerContext } from '../src/ledger/LedgerContext';
+import { createPickedFile } from './createPickedFile';
 import { getRegisterRows } from './ledgerFixtures';
 
 type Content = string | Uint8Array;
 type ReadFields = ReadAnswers & { currencyCode?: string };
 
-export function createStatementFile(content: Content, name = 'statement') {
-  const bytes = Uint8Array.from(Buffer.from(content));
-  return { name, byteCount: bytes.length, readBytes: async () => bytes };
+export function createStatementFile(content: Content) {
+  return createPickedFile('statement', content);
 }
 
 export function joinLines(...lines: string[]) {
   return `${lines.join('\n')}\n`;
 }
 
-/** Each transaction is `date,name,amount` with an optional `,FITID`. */
+/** Each transaction is `date,name,amount` with an optional `,FITID`. closingBalance is `date,amount`. */
 export function buildOfx(transactions: string[], { currencyCode = 'USD', closingBalance = '' } = {}) {
   const elements = transactions.map((transaction) => {
     const [date = '', name, amount, bankId = ''] = transaction.split(',');

@@ -10,6 +10,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Exceeds the interval at which TodayProvider polls the clock.
 configure({ asyncUtilTimeout: 15_000 });
 
 // The whole app runs on real timers, so libraries update state between act scopes. React would warn of each update.

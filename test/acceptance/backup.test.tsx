@@ -3,27 +3,26 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { getBackupState, setAutomaticBackupMode } from '../../src/backup/backupState';
 import { VERSION_1_TEXT } from '../backupFixtures';
-import { createTestApp } from '../createTestApp';
-import { getBalanceMinor, insertAccount, insertExpense, insertIncome } from '../ledgerFixtures';
+import { createCheckingApp, createTestApp } from '../createTestApp';
+import { getBalanceMinor, insertExpense, insertIncome } from '../ledgerFixtures';
 import { enterText, findControl, flushUpdates, pressControls } from '../userActions';
 
 /** Returns an app, not yet rendered, whose Checking account has a balance of 74.50. */
-async function createAppWithAccount() {
-  const app = await createTestApp({ today: '2026-03-15' });
-  const { id: accountId } = await insertAccount(app.context, { name: 'Checking', openingBalanceMinor: 100_00 });
-  await insertExpense(app.context, { accountId, payeeName: 'Cafe', amountMinor: 25_50 });
-  return { ...app, accountId };
+async function createAppWithExpense() {
+  const app = await createCheckingApp();
+  await insertExpense(app.context, { accountId: app.accountId, payeeName: 'Cafe', amountMinor: 25_50 });
+  return app;
 }
 
 async function renderBackupScreen() {
-  const app = await createAppWithAccount();
+  const app = await createAppWithExpense();
   await app.renderApp();
   await pressControls('Settings', /^Backup & Restore/);
   return app;
 }
 
 test('acceptance 10: the CSV has a header and three rows with signed amounts', async () => {
-  const { context, services, accountId, renderApp } = await createAppWithAccount();
+  const { context, services, accountId, renderApp } = await createAppWithExpense();
   await insertIncome(context, { accountId, payeeName: 'Payroll', amountMinor: 1200_00 });
   await insertExpense(context, { accountId, payeeName: 'Bus', amountMinor: 4_00 });
   await renderApp();
@@ -53,7 +52,7 @@ test('acceptance 11: a restore brings back a deleted account and its transaction
 });
 
 test('acceptance 12: Back up now is disabled while offline', async () => {
-  const { services, renderApp } = await createAppWithAccount();
+  const { services, renderApp } = await createAppWithExpense();
   await services.backupStore.signIn();
   services.connectivity.setOffline(true);
   await renderApp();
@@ -66,7 +65,7 @@ test('acceptance 12: Back up now is disabled while offline', async () => {
 });
 
 test('Export CSV shows the row count and file name of the chosen dates', async () => {
-  const { context, accountId, renderApp } = await createAppWithAccount();
+  const { context, accountId, renderApp } = await createAppWithExpense();
   await insertExpense(context, { accountId, date: '2025-12-31' });
   await renderApp();
 
@@ -123,8 +122,8 @@ test('an accepted daily backup runs on the next day in the foreground', async ()
   ]);
 });
 
-test('a failed daily backup shows in Settings', async () => {
-  const { context, renderApp } = await createAppWithAccount();
+test('a daily backup that fails for lack of a sign-in shows in Settings', async () => {
+  const { context, renderApp } = await createAppWithExpense();
   await setAutomaticBackupMode(context, 'on');
   await renderApp();
 
@@ -134,7 +133,7 @@ test('a failed daily backup shows in Settings', async () => {
 });
 
 test('the overdue notice on Accounts can be dismissed', async () => {
-  const { services, renderApp } = await createAppWithAccount();
+  const { services, renderApp } = await createAppWithExpense();
   services.clock.setToday('2026-04-14');
   await renderApp();
   await screen.findByText('Time for a backup');

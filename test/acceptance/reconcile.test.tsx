@@ -1,13 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getReconciliations } from '../../src/ledger/reconciliations/reconciliationQueries';
-import { createTestApp } from '../createTestApp';
+import { createCheckingApp, createTestApp } from '../createTestApp';
 import { getRegisterRows, insertAccount, insertExpense, insertIncome, insertTransfer } from '../ledgerFixtures';
 import { addTransaction, enterAmount, enterText, findControl, pressControls } from '../userActions';
 
-/** Returns a test app with the account Checking, which opens at 100.00. */
-async function createAppWithAccount() {
-  const app = await createTestApp();
-  const { id: accountId } = await insertAccount(app.context, { openingBalanceMinor: 100_00 });
+/** As createCheckingApp. openWorksheet launches the app and submits balance as the statement's ending balance. */
+async function createReconcileApp() {
+  const app = await createCheckingApp();
 
   async function openWorksheet(balance: string) {
     await app.renderApp();
@@ -16,11 +15,11 @@ async function createAppWithAccount() {
     await pressControls('Continue');
   }
 
-  return { ...app, accountId, openWorksheet };
+  return { ...app, openWorksheet };
 }
 
 test('acceptance 4: Finish marks the checked rows R and saves a reconciliation', async () => {
-  const { context, accountId, openWorksheet } = await createAppWithAccount();
+  const { context, accountId, openWorksheet } = await createReconcileApp();
   await insertExpense(context, { accountId, payeeName: 'Cafe', amountMinor: 10_00 });
   await insertExpense(context, { accountId, payeeName: 'Bus', amountMinor: 5_00 });
   await openWorksheet('90');
@@ -49,7 +48,7 @@ test('a card with opening amount owed 50 and a cleared payment of 50 balances at
 });
 
 test('Later keeps a check as cleared and saves no reconciliation', async () => {
-  const { context, accountId, openWorksheet } = await createAppWithAccount();
+  const { context, accountId, openWorksheet } = await createReconcileApp();
   await insertExpense(context, { accountId, payeeName: 'Cafe', amountMinor: 10_00 });
   await openWorksheet('90');
 
@@ -60,7 +59,7 @@ test('Later keeps a check as cleared and saves no reconciliation', async () => {
 });
 
 test('a relaunch restores the statement balance in step 1', async () => {
-  const { renderApp, openWorksheet } = await createAppWithAccount();
+  const { renderApp, openWorksheet } = await createReconcileApp();
   await openWorksheet('90');
 
   await renderApp();
@@ -70,7 +69,7 @@ test('a relaunch restores the statement balance in step 1', async () => {
 });
 
 test('a fee that is added during the flow is checked', async () => {
-  const { openWorksheet } = await createAppWithAccount();
+  const { openWorksheet } = await createReconcileApp();
   await openWorksheet('97');
 
   await addTransaction({ amount: '3', payee: 'Service fee' });
@@ -79,7 +78,7 @@ test('a fee that is added during the flow is checked', async () => {
 });
 
 test('editing a row during the flow updates the difference', async () => {
-  const { context, accountId, openWorksheet } = await createAppWithAccount();
+  const { context, accountId, openWorksheet } = await createReconcileApp();
   await insertExpense(context, { accountId, payeeName: 'Cafe', amountMinor: 10_00, status: 'cleared' });
   await openWorksheet('93');
 
@@ -91,7 +90,7 @@ test('editing a row during the flow updates the difference', async () => {
 });
 
 test('Undo after Check all unchecks only the rows that it checked', async () => {
-  const { context, accountId, openWorksheet } = await createAppWithAccount();
+  const { context, accountId, openWorksheet } = await createReconcileApp();
   await insertExpense(context, { accountId, amountMinor: 10_00, status: 'cleared' });
   await insertExpense(context, { accountId, amountMinor: 5_00 });
   await openWorksheet('85');
@@ -104,7 +103,7 @@ test('Undo after Check all unchecks only the rows that it checked', async () => 
 });
 
 test('accepting a transposition hint corrects the amount', async () => {
-  const { context, accountId, openWorksheet } = await createAppWithAccount();
+  const { context, accountId, openWorksheet } = await createReconcileApp();
   await insertExpense(context, { accountId, payeeName: 'Cafe', amountMinor: 54_00, status: 'cleared' });
   await openWorksheet('55');
 
@@ -114,7 +113,7 @@ test('accepting a transposition hint corrects the amount', async () => {
 });
 
 test('a correction hint for a transfer with a reconciled peer changes nothing if it is cancelled', async () => {
-  const { context, accountId, openWorksheet } = await createAppWithAccount();
+  const { context, accountId, openWorksheet } = await createReconcileApp();
   const { id: fromAccountId } = await insertAccount(context, { name: 'Savings', openingBalanceMinor: 100_00 });
   await insertTransfer(context, { fromAccountId, toAccountId: accountId, amountMinor: 54_00, status: 'reconciled' });
   await openWorksheet('145');
@@ -125,7 +124,7 @@ test('a correction hint for a transfer with a reconciled peer changes nothing if
 });
 
 test('a confirmed adjustment finishes the reconciliation', async () => {
-  const { openWorksheet } = await createAppWithAccount();
+  const { openWorksheet } = await createReconcileApp();
   await openWorksheet('98.50');
 
   await pressControls('Help', /^Finish with an adjustment/, 'Add adjustment and finish', 'Done');
@@ -134,7 +133,7 @@ test('a confirmed adjustment finishes the reconciliation', async () => {
 });
 
 test('a check that fails to save is reported and leaves the row unchecked', async () => {
-  const { context, services, accountId, openWorksheet } = await createAppWithAccount();
+  const { context, services, accountId, openWorksheet } = await createReconcileApp();
   await insertExpense(context, { accountId, payeeName: 'Cafe' });
   await openWorksheet('90');
   services.databaseFailures.push('database:full');
@@ -147,7 +146,7 @@ test('a check that fails to save is reported and leaves the row unchecked', asyn
 });
 
 test('undoing the last statement from step 1 loads its balance into the form', async () => {
-  const { openWorksheet } = await createAppWithAccount();
+  const { openWorksheet } = await createReconcileApp();
   await openWorksheet('100');
   await pressControls('Finish', 'Done', 'Reconcile');
 
@@ -157,7 +156,7 @@ test('undoing the last statement from step 1 loads its balance into the form', a
 });
 
 test('a past statement loads the rows beyond its initial limit of 200 on scrolling', async () => {
-  const { context, accountId, openWorksheet } = await createAppWithAccount();
+  const { context, accountId, openWorksheet } = await createReconcileApp();
   for (let rowNumber = 1; rowNumber <= 201; rowNumber++) {
     await insertExpense(context, { accountId, payeeName: `Payee ${rowNumber}`, amountMinor: 1, status: 'cleared' });
   }

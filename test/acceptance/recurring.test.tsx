@@ -1,29 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
 import { getRules } from '../../src/ledger/rules/ruleQueries';
-import { createTestApp } from '../createTestApp';
+import { createCheckingApp, createTestApp } from '../createTestApp';
 import { insertAccount, insertExpense } from '../ledgerFixtures';
 import { getRegisterDates, insertRule } from '../ruleFixtures';
 import { enterAmount, enterPayee, findControl, flushUpdates, pressControls } from '../userActions';
 
-/** Longer than the interval at which TodayProvider polls the clock. */
-const DATE_CHANGE_TIMEOUT_MS = 15_000;
-
-async function createAppWithAccount() {
-  const app = await createTestApp({ today: '2026-03-15' });
-  const { id: accountId } = await insertAccount(app.context, { openingBalanceMinor: 100_00 });
-  return { ...app, accountId };
-}
-
 /** Launches with Rent of 10.00 due monthly from March 20. */
 async function renderAppWithRule(fields = {}) {
-  const app = await createAppWithAccount();
+  const app = await createCheckingApp();
   await insertRule(app.context, { accountId: app.accountId, startDate: '2026-03-20', ...fields });
   await app.renderApp();
   return app;
 }
 
 test('acceptance 5: a monthly rule from three months ago posts four uncleared rows', async () => {
-  const { renderApp } = await createAppWithAccount();
+  const { renderApp } = await createCheckingApp();
   await renderApp();
   await pressControls(/^Checking, Balance/, 'Recurring', 'Add recurring transaction');
   await enterAmount('10');
@@ -64,12 +55,12 @@ test('midnight posts a due occurrence while the app is open', async () => {
 
   services.clock.setToday('2026-03-16');
 
-  expect(await screen.findByText('Added Rent, −$10.00', {}, { timeout: DATE_CHANGE_TIMEOUT_MS })).toBeOnTheScreen();
+  expect(await screen.findByText('Added Rent, −$10.00')).toBeOnTheScreen();
   await flushUpdates();
 });
 
 test('Make recurring leaves one row after a relaunch', async () => {
-  const { context, accountId, renderApp } = await createAppWithAccount();
+  const { context, accountId, renderApp } = await createCheckingApp();
   await renderApp();
   await pressControls('Add transaction');
   await enterAmount('10');
@@ -83,7 +74,7 @@ test('Make recurring leaves one row after a relaunch', async () => {
 });
 
 test('a stored transaction that was made recurring links to its rule', async () => {
-  const { context, accountId, renderApp } = await createAppWithAccount();
+  const { context, accountId, renderApp } = await createCheckingApp();
   await insertExpense(context, { accountId, payeeName: 'Gym' });
   await renderApp();
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createTestApp } from '../createTestApp';
+import { createCheckingApp, createTestApp } from '../createTestApp';
 import { insertAccount, insertExpense } from '../ledgerFixtures';
 import { addAccount, addTransaction, findControl, pressControls } from '../userActions';
 
@@ -31,8 +31,7 @@ test('acceptance 2: a transfer links both accounts', async () => {
 });
 
 test('acceptance 3: clearing a row changes the cleared balance alone', async () => {
-  const { context, renderApp } = await createTestApp();
-  const { id: accountId } = await insertAccount(context, { openingBalanceMinor: 100_00 });
+  const { context, accountId, renderApp } = await createCheckingApp();
   await insertExpense(context, { accountId, payeeName: 'Cafe', amountMinor: 10_00 });
   await insertExpense(context, { accountId, payeeName: 'Bus', amountMinor: 5_00 });
   await renderApp();
@@ -44,8 +43,7 @@ test('acceptance 3: clearing a row changes the cleared balance alone', async () 
 });
 
 test('acceptance 6: a payee fills its last amount only with the setting on', async () => {
-  const { context, renderApp } = await createTestApp();
-  const { id: accountId } = await insertAccount(context);
+  const { context, accountId, renderApp } = await createCheckingApp();
   await insertExpense(context, { accountId, payeeName: 'Gym', amountMinor: 42_00 });
   await renderApp();
 
@@ -57,8 +55,7 @@ test('acceptance 6: a payee fills its last amount only with the setting on', asy
 });
 
 test('a transfer from the only account says that it needs another account', async () => {
-  const { context, renderApp } = await createTestApp();
-  await insertAccount(context, { name: 'Checking' });
+  const { renderApp } = await createCheckingApp();
   await renderApp();
 
   await pressControls('Add transaction', 'Transfer', 'To account');

@@ -1,18 +1,11 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { PALETTES } from '../../src/ui/theme/palettes';
-import { createTestApp } from '../createTestApp';
-import { getCategoryId, getRegisterRows, insertAccount, insertExpense, insertIncome } from '../ledgerFixtures';
+import { createCheckingApp } from '../createTestApp';
+import { getCategoryId, getRegisterRows, insertExpense, insertIncome } from '../ledgerFixtures';
 import { addTransaction, enterAmount, enterPayee, findControl, pressControls } from '../userActions';
 
-/** Today is Sunday, 2026-03-15. */
-async function createAppWithAccount() {
-  const { context, renderApp } = await createTestApp();
-  const { id: accountId } = await insertAccount(context);
-  return { context, renderApp, accountId };
-}
-
 test('acceptance 7: a day with an expense and an income shows a red and a green dot, and lists both', async () => {
-  const { context, renderApp, accountId } = await createAppWithAccount();
+  const { context, renderApp, accountId } = await createCheckingApp();
   await insertExpense(context, { accountId, payeeName: 'Cafe', date: '2026-03-10' });
   await insertIncome(context, { accountId, payeeName: 'Payroll', date: '2026-03-10' });
   await renderApp();
@@ -28,7 +21,7 @@ test('acceptance 7: a day with an expense and an income shows a red and a green 
 });
 
 test('acceptance 8: a parent bar sums its subcategories and drills into them', async () => {
-  const { renderApp } = await createAppWithAccount();
+  const { renderApp } = await createCheckingApp();
   await renderApp();
   await addTransaction({ amount: '30', payee: 'Market', category: 'Groceries' });
   await addTransaction({ amount: '10', payee: 'Cafe', category: 'Dining' });
@@ -42,7 +35,7 @@ test('acceptance 8: a parent bar sums its subcategories and drills into them', a
 });
 
 test.each(['Add transaction', /^Add on Mar 10/])('the control %s uses the selected day', async (controlName) => {
-  const { context, renderApp, accountId } = await createAppWithAccount();
+  const { context, renderApp, accountId } = await createCheckingApp();
   await renderApp();
 
   await pressControls('Calendar', 'Tuesday, March 10', controlName);
@@ -55,7 +48,7 @@ test.each(['Add transaction', /^Add on Mar 10/])('the control %s uses the select
 });
 
 test('changing a category from a drill-down updates the bars', async () => {
-  const { context, renderApp, accountId } = await createAppWithAccount();
+  const { context, renderApp, accountId } = await createCheckingApp();
   await insertExpense(context, { accountId, payeeName: 'Cafe', categoryId: await getCategoryId(context, 'Dining') });
   await renderApp();
 
@@ -65,7 +58,7 @@ test('changing a category from a drill-down updates the bars', async () => {
 });
 
 test('a custom period that ends before it starts cannot be applied', async () => {
-  const { renderApp } = await createAppWithAccount();
+  const { renderApp } = await createCheckingApp();
   await renderApp();
 
   await pressControls('Charts', 'Choose another period', /^From,/, 'Friday, March 20');
@@ -75,7 +68,7 @@ test('a custom period that ends before it starts cannot be applied', async () =>
 });
 
 test('react-native-graph builds a Skia path that spans the padded canvas', async () => {
-  const { context, renderApp, accountId } = await createAppWithAccount();
+  const { context, renderApp, accountId } = await createCheckingApp();
   await insertExpense(context, { accountId, date: '2026-03-10' });
   await renderApp();
   await pressControls('Charts');
