@@ -1,6 +1,7 @@
 import { Directory, File } from 'expo-file-system';
-import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
-import type { SqlConnection, SqlValue } from '../database/SqlConnection';
+import { defaultDatabaseDirectory, deleteDatabaseAsync } from 'expo-sqlite';
+import type { SqlConnection } from '../database/SqlConnection';
+import { openSqlConnection } from './openSqlConnection';
 
 export interface DatabaseFile {
   /** Creates the file if it does not exist. */
@@ -18,25 +19,7 @@ const getFile = (name: string): File => new File(getDirectory(), name);
 
 export function createDatabaseFile(fileName: string): DatabaseFile {
   return {
-    async open() {
-      const database = await openDatabaseAsync(fileName, { useNewConnection: true });
-      // Reuse saves compiling the SQL and two native calls. closeAsync finalizes the statements.
-      const statementsBySql = new Map<string, SQLiteStatement>();
-      return {
-        async executeQuery<Row>(sql: string, parameters: readonly SqlValue[]) {
-          const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
-          // A statement that fails is not reused, because resetting it reports its error again.
-          statementsBySql.delete(sql);
-          const result = await statement.executeAsync<Row>([...parameters]);
-          const rows = await result.getAllAsync();
-          statementsBySql.set(sql, statement);
-          return rows;
-        },
-        executeScript: (sql) => database.execAsync(sql),
-        isInTransaction: () => database.isInTransactionAsync(),
-        close: () => database.closeAsync(),
-      };
-    },
+    open: () => openSqlConnection(fileName),
     async delete() {
       const directory = getDirectory();
       if (!directory.exists) return;
