@@ -1,8 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { test } from '../AppPage';
+import { test, type AppPage } from '../AppPage';
+import { pickFile } from '../fileActions';
 
-test('acceptance 10: the CSV has a header and three rows with signed amounts', async ({ app, page }) => {
+/** Presses controlName and returns the download that stands in for the share sheet. */
+async function downloadFile(app: AppPage, controlName: string | RegExp) {
+  const [download] = await Promise.all([app.page.waitForEvent('download'), app.pressControls(controlName)]);
+  return { name: download.suggestedFilename(), text: readFileSync(await download.path(), 'utf8') };
+}
+
+test('acceptance 10: the CSV has a header and three rows with signed amounts', async ({ app }) => {
   await app.open();
   await app.addAccount('Checking', '100');
   await app.addTransaction({ amount: '25.50', payee: 'Cafe' });
@@ -11,10 +18,10 @@ test('acceptance 10: the CSV has a header and three rows with signed amounts', a
   await app.pressControls('Settings', 'Export CSV');
   await expect(app.getText('3 rows')).toBeVisible();
 
-  const [download] = await Promise.all([page.waitForEvent('download'), app.pressControls('Share CSV file')]);
+  const { name, text } = await downloadFile(app, 'Share CSV file');
 
-  expect(download.suggestedFilename()).toBe('all-accounts-2027-01-21.csv');
-  expect(readFileSync(await download.path(), 'utf8').split('\r\n')).toEqual([
+  expect(name).toBe('all-accounts-2027-01-21.csv');
+  expect(text.split('\r\n')).toEqual([
     '\uFEFFDate,Account,Kind,Check Number,Payee,Category,Memo,Amount,Status',
     '2027-01-21,Checking,expense,,Cafe,,,-25.50,uncleared',
     '2027-01-21,Checking,income,,Payroll,,,1200.00,uncleared',
@@ -50,17 +57,15 @@ test('acceptance 12: Back up now is disabled while offline', async ({ app, conte
   await expect(app.getText('No connection')).toBeVisible();
 });
 
-test('a saved backup file restores on an empty ledger', async ({ app, page }) => {
+test('a saved backup file restores on an empty ledger', async ({ app }) => {
   await app.open({ data: 'sample' });
   const expectedText = await app.getControl(/^Everyday Checking, Balance/).textContent();
   await app.pressControls('Settings', /^Backup & Restore/);
-  const [download] = await Promise.all([page.waitForEvent('download'), app.pressControls(/^Save a backup file/)]);
-  const path = await download.path();
+  const backupFile = await downloadFile(app, /^Save a backup file/);
   await app.open({ data: 'empty' });
   await app.pressControls('Restore a backup');
 
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.pressControls(/^Restore from a file/)]);
-  await chooser.setFiles(path);
+  await pickFile(app, /^Restore from a file/, backupFile);
   await app.pressControls('Restore this backup', 'View accounts');
 
   await expect(app.getControl(/^Everyday Checking, Balance/)).toHaveText(expectedText);

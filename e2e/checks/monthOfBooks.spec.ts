@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../AppPage';
+import { pickFile } from '../fileActions';
 
 const JANUARY_OFX = `<OFX><STMTRS><CURDEF>USD<BANKTRANLIST>
 <STMTTRN><DTPOSTED>20270107<TRNAMT>-120.00<FITID>1<CHECKNUM>101<NAME>CHECK 101</STMTTRN>
@@ -96,8 +97,7 @@ test('a month of entries from an empty ledger reconciles and survives a restore'
 
   await test.step('import two known rows and a fee of 5', async () => {
     await app.pressControls(/^Checking, Balance/, 'More options', 'Import a file');
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.pressControls('Choose a file')]);
-    await chooser.setFiles({ name: 'january.ofx', mimeType: 'text/plain', buffer: Buffer.from(JANUARY_OFX) });
+    await pickFile(app, /^Choose a file/, { name: 'january.ofx', text: JANUARY_OFX });
     await app.pressControls('Clear 2 and add 1', 'Done');
 
     await expect(app.getBalance('$3,520.82')).toBeVisible();

@@ -98,3 +98,16 @@ test('a tap closes a swiped row without opening its form', async ({ app }) => {
   await expect(app.getControl('Delete')).toBeHidden();
   await expect(app.getControl('Reconcile')).toBeVisible();
 });
+
+test('renaming a payee to the name of another merges their transactions', async ({ app }) => {
+  await app.open();
+  await app.addAccount('Checking', '100');
+  await app.addTransaction({ amount: '1', payee: 'Market' });
+  await app.addTransaction({ amount: '2', payee: 'POS MKT' });
+
+  await app.pressControls('Settings', 'Payees', /^POS MKT,/);
+  await app.enterText('Name', 'market');
+  await app.pressControls('Save', 'Merge', 'Back', 'Accounts', /^Checking, Balance/);
+
+  await expect(app.getControl(/^Market, expense/)).toHaveCount(2);
+});

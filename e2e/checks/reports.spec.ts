@@ -65,16 +65,3 @@ test('scrubbing the line shows the total through that date until release', async
 
   await expect(page.getByRole('group', { name: 'Received Jan 1 – 21, $4,304.18' })).toBeVisible();
 });
-
-test('renaming a payee to the name of another merges their transactions', async ({ app }) => {
-  await app.open();
-  await app.addAccount('Checking', '100');
-  await app.addTransaction({ amount: '1', payee: 'Market' });
-  await app.addTransaction({ amount: '2', payee: 'POS MKT' });
-
-  await app.pressControls('Settings', 'Payees', /^POS MKT,/);
-  await app.enterText('Name', 'market');
-  await app.pressControls('Save', 'Merge', 'Back', 'Accounts', /^Checking, Balance/);
-
-  await expect(app.getControl(/^Market, expense/)).toHaveCount(2);
-});
