@@ -1,60 +1,61 @@
-const ESM_PACKAGES = [
+/** Name prefixes of packages that are published as ES modules and need no Babel plugin. */
+const ESBUILD_PACKAGES = [
   '@exodus/bytes',
+  '@react-navigation',
+  '@shopify',
   'dinero.js',
   'dom-serializer',
   'domelementtype',
   'domhandler',
   'domutils',
+  'ensure-string',
   'entities',
   'fast-check',
   'htmlparser2',
   'kysely',
-  'pure-rand',
-];
-const REACT_NATIVE_PACKAGES = [
-  '@expo',
-  '@gorhom',
-  '@react-native',
-  '@react-navigation',
-  '@shopify',
-  'expo',
   'lucide-react-native',
-  'react-native',
+  'pure-rand',
   'standard-navigation',
 ];
-const ROOTS = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'];
+/** Name prefixes of packages that contain Flow types, worklets or values that babel-preset-expo inlines. */
+const BABEL_PACKAGES = ['@expo', '@react-native', 'expo', 'react-native'];
 
-const getIgnorePatterns = (transformedPackages) => [
-  `/node_modules/(?!(${transformedPackages.join('|')}))`,
-  '/node_modules/@react-native/babel-preset/',
-];
+const ESBUILD_TRANSFORM = {
+  [`/node_modules/(${ESBUILD_PACKAGES.join('|')}).*\\.m?js$`]: '<rootDir>/test/esbuildTransformer.js',
+};
 
-/** Runs *.test.tsx files, which render components, under the jest-expo preset of platform. */
-function createPhoneProject(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
-  return {
-    displayName: platform,
-    preset: `jest-expo/${platform}`,
-    roots: ROOTS,
-    testMatch: ['**/*.test.tsx'],
-    // Skia's environment loads CanvasKit, so chart paths are computed by the real library.
-    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
-    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
-    resolver: 'react-native-reanimated/jest/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/test/setUpNativeMocks.ts'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: getIgnorePatterns([...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES]),
-  };
-}
+const baseProject = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${[...ESBUILD_PACKAGES, ...BABEL_PACKAGES].join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+    // Already CommonJS.
+    '/node_modules/react-native-(screens|svg)/lib/commonjs/',
+  ],
+};
 
 /** Runs *.test.ts files, which import nothing from React Native. */
 const nodeProject = {
+  ...baseProject,
   displayName: 'node',
-  roots: ROOTS,
   testMatch: ['**/*.test.ts'],
-  transform: { '\\.m?[jt]s$': 'babel-jest' },
-  transformIgnorePatterns: getIgnorePatterns(ESM_PACKAGES),
+  transform: { ...ESBUILD_TRANSFORM, '\\.[jt]s$': 'babel-jest' },
 };
+
+/** Runs *.test.tsx files, which render components, under the jest-expo preset of platform. */
+function createPhoneProject(platform) {
+  return {
+    ...baseProject,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    testEnvironment: '<rootDir>/test/PhoneEnvironment.js',
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+    resolver: 'react-native-reanimated/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/setUpNativeMocks.ts'],
+    transform: ESBUILD_TRANSFORM,
+  };
+}
 
 module.exports = {
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
