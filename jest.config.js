@@ -60,5 +60,7 @@ function createPhoneProject(platform) {
 module.exports = {
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
   testTimeout: 120_000,
+  // Node needs more than the default of 500 ms to dispose of the heap of a worker that ran whole-app tests.
+  workerGracefulExitTimeout: 10_000,
   workerIdleMemoryLimit: '1500MB',
 };
