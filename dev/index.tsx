@@ -1,24 +1,24 @@
 import { registerRootComponent } from 'expo';
-import { lazy, Suspense } from 'react';
+import { lazy, Suspense, type ComponentType } from 'react';
 import { ActivityIndicator, Platform } from 'react-native';
-import { App } from '../src/App';
+import type { Services } from '../src/state/Services';
 import { cancelClicksAfterDrags } from './browser/cancelClicksAfterDrags';
 import './browser/coveredScreens.css';
 import { loadCanvasKit } from './browser/loadCanvasKit';
 import { createDevServices } from './createDevServices';
 import { readDevOptions } from './devOptions';
 
-async function prepareBrowser(): Promise<void> {
-  cancelClicksAfterDrags();
-  await loadCanvasKit();
+/** The app is imported late, because the browser must load Skia first. */
+async function importApp(): Promise<{ App: ComponentType<{ services: Services }> }> {
+  if (Platform.OS === 'web') {
+    cancelClicksAfterDrags();
+    await loadCanvasKit();
+  }
+  return import('../src/App');
 }
 
-// Metro evaluates a module on first use, so Skia starts only after the browser has loaded CanvasKit.
 const DevApp = lazy(async () => {
-  const [services] = await Promise.all([
-    createDevServices(readDevOptions()),
-    Platform.OS === 'web' && prepareBrowser(),
-  ]);
+  const [{ App }, services] = await Promise.all([importApp(), createDevServices(readDevOptions())]);
   return { default: () => <App services={services} /> };
 });
 

@@ -1,14 +1,12 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
-const appConfig = require('../metro.config');
 
 // Expo serves and exports public/ unchanged. See browser/loadCanvasKit.ts.
 const canvasKitDirectory = path.dirname(require.resolve('canvaskit-wasm/full'));
 fs.cpSync(canvasKitDirectory, path.join(__dirname, 'public/canvaskit/dist'), { recursive: true });
 
 const config = getDefaultConfig(__dirname);
-config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 config.resolver.assetExts.push('wasm');
 config.watchFolders.push(path.join(__dirname, '../src'));
 
