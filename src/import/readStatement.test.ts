@@ -48,10 +48,24 @@ test('readStatement refuses a file over 20 MB without reading it', async () => {
   expect(await readStatement(file, { currency: getCurrency('USD') })).toMatchObject({ refusal: { kind: 'too_large' } });
 });
 
-test('readStatement decodes UTF-8 that first appears late in a file', async () => {
-  const rows = await readRowTexts(`${HEADER}${LINE.repeat(3000)}2026-03-05,Crêperie Café Müller Zürich,-1.00,\n`);
+test.each([1, 3000])(
+  'readStatement decodes UTF-8 whose one accented letter follows %d ASCII rows',
+  async (rowCount) => {
+    const rows = await readRowTexts(`${HEADER}${LINE.repeat(rowCount)}2026-03-05,Café,-1.00,\n`);
 
-  expect(rows.at(-1)).toBe('2026-03-05 Crêperie Café Müller Zürich -100');
+    expect(rows.at(-1)).toBe('2026-03-05 Café -100');
+  },
+);
+
+test.each([
+  ['UTF-8 with a byte order mark', (text: string) => Buffer.from(`\uFEFF${text}`)],
+  ['UTF-16LE', (text: string) => Buffer.from(`\uFEFF${text}`, 'utf16le')],
+  ['UTF-16BE', (text: string) => Buffer.from(`\uFEFF${text}`, 'utf16le').swap16()],
+  ['Windows-1252', (text: string) => Buffer.from(text.replace('’', '\x92'), 'latin1')],
+])('readStatement decodes %s', async (_, encodeText) => {
+  const rows = await readRowTexts(encodeText(`${HEADER}2026-03-05,Peña’s,-1.00,\n`));
+
+  expect(rows).toEqual(['2026-03-05 Peña’s -100']);
 });
 
 test('readStatement cuts the payee and memo to the limits of a register row', async () => {

@@ -30,7 +30,6 @@ async function readText(text: string, options: ReadOptions): Promise<ReadResult>
 export async function readStatement(file: PickedFile, options: ReadOptions): Promise<ReadResult> {
   if (file.byteCount > MAX_FILE_MEGABYTES * 2 ** 20) return refuseFile({ kind: 'too_large' });
   const text = decodeText(await file.readBytes());
-  if (text === null) return refuseFile({ kind: 'not_text' });
   const result = await readText(text.replace(/\r\n?/g, '\n'), options);
   if (result.outcome !== 'import') return result;
 
