@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BOTTOM_BAR_HEIGHT } from '../BottomBar';
 import { Box } from '../Box';
 import { ContentColumn } from '../ContentColumn';
 import { Text } from '../Text';
@@ -40,7 +39,7 @@ export function Snackbar({ content, anchorHeight, onHide }: SnackbarProps): Reac
     <Animated.View
       entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
       exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
-      style={[styles.container, { bottom: bottom + Math.max(anchorHeight, BOTTOM_BAR_HEIGHT) + MARGIN }]}
+      style={[styles.container, { bottom: bottom + anchorHeight + MARGIN }]}
     >
       <ContentColumn
         flexDirection="row"
