@@ -44,6 +44,9 @@ export const BACKUP_SCENARIOS: Record<string, Scenario> = {
     await captureState('delete-dialog');
     await app.pressControls('Cancel', 'Done');
     await captureState('list');
+    await app.page.context().setOffline(true);
+    await captureState('list-offline');
+    await app.page.context().setOffline(false);
     await app.pressControls(/Made by you/);
     await app.getControl('Replace all data').waitFor();
     await captureState('preview');
@@ -122,5 +125,9 @@ export const BACKUP_SCENARIOS: Record<string, Scenario> = {
     await captureState('failure');
     await app.pressControls('OK', /^From,/, 'Today', /^To,/, 'Yesterday');
     await captureState('empty');
+    await app.open({ data: 'sample', fail: 'database:read' });
+    await app.pressControls('Settings', 'Export CSV');
+    await app.getControl('Try again').waitFor();
+    await captureState('read-failure');
   },
 };

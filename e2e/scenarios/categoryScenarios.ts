@@ -5,7 +5,9 @@ export const CATEGORY_SCENARIOS: Record<string, Scenario> = {
     await app.open({ data: 'sample' });
     await app.pressControls('Settings', 'Categories');
     await captureState('tree');
-    await app.pressControls(/^Food,/);
+    await app.pressControls('Income');
+    await captureState('income');
+    await app.pressControls('Expenses', /^Food,/);
     await captureState('edit');
     await app.pressControls('Delete');
     await captureState('replacement');

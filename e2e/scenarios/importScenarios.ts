@@ -15,6 +15,7 @@ const JANUARY_OFX = `<OFX><STMTRS><CURDEF>USD<BANKTRANLIST>
 
 const CHECKING_CSV = `Date,Description,Amount,Balance,Status
 09/28/2026,GARDEN CENTER,-20.00,3200.00,Posted
+01/19/2027,HARBOR BOOKS RETURN,18.75,5248.02,Posted
 01/21/2027,POS CORNER MKT,-98.02,5150.00,Posted
 01/21/2027,BOOKSHOP,-14.00,,Pending
 `;
@@ -64,6 +65,17 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
     await captureState('undo');
     await app.pressControls('Undo import');
     await app.getText('Import undone').waitFor();
+    await pickStatementFile(app, 'january.ofx', JANUARY_OFX);
+    await app.pressControls('Clear 2 and add 2', 'Reconcile with this statement', 'Continue', 'Finish', 'Done');
+    await app.pressControls('More options', 'Import a file');
+    await app.getText('Can’t be undone').scrollIntoViewIfNeeded();
+    await captureState('reconciled');
+    await pickStatementFile(app, 'january.ofx', JANUARY_OFX);
+    await app.getControl('Finish').waitFor();
+    await captureState('review-repeated');
+    await app.pressControls('Finish');
+    await app.getText('Nothing new').waitFor();
+    await captureState('nothing-new');
   },
 
   async 'import-differences'(app, captureState) {
@@ -76,6 +88,12 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
     await captureState('review');
     await app.pressControls(/^Corner Market, −/);
     await captureState('match-sheet');
+    await app.pressControls(/^Same transaction/, /^Harbor Books Return, /, 'Refund');
+    await captureState('refund-sheet');
+    await app.pressControls('Groceries');
+    await captureState('refund');
+    await app.pressControls('Close');
+    await captureState('discard-dialog');
   },
 
   async 'import-questions'(app, captureState) {
@@ -102,7 +120,9 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
     await pickStatementFile(app, 'old-register.qif', TWO_ACCOUNT_QIF);
     await app.getControl('Continue').waitFor();
     await captureState('mapping');
-    await app.pressControls('Continue');
+    await app.pressControls(/^New account/);
+    await captureState('destination-sheet');
+    await app.pressControls('Close', 'Continue');
     await app.getText('Review import').waitFor();
     await captureState('review');
     await app.pressControls('Add 4 transactions');
@@ -112,6 +132,13 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
 
   async 'import-reading'(app, captureState) {
     await openFromRegister(app);
+    await app.page.evaluate(() => {
+      Blob.prototype.bytes = () => Promise.reject(new Error('simulated read failure'));
+    });
+    await pickStatementFile(app, 'january.ofx', JANUARY_OFX);
+    await app.getText('Couldn’t read the file').waitFor();
+    await captureState('failure');
+    await app.pressControls('OK');
     await stallFileReads(app);
     await pickStatementFile(app, 'january.ofx', JANUARY_OFX);
     await app.getText('Reading your file').waitFor();

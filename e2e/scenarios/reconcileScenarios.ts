@@ -36,6 +36,10 @@ export const RECONCILE_SCENARIOS: Record<string, Scenario> = {
     await captureState('past-statement');
     await app.pressControls('Undo reconciliation');
     await captureState('undo-dialog');
+    await app.pressControls('Cancel', 'Back', 'Back', 'More options', 'Edit account');
+    await app.enterText('Opening balance', '1');
+    await app.pressControls('Save');
+    await captureState('opening-balance-dialog');
   },
 
   async 'reconcile-hints'(app, captureState) {

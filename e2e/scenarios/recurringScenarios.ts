@@ -25,7 +25,9 @@ export const RECURRING_SCENARIOS: Record<string, Scenario> = {
     await app.open({ data: 'sample' });
     await app.pressControls(/^Everyday Checking, Balance/, 'Recurring', /^Lumen Internet/);
     await captureState('edit');
-    await app.pressControls('Close', 'Add recurring transaction');
+    await app.pressControls('More options');
+    await captureState('menu');
+    await app.pressControls('Delete', 'Cancel', 'Close', 'Add recurring transaction');
     await app.enterAmount('45');
     await app.enterPayee('Eastside Gym');
     await captureState('new');

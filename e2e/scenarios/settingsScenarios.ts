@@ -32,6 +32,10 @@ export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
   },
 
   async passcode(app, captureState) {
+    await app.open({ fail: 'secureStorage:write' });
+    await app.pressControls('Settings', /^Passcode/, 'Turn passcode on', ...'1234', 'Continue', ...'1234', 'Save PIN');
+    await app.getText('Couldn’t save').waitFor();
+    await captureState('save-failure');
     await app.open();
     await app.pressControls('Settings', /^Passcode/);
     await captureState('off');
@@ -67,5 +71,12 @@ export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
     await captureState('erase-dialog');
     await app.open({ fail: 'secureStorage:read' });
     await captureState('unreadable');
+  },
+
+  async 'render-error'(app, captureState) {
+    // Intl throws for a malformed language tag while the formatter is created.
+    await app.open({ locale: 'not_a_tag' });
+    await app.getText('Something went wrong').waitFor();
+    await captureState('screen');
   },
 };

@@ -44,7 +44,13 @@ function PayeeList({ searchText, onEdit }: { searchText: string; onEdit: (payee:
     shouldKeepPreviousData: true,
   });
   const payees = query.data;
-  if (payees === undefined || query.isError) return <QueryFallback query={query} />;
+  if (payees === undefined || query.isError) {
+    return (
+      <ScrollContent>
+        <QueryFallback query={query} />
+      </ScrollContent>
+    );
+  }
   // Placeholder data is the result of the previous search text.
   if (payees.length === 0 && searchText === '' && !query.isPlaceholderData) return <NoPayeesState />;
 

@@ -34,7 +34,11 @@ export function RecurringListScreen({ route }: StaticScreenProps<{ accountId: st
       <Box flexDirection="row" justifyContent="center" paddingHorizontal="l" paddingBottom="s">
         <AccountFilterChip value={accountId} onChange={setAccountId} />
       </Box>
-      {rules === undefined && <QueryFallback query={query} />}
+      {rules === undefined && (
+        <ScrollContent>
+          <QueryFallback query={query} />
+        </ScrollContent>
+      )}
       {rules?.length === 0 && <NoRulesState onAdd={openNewRule} />}
       {rules !== undefined && rules.length > 0 && <RuleList rules={rules} accountId={accountId} />}
     </Screen>

@@ -47,7 +47,11 @@ export function UpcomingScreen({ route }: UpcomingScreenProps): ReactNode {
           onChange={setDayCount}
         />
       </Box>
-      {projection === undefined && <QueryFallback query={query} />}
+      {projection === undefined && (
+        <ScrollContent>
+          <QueryFallback query={query} />
+        </ScrollContent>
+      )}
       {projection?.entries.length === 0 && <NothingUpcomingState accountId={accountId} dayCount={dayCount} />}
       {projection !== undefined && projection.entries.length > 0 && <UpcomingList projection={projection} />}
     </Screen>
