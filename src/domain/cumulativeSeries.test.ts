@@ -31,3 +31,9 @@ test.each([
 
   expect([...dates.slice(0, 2), ...dates.slice(-2)]).toEqual(expectedDates);
 });
+
+test('buildCumulativeSeries samples ten years at every second month end', () => {
+  const series = buildCumulativeSeries([], { from: '2017-01-01', to: '2026-12-31' });
+
+  expect(series.slice(0, 3).map((point) => point.date)).toEqual(['2017-01-01', '2017-02-28', '2017-04-30']);
+});

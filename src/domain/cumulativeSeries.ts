@@ -2,6 +2,8 @@ import { addDays, countDaysBetween, getMonthRange, type DateRange, type IsoDate 
 
 /** One point per day of a leap year, which is more than a phone's chart has room to draw. */
 const MAX_POINT_COUNT = 366;
+/** The chart rounds positions to two pixels, which shows as ripples when month ends are any closer. */
+const MAX_MONTH_END_COUNT = 60;
 
 export interface DatedTotal {
   date: IsoDate;
@@ -16,15 +18,16 @@ function sampleDates({ from, to }: DateRange): IsoDate[] {
   return Array.from({ length: pointCount }, (_, index) => addDays(from, Math.round(index * stepDays)));
 }
 
-/** Returns both ends of range, and each last day of a month between them. */
+/** Returns both ends of range, and at most MAX_MONTH_END_COUNT evenly spaced month ends between them. */
 function sampleMonthEnds({ from, to }: DateRange): IsoDate[] {
   const getNextMonthEnd = (date: IsoDate): IsoDate => getMonthRange(addDays(date, 1)).to;
-  const dates = [from];
-  for (let date = getNextMonthEnd(from); date < to; date = getNextMonthEnd(date)) dates.push(date);
-  return [...dates, to];
+  const monthEnds = [];
+  for (let date = getNextMonthEnd(from); date < to; date = getNextMonthEnd(date)) monthEnds.push(date);
+  const stepMonths = Math.ceil(monthEnds.length / MAX_MONTH_END_COUNT);
+  return [from, ...monthEnds.filter((_, index) => (index + 1) % stepMonths === 0), to];
 }
 
-/** A range of more than two years has one point per month, so its series needs no daily totals. */
+/** A range of more than two years is sampled at month ends, so its series needs no daily totals. */
 export function isSampledMonthly({ from, to }: DateRange): boolean {
   return countDaysBetween(from, to) >= 2 * MAX_POINT_COUNT;
 }
