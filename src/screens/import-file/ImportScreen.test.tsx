@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestApp } from '../../../test/createTestApp';
 import { buildOfx, createStatementFile, getRegisterTexts, joinLines } from '../../../test/importFixtures';
 import { getCategoryId, getRegisterRows, insertAccount, insertExpense } from '../../../test/ledgerFixtures';
@@ -105,6 +105,18 @@ test('a corrected column is applied', async () => {
   );
 
   expect(await getRows()).toContain('2026-02-01 Florist -4200 cleared');
+});
+
+test('the review loads the rows beyond its first page of 200 on scrolling', async () => {
+  await openImport(buildOfx(Array.from({ length: 201 }, (_, index) => `2026-03-06,Shop ${index + 1},-1.00`)));
+  await pressControls('Choose a file');
+  await screen.findByText('Shop 1');
+  const list = screen.container.queryAll((element) => element.type === 'RCTScrollView').at(-1);
+
+  // FlashList's Jest setup measures each row as 100 points high.
+  await fireEvent.scroll(list, { nativeEvent: { contentOffset: { x: 0, y: 19_500 } } });
+
+  expect(await screen.findByText('Shop 201')).toBeOnTheScreen();
 });
 
 test('Cancel during reading returns to the start', async () => {

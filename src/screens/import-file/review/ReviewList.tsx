@@ -13,7 +13,7 @@ import { Box } from '../../../ui/Box';
 import { CardSegment } from '../../../ui/CardSegment';
 import { Section } from '../../../ui/Section';
 import { useContentPadding } from '../../../ui/useContentPadding';
-import { buildReviewItems, type ReviewItem } from './buildReviewItems';
+import { buildReviewItems, REVIEW_PAGE_SIZE, type ReviewItem } from './buildReviewItems';
 import { ReviewNotices } from './ReviewNotices';
 import { ReviewRow } from './ReviewRow';
 import { RowSheet } from './RowSheet';
@@ -33,6 +33,8 @@ export function ReviewList({ fileName, preview, summary, decisions, onChange }: 
   const padding = useContentPadding();
   const { findCategory } = useCategories();
   const items = useMemo(() => buildReviewItems(preview), [preview]);
+  const [itemLimit, setItemLimit] = useState(REVIEW_PAGE_SIZE);
+  const loadedItems = useMemo(() => items.slice(0, itemLimit), [items, itemLimit]);
   const [openRow, setOpenRow] = useState<PreviewRow | null>(null);
 
   function getRowProps(row: PreviewRow): RowProps {
@@ -79,10 +81,12 @@ export function ReviewList({ fileName, preview, summary, decisions, onChange }: 
   return (
     <>
       <FlashList
-        data={items}
+        data={loadedItems}
         renderItem={renderItem}
         getItemType={(item) => item.type}
         ListHeaderComponent={<SummaryCard fileName={fileName} preview={preview} summary={summary} />}
+        onEndReached={() => setItemLimit(loadedItems.length + REVIEW_PAGE_SIZE)}
+        onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
       />

@@ -20,6 +20,8 @@ const GROUP_TITLES: Record<RowGroup, string> = {
 };
 /** Below more items than this, the notices would be off screen, so they come first. */
 const MAX_ITEM_COUNT_ABOVE_NOTICES = 7;
+/** FlashList lays out 250 items ahead, and a jump beyond them can leave it blank, so the list grows by fewer. */
+export const REVIEW_PAGE_SIZE = 200;
 
 function getPosition(index: number, count: number): SegmentPosition {
   return { isFirst: index === 0, isLast: index === count - 1 };
@@ -46,8 +48,11 @@ function buildSkippedItems(lines: readonly SkippedLine[]): ReviewItem[] {
 
 export function buildReviewItems(preview: ImportPreview): ReviewItem[] {
   const changeItems = (['suggested', 'matched', 'new'] as const).flatMap((group) => buildGroupItems(preview, group));
-  const noticesIndex = changeItems.length > MAX_ITEM_COUNT_ABOVE_NOTICES ? 0 : changeItems.length;
-  return changeItems
-    .toSpliced(noticesIndex, 0, { type: 'notices' })
-    .concat(buildSkippedItems(preview.skippedLines), buildGroupItems(preview, 'present'));
+  const notices: ReviewItem[] = [{ type: 'notices' }];
+  const skippedItems = buildSkippedItems(preview.skippedLines);
+  const presentItems = buildGroupItems(preview, 'present');
+  // Skipped lines would go unseen after more than a page of changes.
+  if (changeItems.length > REVIEW_PAGE_SIZE) return notices.concat(skippedItems, changeItems, presentItems);
+  if (changeItems.length > MAX_ITEM_COUNT_ABOVE_NOTICES) return notices.concat(changeItems, skippedItems, presentItems);
+  return changeItems.concat(notices, skippedItems, presentItems);
 }
