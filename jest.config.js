@@ -1,6 +1,5 @@
 /** Name prefixes of packages that are published as ES modules and need no Babel plugin. */
 const ESBUILD_PACKAGES = [
-  '@exodus/bytes',
   '@react-navigation',
   '@shopify',
   'dinero.js',
@@ -44,6 +43,8 @@ const nodeProject = {
 
 /** Runs *.test.tsx files, which render components, under the jest-expo preset of platform. */
 function createPhoneProject(platform) {
+  // As in a build, React Compiler runs on this project's source.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
     ...baseProject,
     displayName: platform,
@@ -53,7 +54,7 @@ function createPhoneProject(platform) {
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     resolver: 'react-native-reanimated/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/setUpNativeMocks.ts'],
-    transform: ESBUILD_TRANSFORM,
+    transform: { ...ESBUILD_TRANSFORM, '^(?!.*/node_modules/).*\\.tsx?$': ['babel-jest', { caller }] },
   };
 }
 

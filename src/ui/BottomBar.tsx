@@ -8,7 +8,7 @@ import { SnackbarAnchor } from './overlays/SnackbarAnchor';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export const BOTTOM_BAR_HEIGHT = 56;
+const BOTTOM_BAR_HEIGHT = 56;
 
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
