@@ -1,20 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
-import { dismissBackupNotice, getOverdueDayCount } from '../../backup/backupState';
+import { dismissBackupNotice, getBackupState, getOverdueDayCount } from '../../backup/backupState';
 import { useFormatter } from '../../state/FormatterProvider';
 import { useServices } from '../../state/ServicesContext';
+import { useToday } from '../../state/TodayProvider';
+import { useLedgerQuery } from '../../state/useLedgerQuery';
 import { Notice } from '../../ui/Notice';
-import { useBackupState } from './backupQueries';
 import { useBackupMutation } from './useBackupMutation';
 
 export function BackupNotice(): ReactNode {
   const navigation = useNavigation();
   const { clock } = useServices();
   const { formatCount } = useFormatter();
-  const { data: state } = useBackupState();
+  const { data: dayCount = null } = useLedgerQuery(['backup', 'overdueDayCount', useToday()], async (database) =>
+    getOverdueDayCount(await getBackupState(database), clock),
+  );
   const dismissal = useBackupMutation(dismissBackupNotice);
-  const dayCount = state === undefined ? null : getOverdueDayCount(state, clock);
   if (dayCount === null) return null;
   return (
     <Notice
