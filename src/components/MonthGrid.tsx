@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { addDays, getDayOfMonth, getMonthRange, getWeekday, listDates, type IsoDate } from '../domain/dates';
+import { addDays, getDayOfMonth, getIndexInWeek, getMonthRange, listDates, type IsoDate } from '../domain/dates';
 import type { DayMarker } from '../ledger/reports/calendarQueries';
 import { useFormatter } from '../state/FormatterProvider';
 import { useServices } from '../state/ServicesContext';
@@ -28,7 +28,7 @@ interface MonthGridProps {
 export function MonthGrid({ month, selectedDate, onSelectDate, markersByDate }: MonthGridProps): ReactNode {
   const { firstWeekday } = useServices().locale;
   const range = getMonthRange(month);
-  const leadingDayCount = (getWeekday(range.from) - firstWeekday + 7) % 7;
+  const leadingDayCount = getIndexInWeek(range.from, firstWeekday);
   return (
     <Box>
       <WeekdayInitials firstWeekday={firstWeekday} />
@@ -52,7 +52,7 @@ export function MonthGrid({ month, selectedDate, onSelectDate, markersByDate }: 
 function WeekdayInitials({ firstWeekday }: { firstWeekday: number }): ReactNode {
   const { formatDate } = useFormatter();
   const today = useToday();
-  const weekStart = addDays(today, firstWeekday - getWeekday(today));
+  const weekStart = addDays(today, -getIndexInWeek(today, firstWeekday));
   return (
     <Box aria-hidden flexDirection="row" paddingVertical="xs">
       {listDates({ from: weekStart, to: addDays(weekStart, 6) }).map((date) => (

@@ -1,4 +1,4 @@
-import { addDays, addMonths, getMonthWeeks, isValidDate } from './dates';
+import { addDays, addMonths, getIndexInWeek, isValidDate } from './dates';
 import { getDateInTimeZone } from './getDateInTimeZone';
 
 test.each(['2027-02-30', '2027-13-01', '2027-1-9', '1/9/2027'])('isValidDate rejects %s', (text) => {
@@ -16,8 +16,8 @@ test('addMonths clamps day 31 to a shorter month', () => {
 test.each([
   [0, 5],
   [1, 4],
-])('getMonthWeeks with firstWeekday %i puts a Friday at index %i', (firstWeekday, expectedIndex) => {
-  expect(getMonthWeeks('2027-01-15', firstWeekday)[0].indexOf('2027-01-01')).toBe(expectedIndex);
+])('getIndexInWeek with firstWeekday %i puts a Friday at index %i', (firstWeekday, expectedIndex) => {
+  expect(getIndexInWeek('2027-01-01', firstWeekday)).toBe(expectedIndex);
 });
 
 test.each([

@@ -80,13 +80,7 @@ export function listDates({ from, to }: DateRange): IsoDate[] {
   return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
 }
 
-/** Returns the month of date as rows of seven cells that start on firstWeekday. Cells outside the month are null. */
-export function getMonthWeeks(date: IsoDate, firstWeekday: number): (IsoDate | null)[][] {
-  const range = getMonthRange(date);
-  const dates = listDates(range);
-  const leadingCellCount = (getWeekday(range.from) - firstWeekday + 7) % 7;
-  const weekCount = Math.ceil((leadingCellCount + dates.length) / 7);
-  return Array.from({ length: weekCount }, (_, weekIndex) =>
-    Array.from({ length: 7 }, (_, dayIndex) => dates[weekIndex * 7 + dayIndex - leadingCellCount] ?? null),
-  );
+/** Returns the number of days that precede date in a week that starts on firstWeekday. */
+export function getIndexInWeek(date: IsoDate, firstWeekday: number): number {
+  return (getWeekday(date) - firstWeekday + 7) % 7;
 }
