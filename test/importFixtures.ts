@@ -20,6 +20,11 @@ export function joinLines(...lines: string[]) {
   return `${lines.join('\n')}\n`;
 }
 
+/** Each line is `date,payee,amount`. */
+export function buildCsv(...lines: string[]) {
+  return joinLines('Date,Payee,Amount', ...lines);
+}
+
 /** Each transaction is `date,name,amount` with an optional `,FITID`. closingBalance is `date,amount`. */
 export function buildOfx(transactions: string[], { currencyCode = 'USD', closingBalance = '' } = {}) {
   const elements = transactions.map((transaction) => {

@@ -1,11 +1,10 @@
-import { createTestApp } from './createTestApp';
-import { insertAccount, insertExpense } from './ledgerFixtures';
+import { createCheckingApp } from './createTestApp';
+import { insertExpense } from './ledgerFixtures';
 import { findControl, pressControls } from './userActions';
 
 /** Launches with two expenses, and returns a spy on the SQL statements that the app runs. */
 async function launchApp() {
-  const { context, services, renderApp } = await createTestApp();
-  const { id: accountId } = await insertAccount(context);
+  const { context, services, renderApp, accountId } = await createCheckingApp();
   for (const payeeName of ['Cafe', 'Bus']) await insertExpense(context, { accountId, payeeName });
   const connection = await services.databaseFile.open();
   services.databaseFile.open = async () => connection;

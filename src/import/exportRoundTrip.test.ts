@@ -31,6 +31,7 @@ async function createFilledLedger() {
   await insertExpense(context, {
     accountId,
     payeeName: 'Smith, "Bob"',
+    amountMinor: 10_00,
     memo: 'two\nlines',
     checkNumber: '0101',
     status: 'reconciled',
@@ -57,7 +58,7 @@ async function importIntoEmptyLedger() {
   return { csv, context };
 }
 
-test('importing our export into empty accounts reproduces every balance', async () => {
+test('importing the CSV export into empty accounts reproduces every balance', async () => {
   const { context } = await importIntoEmptyLedger();
 
   expect(await getBalanceMinor(context, 'checking')).toBe(1215_00);
@@ -70,14 +71,14 @@ test('an imported export exports as the same lines', async () => {
   expect((await exportLedger(context)).split('\r\n').sort()).toEqual(csv.split('\r\n').sort());
 });
 
-test('importing our export links both sides of each transfer', async () => {
+test('importing the CSV export links both sides of each transfer', async () => {
   const { context } = await importIntoEmptyLedger();
 
   const linkedRows = context.database.selectFrom('transactions').select('id').where('transferPeerId', 'is not', null);
   expect(await linkedRows.execute()).toHaveLength(4);
 });
 
-test('every line of our export is already present in the ledger that it came from', async () => {
+test('every line of the CSV export is already present in the ledger that it came from', async () => {
   const context = await createFilledLedger();
 
   const { groups } = await previewImport(context, CHOICES, await exportLedger(context));

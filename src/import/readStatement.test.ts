@@ -34,8 +34,8 @@ test.each([
   ['an OFX investment file', '<OFX><INVSTMTRS></INVSTMTRS></OFX>', 'investment'],
   ['a QIF investment file', '!Type:Invst\nD3/14/2026\nNBuy\nT100.00\n^\n', 'investment'],
   ['a QIF file that ends inside an amount', '!Type:Bank\nD3/14/2026\nT-12', 'truncated'],
-])('readStatement refuses %s', async (_, content, kind) => {
-  expect(await readContent(content)).toMatchObject({ outcome: 'refuse', refusal: { kind } });
+])('readStatement refuses %s', async (_, content, expectedKind) => {
+  expect(await readContent(content)).toMatchObject({ outcome: 'refuse', refusal: { kind: expectedKind } });
 });
 
 test('readStatement refuses a file over 20 MB without reading it', async () => {
@@ -99,6 +99,7 @@ test.each(Object.entries(FIXTURES_BY_FORMAT))(
   'a mutated %s file never throws, and commits the total that was read',
   async (_, fixture) => {
     const context = await createTestContext();
+    let importCount = 0;
     const property = fc.asyncProperty(
       fc.array(mutationArbitrary, { minLength: 1, maxLength: 4 }),
       async (mutations) => {
@@ -107,6 +108,7 @@ test.each(Object.entries(FIXTURES_BY_FORMAT))(
           bytes.splice(position % bytes.length, deletedCount, ...insertedBytes);
         const result = await readContent(Uint8Array.from(bytes));
         if (result.outcome !== 'import') return;
+        importCount += 1;
         const { accounts } = result.statement;
 
         await importContent(
@@ -123,5 +125,6 @@ test.each(Object.entries(FIXTURES_BY_FORMAT))(
     );
 
     await fc.assert(property, { seed: 20260315, numRuns: 100 });
+    expect(importCount).toBeGreaterThan(0);
   },
 );

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { PALETTES } from '../../src/ui/theme/palettes';
 import { createCheckingApp } from '../createTestApp';
-import { getCategoryId, getRegisterRows, insertExpense, insertIncome } from '../ledgerFixtures';
+import { getCategoryId, getRegisterRows, insertAccount, insertExpense, insertIncome } from '../ledgerFixtures';
 import { addTransaction, enterAmount, enterPayee, findControl, pressControls } from '../userActions';
 
 test('acceptance 7: a day with an expense and an income shows a red and a green dot, and lists both', async () => {
@@ -45,6 +45,17 @@ test.each(['Add transaction', /^Add on Mar 10/])('the control %s uses the select
 
   expect(await getRegisterRows(context, accountId)).toMatchObject([{ date: '2026-03-10' }]);
   expect(await findControl('Tuesday, March 10, expense')).toBeOnTheScreen();
+});
+
+test('Add transaction in the tab bar starts on the account that Calendar is filtered to', async () => {
+  const { context, renderApp } = await createCheckingApp();
+  const wallet = await insertAccount(context, { name: 'Wallet' });
+  await renderApp();
+  await pressControls('Calendar', 'Account, All accounts', /^Wallet/);
+
+  await addTransaction({ amount: '5', payee: 'Cafe' });
+
+  expect(await getRegisterRows(context, wallet.id)).toMatchObject([{ payeeName: 'Cafe' }]);
 });
 
 test('changing a category from a drill-down updates the bars', async () => {

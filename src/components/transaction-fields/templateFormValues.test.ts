@@ -36,14 +36,14 @@ test('a payee replaces the amount that another payee filled in', () => {
   expect(pickPayee({ amountExpression: '7', amountSource: 'automatic' }).amountExpression).toBe('42.00');
 });
 
+test('a new payee clears a category that was not picked', () => {
+  expect(getNewPayeeChanges(pickPayee({}), 'Plumber')).toEqual({ payeeName: 'Plumber', categoryId: null });
+});
+
 test('changing an expense to income clears the category and reverses the direction', () => {
   const values = { ...BLANK_VALUES, categoryId: 'fitness' };
 
   expect(getKindChanges(values, values, 'income')).toMatchObject({ categoryId: null, direction: 'inflow' });
-});
-
-test('a new payee clears a category that was not picked', () => {
-  expect(getNewPayeeChanges(pickPayee({}), 'Plumber')).toEqual({ payeeName: 'Plumber', categoryId: null });
 });
 
 test.each([

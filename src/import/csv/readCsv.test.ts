@@ -1,4 +1,4 @@
-import { joinLines, readContent, readRowTexts, readValidStatement } from '../../../test/importFixtures';
+import { buildCsv, joinLines, readContent, readRowTexts, readValidStatement } from '../../../test/importFixtures';
 
 const EXPECTED_ROWS = ['2026-03-02 Café Rémy -450', '2026-03-14 Acme 214000', '2026-03-20 Landlord -180000'];
 
@@ -106,8 +106,6 @@ const LINES_BY_LAYOUT = {
   ],
   'spreadsheet serial dates': ['Date,Payee,Amount', '46083,Café Rémy,-4.5', '46095,Acme,2140', '46101,Landlord,-1800'],
 };
-
-const buildCsv = (...lines: string[]) => joinLines('Date,Payee,Amount', ...lines);
 
 test.each(Object.entries(LINES_BY_LAYOUT))('a file with %s gives the same rows', async (_, lines) => {
   expect(await readRowTexts(joinLines(...lines))).toEqual(EXPECTED_ROWS);
@@ -219,10 +217,10 @@ test.each([
   ['Safe Deposit Box Fee', -35_00],
   ['Fee Refund', 35_00],
   ['Refund of Overdraft Fee', 35_00],
-])('an unsigned amount of type %s is %i', async (type, amountMinor) => {
+])('an unsigned amount of type %s is %i', async (type, expectedAmountMinor) => {
   const file = joinLines('Date,Payee,Type,Amount', '2026-03-04,Cafe,Debit,5.00', `2026-03-05,Bank,${type},35.00`);
 
-  expect((await readRowTexts(file))[1]).toBe(`2026-03-05 Bank ${amountMinor}`);
+  expect((await readRowTexts(file))[1]).toBe(`2026-03-05 Bank ${expectedAmountMinor}`);
 });
 
 test.each(['Declined', 'Void', 'Voided'])('a bank line with status %s is skipped as declined', async (status) => {
@@ -248,22 +246,25 @@ test.each([
   ['2026-03-05,Cafe,-1000000000.00', 'amount_too_large'],
   ['2026-03-05,Cafe,-€5.00', 'other_currency'],
   ['2026-03-05,Rent,-1,800.00', 'misaligned_cells'],
-])('the line %s is skipped as %s', async (line, reason) => {
+])('the line %s is skipped as %s', async (line, expectedReason) => {
   const { skippedLines } = await readValidStatement(
     buildCsv('2026-03-04,"Two\nlines",-3.00', line, '2026-03-06,Tram,-3.00'),
   );
 
-  expect(skippedLines).toMatchObject([{ lineNumber: 4, reason }]);
+  expect(skippedLines).toMatchObject([{ lineNumber: 4, reason: expectedReason }]);
 });
 
 test.each([
   ['oldest first', ['2026-03-04,Cafe,-5.00,95.00', '2026-03-04,Tram,-3.00,92.00'], 92_00],
   ['newest first', ['2026-03-04,Tram,-3.00,92.00', '2026-03-04,Cafe,-5.00,95.00'], 92_00],
   ['an amount owed', ['2026-03-03,Payment received,-5.00,95.00', '2026-03-04,Tram,3.00,98.00'], -98_00],
-])('the closing balance is read from a balance column that is %s', async (_, lines, statementBalanceMinor) => {
+])('the closing balance is read from a balance column that is %s', async (_, lines, expectedBalanceMinor) => {
   const { accounts } = await readValidStatement(joinLines('Date,Payee,Amount,Balance', ...lines));
 
-  expect(accounts[0].closingBalance).toEqual({ statementDate: '2026-03-04', statementBalanceMinor });
+  expect(accounts[0].closingBalance).toEqual({
+    statementDate: '2026-03-04',
+    statementBalanceMinor: expectedBalanceMinor,
+  });
 });
 
 test.each(['AMOUNT ALL', 'TOP UP AMOUNT', 'AMOUNT (ALL CARDS)'])('the header %s names no currency', async (name) => {
@@ -275,10 +276,10 @@ test.each(['AMOUNT ALL', 'TOP UP AMOUNT', 'AMOUNT (ALL CARDS)'])('the header %s 
 test.each([
   ['AMOUNT (ALL)', 'ALL'],
   ['AMOUNT EUR', 'EUR'],
-])('the header %s names the currency %s', async (name, fileCurrency) => {
+])('the header %s names the currency %s', async (name, expectedCurrency) => {
   const result = await readContent(joinLines(`DATE,PAYEE,${name}`, '2026-03-04,Cafe,-5.00'));
 
-  expect(result).toMatchObject({ refusal: { kind: 'other_currency', fileCurrency } });
+  expect(result).toMatchObject({ refusal: { kind: 'other_currency', fileCurrency: expectedCurrency } });
 });
 
 test('dated summary lines give the opening and closing balances', async () => {

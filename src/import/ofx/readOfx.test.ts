@@ -13,10 +13,10 @@ test.each([
   ['<NAME>0000<MEMO>City Power', 'City Power'],
   ['<CHECKNUM>1042', 'Check 1042'],
   ['<CHECKNUM>0', 'Withdrawal'],
-])('a row with %s has the payee %s', async (fields, payeeName) => {
+])('a row with %s has the payee %s', async (fields, expectedPayeeName) => {
   const file = wrapStatement(`<STMTTRN><DTPOSTED>20260304<TRNAMT>-5,00${fields}</STMTTRN>`);
 
-  expect(await readRowTexts(file)).toEqual([`2026-03-04 ${payeeName} -500`]);
+  expect(await readRowTexts(file)).toEqual([`2026-03-04 ${expectedPayeeName} -500`]);
 });
 
 test('a DEBIT is money out in a statement that has no minus sign', async () => {
@@ -29,13 +29,13 @@ test.each([
   ['FEE', -2_00],
   ['POS', -2_00],
   ['DEP', 2_00],
-])('a %s beside an unsigned DEBIT is %i', async (type, amountMinor) => {
+])('a %s beside an unsigned DEBIT is %i', async (type, expectedAmountMinor) => {
   const file = wrapStatement(`
     <STMTTRN><TRNTYPE>DEBIT<DTPOSTED>20260304<TRNAMT>5.00<NAME>Cafe</STMTTRN>
     <STMTTRN><TRNTYPE>${type}<DTPOSTED>20260305<TRNAMT>2.00<NAME>Bank</STMTTRN>
   `);
 
-  expect((await readRowTexts(file))[1]).toBe(`2026-03-05 Bank ${amountMinor}`);
+  expect((await readRowTexts(file))[1]).toBe(`2026-03-05 Bank ${expectedAmountMinor}`);
 });
 
 test('a positive POS is a refund in a statement that has no unsigned DEBIT', async () => {

@@ -2,22 +2,24 @@ import { buildQif, readRowTexts, readValidStatement } from '../../../test/import
 
 const readRows = async (...records: string[]) => (await readValidStatement(buildQif(...records))).accounts[0].rows;
 
-test('each register takes the name of the account before it, and lists are not rows', async () => {
+test('each register takes the name of the account before it', async () => {
   const { accounts } = await readValidStatement(
-    buildQif(
-      '!Type:Cat|NFood|DMeals',
-      '!Account|NChecking',
-      '!Type:Bank|D3/14/2026|T-5.00',
-      '!Account|NVisa',
-      '!Type:CCard|D3/15/2026|T-7.00',
-      '!Type:Memorized|T-9.00',
-    ),
+    buildQif('!Account|NChecking', '!Type:Bank|D3/14/2026|T-5.00', '!Account|NVisa', '!Type:CCard|D3/15/2026|T-7.00'),
   );
 
   expect(accounts).toMatchObject([
     { name: 'Checking', rows: [{ amountMinor: -5_00 }] },
     { name: 'Visa', type: 'credit_card', rows: [{ amountMinor: -7_00 }] },
   ]);
+});
+
+test('a category or memorized list gives no rows', async () => {
+  const file = buildQif('!Type:Cat|NFood|DMeals', '!Type:Bank|D3/14/2026|T-5.00', '!Type:Memorized|T-9.00');
+
+  expect(await readValidStatement(file)).toMatchObject({
+    accounts: [{ rows: [{ amountMinor: -5_00 }] }],
+    skippedLines: [],
+  });
 });
 
 test('an Opening Balance record gives the name and opening balance of its account', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createTestApp } from '../../../test/createTestApp';
+import { createCheckingApp, createTestApp } from '../../../test/createTestApp';
 import { buildOfx, createStatementFile, getRegisterTexts, joinLines } from '../../../test/importFixtures';
-import { getCategoryId, getRegisterRows, insertAccount, insertExpense } from '../../../test/ledgerFixtures';
+import { getCategoryId, getRegisterRows, insertExpense } from '../../../test/ledgerFixtures';
 import { findControl, flushUpdates, pressControls } from '../../../test/userActions';
 
 const STATEMENT = buildOfx(['2026-03-05,POS CORNER MKT,-10.00', '2026-03-06,SERVICE FEE,-5.00'], {
@@ -10,8 +10,7 @@ const STATEMENT = buildOfx(['2026-03-05,POS CORNER MKT,-10.00', '2026-03-06,SERV
 const INITIAL_ROWS = ['2026-03-04 Corner Market -1000 uncleared'];
 
 async function openImport(content: string) {
-  const { services, context, renderApp } = await createTestApp();
-  const { id: accountId } = await insertAccount(context, { openingBalanceMinor: 100_00 });
+  const { services, context, renderApp, accountId } = await createCheckingApp();
   await insertExpense(context, { accountId, date: '2026-03-04' });
   services.filePicker.setNextFile('march', content);
   await renderApp();
@@ -23,7 +22,7 @@ test('the review writes nothing until it is confirmed', async () => {
   const { getRows } = await openImport(STATEMENT);
 
   await pressControls('Choose a file');
-  expect(await screen.findByText('Agrees with your bank')).toBeOnTheScreen();
+  await findControl('Clear 1 and add 1');
   expect(await getRows()).toEqual(INITIAL_ROWS);
   await pressControls('Clear 1 and add 1');
 
@@ -57,7 +56,9 @@ test('an uncategorized deposit can be filed as a refund', async () => {
 test('Reconcile opens with the closing balance of the file', async () => {
   await openImport(STATEMENT);
 
-  await pressControls('Choose a file', 'Clear 1 and add 1', 'Reconcile with this statement');
+  await pressControls('Choose a file');
+  expect(await screen.findByText('Agrees with your bank')).toBeOnTheScreen();
+  await pressControls('Clear 1 and add 1', 'Reconcile with this statement');
 
   expect(await screen.findByDisplayValue('85.00')).toBeOnTheScreen();
 });

@@ -27,14 +27,14 @@ function startMachine() {
   return { sendEvent, submitStatement, saveDraft, confirmAdjustment, finishReconciliation };
 }
 
-test('submitStatement stays in step 1 if saveDraft fails', async () => {
+test('submitStatement stays in the statement state if saveDraft fails', async () => {
   const { submitStatement, saveDraft } = startMachine();
   saveDraft.mockRejectedValue(new Error('database or disk is full'));
 
   expect(await submitStatement()).toEqual({ statement: 'editing' });
 });
 
-test('editStatement returns to step 1', async () => {
+test('editStatement returns to the statement state', async () => {
   const { sendEvent, submitStatement } = startMachine();
   await submitStatement();
 

@@ -43,8 +43,11 @@ test.each([
   ['2026-03-15', 15, 31],
   ['2026-03-25', 10, 25],
   ['2026-03-31', 15, 31],
-])('a semimonthly schedule from %s defaults to days %i and %i', (date, anchorDay, secondAnchorDay) => {
-  expect(parseChanges({ frequency: 'semimonthly', date }).data).toMatchObject({ anchorDay, secondAnchorDay });
+])('a semimonthly schedule from %s defaults to days %i and %i', (date, expectedAnchorDay, expectedSecondAnchorDay) => {
+  expect(parseChanges({ frequency: 'semimonthly', date }).data).toMatchObject({
+    anchorDay: expectedAnchorDay,
+    secondAnchorDay: expectedSecondAnchorDay,
+  });
 });
 
 test('the schema rejects semimonthlyDays that coincide in February', () => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createTestApp } from '../../../test/createTestApp';
+import { createCheckingApp } from '../../../test/createTestApp';
 import {
   getBalanceMinor,
   getRegisterRows,
@@ -15,9 +15,8 @@ let context;
 let accountId;
 
 beforeEach(async () => {
-  app = await createTestApp({ today: '2026-03-15' });
-  context = app.context;
-  accountId = (await insertAccount(context, { name: 'Checking', openingBalanceMinor: 100_00 })).id;
+  app = await createCheckingApp();
+  ({ context, accountId } = app);
 });
 
 async function openRegister(accountName = 'Checking') {
@@ -110,6 +109,18 @@ test('search lists the matching rows alone', async () => {
   expect(screen.queryByText('Cafe')).toBeNull();
 });
 
+test('closing a search that has no matches shows the rows again', async () => {
+  await insertExpense(context, { accountId, payeeName: 'Cafe' });
+  await openRegister();
+  await pressControls('Search');
+  await enterText('Search', 'gas');
+  expect(screen.queryByText('Cafe')).toBeNull();
+
+  await pressControls('Close');
+
+  expect(await findControl(/^Cafe, expense/)).toBeOnTheScreen();
+});
+
 test('deleting an account with transactions needs its typed name', async () => {
   await insertExpense(context, { accountId });
   await openRegister();
@@ -149,5 +160,5 @@ test('an archived account leaves the account picker', async () => {
 
   await pressControls('More options', /^Archive account/, 'Back', 'Add transaction', /^Account, Wallet/);
 
-  expect(screen.getAllByRole('radio')).toHaveLength(1);
+  expect(screen.getByRole('radio')).toHaveAccessibleName(/^Wallet/);
 });

@@ -1,11 +1,12 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { createTestApp } from '../../../test/createTestApp';
-import { insertAccount, insertExpense } from '../../../test/ledgerFixtures';
+import { createCheckingApp, createTestApp } from '../../../test/createTestApp';
+import { insertExpense } from '../../../test/ledgerFixtures';
 import { insertPin, simulateBackground } from '../../../test/lockFixtures';
 import { addTransaction, enterText, findControl, flushUpdates, pressControls } from '../../../test/userActions';
 import { updateSettings } from '../../ledger/settings';
+import { PALETTES } from '../../ui/theme/palettes';
 import { DeviceTimePicker } from '../reminder/DeviceTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -41,7 +42,7 @@ async function pickTime(time: string) {
 }
 
 describe('daily reminder', () => {
-  test('turning it on schedules a notification without figures', async () => {
+  test('enabling the reminder schedules a notification without figures', async () => {
     const { services, renderApp } = await createTestApp();
     await renderApp();
 
@@ -54,7 +55,7 @@ describe('daily reminder', () => {
     });
   });
 
-  test('picking a time reschedules it', async () => {
+  test('picking a time reschedules the notification', async () => {
     const { services, renderApp } = await createTestApp();
     services.TimePicker = DeviceTimePicker;
     await renderApp();
@@ -78,7 +79,7 @@ describe('daily reminder', () => {
     expect(isTimePickerOpen()).toBe(false);
   });
 
-  test('turning it off cancels it', async () => {
+  test('disabling the reminder cancels the notification', async () => {
     const { services, context, renderApp } = await createTestApp();
     await updateSettings(context, { isReminderEnabled: true });
     await renderApp();
@@ -124,9 +125,8 @@ describe('daily reminder', () => {
 });
 
 describe('currency', () => {
-  test('one with the same exponent relabels the amounts', async () => {
-    const { context, renderApp } = await createTestApp();
-    await insertAccount(context, { openingBalanceMinor: 100_00 });
+  test('a currency with the same exponent relabels the amounts', async () => {
+    const { renderApp } = await createCheckingApp();
     await renderApp();
     await pressControls('Settings', /^Currency/);
 
@@ -136,9 +136,8 @@ describe('currency', () => {
     expect(await findControl(/^Checking, Balance €100\.00/)).toBeOnTheScreen();
   });
 
-  test('one with another exponent is refused while an account exists', async () => {
-    const { context, renderApp } = await createTestApp();
-    await insertAccount(context);
+  test('a currency with another exponent is refused while an account exists', async () => {
+    const { renderApp } = await createCheckingApp();
     await renderApp();
     await pressControls('Settings', /^Currency/);
 
@@ -150,9 +149,9 @@ describe('currency', () => {
 });
 
 test('only a new transaction from the form counts toward the rating prompt', async () => {
-  const { services, context, renderApp } = await createTestApp();
+  const { services, context, renderApp, accountId } = await createCheckingApp();
   await context.database.updateTable('settings').set({ formSaveVersion: '1.0.0', formSaveCount: 9 }).execute();
-  await insertExpense(context, { accountId: (await insertAccount(context)).id, payeeName: 'Cafe' });
+  await insertExpense(context, { accountId, payeeName: 'Cafe' });
   await renderApp();
 
   await pressControls(/^Checking, Balance/, /^Cafe, expense/, 'Save');
@@ -169,5 +168,5 @@ test('the native appearance follows the chosen theme', async () => {
 
   await pressControls('Settings', 'Midnight');
   expect(services.nativeAppearance.setColorScheme).toHaveBeenLastCalledWith('dark');
-  expect(services.nativeAppearance.setBackgroundColor).toHaveBeenLastCalledWith('#0B1322');
+  expect(services.nativeAppearance.setBackgroundColor).toHaveBeenLastCalledWith(PALETTES.midnight.background);
 });

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { createTestApp } from '../../../test/createTestApp';
-import { insertAccount } from '../../../test/ledgerFixtures';
+import { createCheckingApp, createTestApp } from '../../../test/createTestApp';
 import { findControl, pressControls } from '../../../test/userActions';
 
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
 test('the currency stays after the device region changes', async () => {
-  const { context, services, renderApp } = await createTestApp();
-  await insertAccount(context, { openingBalanceMinor: 100_00 });
+  const { services, renderApp } = await createCheckingApp();
   Object.assign(services.locale, { languageTag: 'ja-JP', currencyCode: 'JPY' });
 
   await renderApp();

@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestApp } from '../../../test/createTestApp';
 import { getCategoryId, getRegisterRows, insertAccount, insertExpense } from '../../../test/ledgerFixtures';
 import { enterAmount, enterText, findControl, flushUpdates, pressControls } from '../../../test/userActions';
 import { getTransaction } from '../../ledger/transactions/transactionQueries';
 
-/** Launches with an account that opened on 03-15 at 100.00 and has check 101, for 10.00, to Market. */
+/** Launches with an account that opened on 03-15 at 100.00 and has reconciled check 101, for 10.00, to Market. */
 async function launchApp(options = {}) {
   const { context, services, renderApp } = await createTestApp({ today: '2026-03-15', ...options });
   const { id: accountId } = await insertAccount(context, { openingBalanceMinor: 100_00, openingDate: '2026-03-15' });
@@ -74,11 +74,14 @@ test('a double press of Save stores one row', async () => {
   await startExpense('5');
   const saveButton = await findControl('Save');
 
-  await fireEvent.press(saveButton);
-  await fireEvent.press(saveButton);
+  // One act scope delivers both presses before React renders the button as busy.
+  await act(async () => {
+    await fireEvent.press(saveButton);
+    await fireEvent.press(saveButton);
+  });
   await flushUpdates();
 
-  expect(await getRows()).toHaveLength(2);
+  expect(await getRows()).toMatchObject([{ amountMinor: 5_00 }, { checkNumber: '101' }]);
 });
 
 test('a failed save keeps the values', async () => {
