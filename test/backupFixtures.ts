@@ -11,6 +11,8 @@ import { createTestContext } from './createTestContext';
 /** A file of schemaVersion 1. It never changes: every later version of the app must restore it. */
 export const VERSION_1_TEXT = readFileSync(join(__dirname, 'fixtures', 'backup-version-1.json'), 'utf8');
 
+export const UPLOAD_FAILURES = ['unauthorized', 'refused', 'unreachable', 'drive_full', 'checksum_mismatch'] as const;
+
 export async function createBackupContext(options?: Parameters<typeof createTestContext>[0]) {
   const context = await createTestContext(options);
   return { ...context, ...createTestBackupServices(context.clock), appVersion: '1.0.0' };

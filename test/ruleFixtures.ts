@@ -3,17 +3,9 @@ import { createSchedule, getScheduledDateOnOrAfter } from '../src/domain/schedul
 import type { LedgerContext } from '../src/ledger/LedgerContext';
 import { getRule } from '../src/ledger/rules/ruleQueries';
 import { writeRule } from '../src/ledger/rules/ruleRecords';
-import { createTestContext } from './createTestContext';
-import { getRegisterRows, insertAccount } from './ledgerFixtures';
+import { getRegisterRows } from './ledgerFixtures';
 
 type RuleFields = Partial<RuleInput> & { accountId: string };
-
-/** Returns a ledger with one checking account of 100.00. */
-export async function createCheckingLedger(today = '2026-03-15') {
-  const context = await createTestContext({ today });
-  const { id: accountId } = await insertAccount(context, { openingBalanceMinor: 100_00 });
-  return { context, accountId };
-}
 
 /** Returns a monthly expense of 10.00 that starts today. */
 export function buildRuleInput(context: LedgerContext, fields: RuleFields): RuleInput {

@@ -1,9 +1,9 @@
 import { FakeBackupStore } from '../../dev/FakeBackupStore';
+import { UPLOAD_FAILURES } from '../../test/backupFixtures';
 import { FakeClock } from '../../test/FakeClock';
 import { createErrorReply, createJsonReply } from '../../test/LoopbackDriveServer';
 import { startLoopbackDrive } from '../../test/startLoopbackDrive';
 
-const UPLOAD_FAILURES = ['unauthorized', 'refused', 'unreachable', 'drive_full', 'checksum_mismatch'] as const;
 type Failure = (typeof UPLOAD_FAILURES)[number] | 'cancelled' | 'sign_in_failed';
 
 async function createFakeHarness() {
@@ -134,7 +134,7 @@ describe.each([
     const { store, simulateFailure } = await createSignedInHarness();
     simulateFailure('checksum_mismatch');
 
-    await expect(store.upload('backup.json', '{}')).rejects.toThrow();
+    await expect(store.upload('backup.json', '{}')).rejects.toMatchObject({ kind: 'checksum_mismatch' });
 
     expect(await store.list()).toEqual([]);
   });
@@ -143,7 +143,7 @@ describe.each([
     const { store, simulateFailure } = await createSignedInHarness();
     simulateFailure('unauthorized');
 
-    await expect(store.list()).rejects.toThrow();
+    await expect(store.list()).rejects.toMatchObject({ kind: 'unauthorized' });
 
     expect(await store.getAccountLabel()).toBeNull();
   });

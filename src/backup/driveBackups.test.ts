@@ -17,7 +17,7 @@ async function createDueLedger() {
     context,
     store,
     accountId,
-    runTask: () => runAutomaticBackup(context, store, context.connectivity),
+    runDueBackup: () => runAutomaticBackup(context, store, context.connectivity),
     listNames: async () => (await store.list()).map(({ name }) => name),
     getState: () => getBackupState(context.database),
   };
@@ -68,112 +68,115 @@ test('backUpToDrive uploads nothing if the UTF-8 size exceeds the limit', async 
 test.each([
   ['older', 1, { lastBackupAt: '2026-03-16T12:00:00.000Z', firstPendingChangeAt: null }],
   ['newest', 0, { lastBackupAt: '2026-03-15T12:00:00.000Z', firstPendingChangeAt: '2026-03-16T12:00:00.000Z' }],
-])('deleteDriveBackup keeps the state true after deleting the %s backup', async (_, index, expectedState) => {
-  const { context, store, getState } = await createDueLedger();
-  await backUpToDrive(context, store);
-  context.clock.setToday('2026-03-16');
-  await backUpToDrive(context, store);
+])(
+  'deleteDriveBackup updates lastBackupAt and firstPendingChangeAt after deleting the %s backup',
+  async (_, index, expectedState) => {
+    const { context, store, getState } = await createDueLedger();
+    await backUpToDrive(context, store);
+    context.clock.setToday('2026-03-16');
+    await backUpToDrive(context, store);
 
-  await deleteDriveBackup(context, store, (await store.list())[index].id);
+    await deleteDriveBackup(context, store, (await store.list())[index].id);
 
-  expect(await getState()).toMatchObject(expectedState);
-});
+    expect(await getState()).toMatchObject(expectedState);
+  },
+);
 
 test('runAutomaticBackup makes at most one backup per local day', async () => {
-  const { context, accountId, runTask, listNames } = await createDueLedger();
+  const { context, accountId, runDueBackup, listNames } = await createDueLedger();
   context.clock.timeZone = 'America/Los_Angeles';
 
   for (const timestamp of ['2026-03-15T20:00:00.000Z', '2026-03-16T06:59:00.000Z', '2026-03-16T07:00:00.000Z']) {
     context.clock.timestamp = timestamp;
     await insertExpense(context, { accountId });
-    await runTask();
+    await runDueBackup();
   }
 
   expect(await listNames()).toEqual(['auto-backup-2026-03-16T07-00.json', 'auto-backup-2026-03-15T20-00.json']);
 });
 
 test('runAutomaticBackup skips an unchanged ledger', async () => {
-  const { context, runTask, listNames } = await createDueLedger();
-  await runTask();
+  const { context, runDueBackup, listNames } = await createDueLedger();
+  await runDueBackup();
   context.clock.setToday('2026-03-20');
 
-  await runTask();
+  await runDueBackup();
 
   expect(await listNames()).toEqual(['auto-backup-2026-03-15T12-00.json']);
 });
 
 test('runAutomaticBackup skips an empty ledger', async () => {
-  const { context, accountId, runTask, listNames } = await createDueLedger();
+  const { context, accountId, runDueBackup, listNames } = await createDueLedger();
   await deleteAccount(context, accountId);
 
-  await runTask();
+  await runDueBackup();
 
   expect(await listNames()).toEqual([]);
 });
 
 test.each(['not_offered', 'off'] as const)('runAutomaticBackup does nothing in mode %s', async (mode) => {
-  const { context, runTask, listNames } = await createDueLedger();
+  const { context, runDueBackup, listNames } = await createDueLedger();
   await setAutomaticBackupMode(context, mode);
 
-  await runTask();
+  await runDueBackup();
 
   expect(await listNames()).toEqual([]);
 });
 
 test('runAutomaticBackup does nothing while offline', async () => {
-  const { context, runTask, listNames } = await createDueLedger();
+  const { context, runDueBackup, listNames } = await createDueLedger();
   context.connectivity.setOffline(true);
 
-  await runTask();
+  await runDueBackup();
 
   expect(await listNames()).toEqual([]);
 });
 
 test('a backup file does not replace the automatic backup', async () => {
-  const { context, runTask, listNames } = await createDueLedger();
+  const { context, runDueBackup, listNames } = await createDueLedger();
   await recordBackup(context, { ...(await createBackupFile(context)), destination: 'file' });
 
-  await runTask();
+  await runDueBackup();
 
-  expect(await listNames()).toHaveLength(1);
+  expect(await listNames()).toEqual(['auto-backup-2026-03-15T12-00.json']);
 });
 
 test('runAutomaticBackup keeps 14 automatic backups and every manual one', async () => {
-  const { context, store, accountId, runTask, listNames } = await createDueLedger();
+  const { context, store, accountId, runDueBackup, listNames } = await createDueLedger();
   await backUpToDrive(context, store);
 
   for (let dayIndex = 0; dayIndex < 16; dayIndex++) {
     context.clock.setToday(addDays('2026-04-01', dayIndex));
     await insertExpense(context, { accountId });
-    await runTask();
+    await runDueBackup();
   }
 
   expect((await listNames()).slice(13)).toEqual(['auto-backup-2026-04-03T12-00.json', 'backup-2026-03-15T12-00.json']);
 });
 
 test('a pruning failure does not fail the automatic backup', async () => {
-  const { store, runTask, getState } = await createDueLedger();
+  const { store, runDueBackup, getState } = await createDueLedger();
   jest.spyOn(store, 'list').mockRejectedValue(new Error('simulated failure'));
 
-  await runTask();
+  await runDueBackup();
 
   expect(await getState()).toMatchObject({ firstPendingChangeAt: null, automaticBackupFailureKind: null });
 });
 
 test('runAutomaticBackup records a failure', async () => {
-  const { store, runTask, getState } = await createDueLedger();
+  const { store, runDueBackup, getState } = await createDueLedger();
   store.failure = 'drive_full';
 
-  await runTask();
+  await runDueBackup();
 
   expect(await getState()).toMatchObject({ automaticBackupFailureKind: 'drive_full', lastBackupAt: null });
 });
 
 test('a successful backup clears the recorded failure', async () => {
-  const { context, runTask, getState } = await createDueLedger();
+  const { context, runDueBackup, getState } = await createDueLedger();
   await setAutomaticBackupFailure(context, 'drive_full');
 
-  await runTask();
+  await runDueBackup();
 
   expect((await getState()).automaticBackupFailureKind).toBeNull();
 });
@@ -182,9 +185,9 @@ test.each([
   [null, null],
   ['cancelled', 'unauthorized'],
 ] as const)('signInToDrive with failure %p leaves the recorded failure %p', async (failure, expectedKind) => {
-  const { context, store, runTask, getState } = await createDueLedger();
+  const { context, store, runDueBackup, getState } = await createDueLedger();
   await store.signOut();
-  await runTask();
+  await runDueBackup();
   store.failure = failure;
 
   await signInToDrive(context, store);
@@ -193,10 +196,10 @@ test.each([
 });
 
 test('signOutOfDrive stops automatic backups', async () => {
-  const { context, store, runTask, getState } = await createDueLedger();
+  const { context, store, runDueBackup, getState } = await createDueLedger();
 
   await signOutOfDrive(context, store);
-  await runTask();
+  await runDueBackup();
 
   expect(await getState()).toMatchObject({ automaticBackupMode: 'not_offered', automaticBackupFailureKind: null });
 });

@@ -1,4 +1,10 @@
-import { createBackupContext, dumpDatabase, restoreText, VERSION_1_TEXT } from '../../test/backupFixtures';
+import {
+  createBackupContext,
+  dumpDatabase,
+  restoreText,
+  UPLOAD_FAILURES,
+  VERSION_1_TEXT,
+} from '../../test/backupFixtures';
 import { createNodeConnection } from '../../test/createNodeConnection';
 import { insertAccount, insertExpense } from '../../test/ledgerFixtures';
 import type { SqlConnection } from '../database/SqlConnection';
@@ -69,17 +75,14 @@ test('a failure at any statement of a backup leaves local data unchanged', async
   for (const state of states) expect(state).toEqual(expectedState);
 });
 
-test.each(['unauthorized', 'refused', 'unreachable', 'drive_full', 'checksum_mismatch'] as const)(
-  'an upload that fails with kind %s leaves local data unchanged',
-  async (kind) => {
-    const { context, getLocalState, expectedState } = await createFailingLedger();
-    context.backupStore.failure = kind;
+test.each(UPLOAD_FAILURES)('an upload that fails with kind %s leaves local data unchanged', async (kind) => {
+  const { context, getLocalState, expectedState } = await createFailingLedger();
+  context.backupStore.failure = kind;
 
-    await expect(backUpToDrive(context, context.backupStore)).rejects.toMatchObject({ kind });
+  await expect(backUpToDrive(context, context.backupStore)).rejects.toMatchObject({ kind });
 
-    expect(await getLocalState()).toEqual(expectedState);
-  },
-);
+  expect(await getLocalState()).toEqual(expectedState);
+});
 
 test('a failed snapshot leaves local data unchanged', async () => {
   const { context, getLocalState, expectedState } = await createFailingLedger();

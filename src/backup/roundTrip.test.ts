@@ -3,7 +3,8 @@ import { createHouseholdData } from '../../dev/sample-data/createHouseholdData';
 import { insertDataSet } from '../../dev/sample-data/insertDataSet';
 import { createBackupContext, dumpDatabase, restoreText, VERSION_1_TEXT } from '../../test/backupFixtures';
 import { getCategoryId, insertAccount, insertExpense } from '../../test/ledgerFixtures';
-import { addDays, getDayOfMonth } from '../domain/dates';
+import { addDays } from '../domain/dates';
+import { createSchedule } from '../domain/schedule';
 import type { TransactionInput } from '../domain/transaction';
 import { deleteAccount } from '../ledger/accounts/accountCommands';
 import { getAccounts } from '../ledger/accounts/accountQueries';
@@ -18,7 +19,7 @@ const textArbitrary = fc.oneof(fc.string(), fc.string({ unit: 'binary' }), fc.js
 const entryArbitrary = fc.record({
   shape: fc.constantFrom('expense', 'refund', 'income', 'transfer', 'split'),
   accountIds: fc.shuffledSubarray(ACCOUNT_IDS, { minLength: 2 }),
-  followUp: fc.constantFrom('none', 'none', 'delete', 'addRule'),
+  nextAction: fc.constantFrom('none', 'none', 'delete', 'addRule'),
   fields: fc.record({
     payeeName: textArbitrary.map((text) => `Payee ${text}`),
     amountMinor: fc.integer({ min: 1, max: 999_999_999_99 }),
@@ -31,7 +32,7 @@ const entryArbitrary = fc.record({
 });
 type Entry = typeof entryArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-async function insertEntry(context: BackupContext, { shape, accountIds, followUp, fields }: Entry) {
+async function insertEntry(context: BackupContext, { shape, accountIds, nextAction, fields }: Entry) {
   const [accountId, peerAccountId] = accountIds;
   const categoryId = await getCategoryId(context, 'Groceries');
   const splits = [
@@ -46,19 +47,9 @@ async function insertEntry(context: BackupContext, { shape, accountIds, followUp
     split: { splits },
   };
   const input = await insertExpense(context, { accountId, ...fields, ...fieldsByShape[shape] });
-  if (followUp === 'delete') await deleteTransaction(context, input.id);
-  if (followUp !== 'addRule') return;
-  await saveRule(context, {
-    ...input,
-    frequency: 'weekly',
-    startDate: input.date,
-    endDate: null,
-    anchorDay: getDayOfMonth(input.date),
-    secondAnchorDay: null,
-    monthlyPattern: 'day_of_month',
-    weekendShift: 'none',
-    isActive: true,
-  });
+  if (nextAction === 'delete') await deleteTransaction(context, input.id);
+  if (nextAction !== 'addRule') return;
+  await saveRule(context, { ...input, ...createSchedule('weekly', input.date), isActive: true });
 }
 
 /** monthlyTotals is compared through the balances, because a deletion leaves rows of zeros in it. */

@@ -11,6 +11,6 @@ test('computeNetWorth classifies by account type and includes archived accounts'
   expect(computeNetWorth(ACCOUNTS)).toEqual({ assetsMinor: 490_00, liabilitiesMinor: 350_00, netWorthMinor: 140_00 });
 });
 
-test('groupActiveAccounts omits archived accounts', () => {
+test('groupActiveAccounts orders by account type and omits archived accounts', () => {
   expect(groupActiveAccounts(ACCOUNTS).map((group) => group.type)).toEqual(['checking', 'loan']);
 });

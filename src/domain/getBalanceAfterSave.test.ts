@@ -13,6 +13,6 @@ test.each([
     EXPENSE,
     40_00,
   ],
-])('getBalanceAfterSave projects %s', (_, stored, edited, expectedMinor) => {
-  expect(getBalanceAfterSave(ACCOUNT, stored, edited)).toBe(expectedMinor);
+])('getBalanceAfterSave projects %s', (_, storedTransaction, editedTransaction, expectedMinor) => {
+  expect(getBalanceAfterSave(ACCOUNT, storedTransaction, editedTransaction)).toBe(expectedMinor);
 });

@@ -5,8 +5,8 @@ function createCursor(frequency: Frequency, startDate: string, fields: Partial<S
   return { ...createSchedule(frequency, startDate), nextDate: startDate, ...fields };
 }
 
-function listFirstDates(cursor: ReturnType<typeof createCursor>, count = 3) {
-  return listOccurrences(cursor, count).map(({ date }) => date);
+function listFirstDates(cursor: ReturnType<typeof createCursor>, occurrenceCount = 3) {
+  return listOccurrences(cursor, occurrenceCount).map(({ date }) => date);
 }
 
 test.each<[Frequency, string[]]>([

@@ -1,4 +1,4 @@
-import { createTestContext } from '../../test/createTestContext';
+import { createCheckingLedger } from '../../test/createTestContext';
 import { buildCsv, createStatementFile, getRegisterTexts, importContent, joinLines } from '../../test/importFixtures';
 import { insertAccount } from '../../test/ledgerFixtures';
 import { undoImport } from './commit/latestImport';
@@ -7,8 +7,7 @@ import { getImportStep } from './getImportStep';
 const AMBIGUOUS_FILE = buildCsv('03/04/2026,Cafe,5.00');
 
 async function createImportLedger() {
-  const context = await createTestContext();
-  const { id: accountId } = await insertAccount(context);
+  const { context, accountId } = await createCheckingLedger();
   const getStep = (content: string, accountIds: string[]) =>
     getImportStep(context, {
       file: createStatementFile(content),

@@ -2,7 +2,7 @@ import { createTestContext } from '../../test/createTestContext';
 import { getBalanceMinor, insertAccount, insertExpense } from '../../test/ledgerFixtures';
 import { runCommand } from './runCommand';
 
-const getBackupState = (context) => context.database.selectFrom('backupState').selectAll().executeTakeFirst();
+const selectBackupStateRow = (context) => context.database.selectFrom('backupState').selectAll().executeTakeFirst();
 
 test('runCommand records the time of the first pending change', async () => {
   const context = await createTestContext({ today: '2026-03-01' });
@@ -11,7 +11,7 @@ test('runCommand records the time of the first pending change', async () => {
 
   await insertAccount(context, { name: 'Savings' });
 
-  expect(await getBackupState(context)).toMatchObject({
+  expect(await selectBackupStateRow(context)).toMatchObject({
     revision: 2,
     firstPendingChangeAt: '2026-03-01T12:00:00.000Z',
   });
@@ -22,7 +22,7 @@ test('runCommand keeps the revision when write changes no row', async () => {
 
   await runCommand(context, (database) => database.deleteFrom('accounts').execute());
 
-  expect(await getBackupState(context)).toMatchObject({ revision: 0, firstPendingChangeAt: null });
+  expect(await selectBackupStateRow(context)).toMatchObject({ revision: 0, firstPendingChangeAt: null });
 });
 
 test('a failed command does not roll back a concurrent one', async () => {

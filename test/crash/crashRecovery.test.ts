@@ -20,7 +20,7 @@ const MAX_KILL_DELAY_MS = 150;
 const directory = mkdtempSync(join(tmpdir(), 'crash-recovery-'));
 const databasePath = join(directory, 'register.db');
 const backupPath = join(directory, 'backup.json');
-const writerPath = bundleScript('test/crash/runWriter.ts', directory);
+const writerPath = bundleScript(join(__dirname, 'runWriter.ts'), directory);
 
 beforeAll(async () => {
   const context = await createTestContext({ connection: createNodeConnection(databasePath) });
@@ -49,12 +49,12 @@ async function killWriter(operationName, delayMs) {
 }
 
 const getInteger = createRandomGenerator(1);
-const kills = Array.from({ length: KILL_COUNT }, (_, index) => [
+const killCases = Array.from({ length: KILL_COUNT }, (_, index) => [
   OPERATION_NAMES[index % OPERATION_NAMES.length],
   getInteger(0, MAX_KILL_DELAY_MS),
 ]);
 
-test.each(kills)(
+test.each(killCases)(
   'a kill during %s after %i ms leaves every acknowledged write and no partial one',
   async (operationName, delayMs) => {
     const allowedStates = await killWriter(operationName, delayMs);

@@ -1,5 +1,5 @@
 // Usage: runWriter DATABASE_PATH BACKUP_PATH OPERATION. Repeats the operation until it is killed, or for 30 seconds.
-// Prints the expected state before each write, and again once the write has been acknowledged.
+// Prints a JSON array of the allowed states before each write, and again once the write has been acknowledged.
 import { readFileSync, writeSync } from 'node:fs';
 import { MemoryFileStorage } from '../../dev/MemoryFileStorage';
 import { parseBackup } from '../../src/backup/format/parseBackup';
@@ -15,6 +15,8 @@ import { insertTransfer } from '../ledgerFixtures';
 import { getLedgerState } from './getLedgerState';
 
 const TIMEOUT_MS = 30_000;
+/** Reading process.stdout.fd would make the pipe non-blocking. */
+const STDOUT_FD = 1;
 const [databasePath, backupPath, operationName] = process.argv.slice(2);
 const context = await createTestContext({ connection: createNodeConnection(databasePath) });
 
@@ -60,8 +62,8 @@ const PLANNERS = {
 let state = await getLedgerState(context.database);
 while (performance.now() < TIMEOUT_MS) {
   const { nextState, write } = await PLANNERS[operationName](state);
-  writeSync(1, `${JSON.stringify([state, nextState])}\n`);
+  writeSync(STDOUT_FD, `${JSON.stringify([state, nextState])}\n`);
   await write();
-  writeSync(1, `${JSON.stringify([nextState])}\n`);
+  writeSync(STDOUT_FD, `${JSON.stringify([nextState])}\n`);
   state = nextState;
 }

@@ -31,7 +31,7 @@ export const ACCOUNT_STEPS = {
     );
   },
 
-  async moveArchive({ context, model, pickItem }) {
+  async archiveAndUnarchiveAccounts({ context, model, pickItem }) {
     await archiveAccount(context, { accountId: pickItem(model.accounts).id, shouldPauseRules: false });
     await unarchiveAccount(context, pickItem(model.accounts).id);
   },
@@ -52,7 +52,7 @@ export const ACCOUNT_STEPS = {
     await deleteCategory(context, { categoryId: category.id, replacementId: pickItem([id, null]) });
   },
 
-  async editPayee({ context, pickItem }) {
+  async renameAndDeletePayee({ context, pickItem }) {
     const payee = pickItem(await searchPayees(context.database, 'a'));
     if (!payee) return;
     await renamePayee(context, { payeeId: payee.id, name: pickItem(['Cafe', 'Bakery']) });

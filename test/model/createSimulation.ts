@@ -25,7 +25,7 @@ export async function createSimulation(seed) {
   /** Returns each model row of accountId with the stored row at the same index of the register. */
   async function getRowPairs(accountId = pickItem(model.accounts).id) {
     const storedRows = (await getRegisterRows(context, accountId)).reverse();
-    return getModelRegister(model, accountId).map((row, index) => ({ row, stored: storedRows[index] }));
+    return getModelRegister(model, accountId).map((modelRow, index) => ({ modelRow, storedRow: storedRows[index] }));
   }
 
   async function createInput() {

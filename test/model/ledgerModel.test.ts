@@ -4,17 +4,26 @@ import { getCategoryTotals } from '../../src/ledger/reports/getCategoryTotals';
 import { findInvariantViolations } from '../findInvariantViolations';
 import { getRegisterRows } from '../ledgerFixtures';
 import { ACCOUNT_STEPS } from './accountSteps';
+import { BACKUP_STEPS } from './backupSteps';
 import { createSimulation } from './createSimulation';
+import { IMPORT_STEPS } from './importSteps';
 import { getExpectedAccounts, getExpectedSpendingMinor } from './ledgerModel';
+import { RECONCILIATION_STEPS } from './reconciliationSteps';
 import { RULE_STEPS } from './ruleSteps';
-import { STATEMENT_STEPS } from './statementSteps';
 import { TRANSACTION_STEPS } from './transactionSteps';
 
 /** A step runs real commands, and makes the same change to the model. */
-const STEPS = Object.entries({ ...ACCOUNT_STEPS, ...TRANSACTION_STEPS, ...RULE_STEPS, ...STATEMENT_STEPS });
+const STEPS = Object.entries({
+  ...ACCOUNT_STEPS,
+  ...TRANSACTION_STEPS,
+  ...RULE_STEPS,
+  ...RECONCILIATION_STEPS,
+  ...IMPORT_STEPS,
+  ...BACKUP_STEPS,
+});
 const COMMANDS_PER_SEED = 250;
 const COMMAND_COUNT = Number(process.env.MODEL_COMMAND_COUNT ?? 1000);
-const SEEDS = Array.from({ length: COMMAND_COUNT / COMMANDS_PER_SEED }, (_, index) => index + 1);
+const SEEDS = Array.from({ length: Math.ceil(COMMAND_COUNT / COMMANDS_PER_SEED) }, (_, index) => index + 1);
 
 async function getStoredAccounts(context) {
   const accounts = await getAccounts(context.database, context.clock.getToday());

@@ -50,9 +50,14 @@ export function getExpectedAccounts(model, today) {
   return model.accounts.map(({ id, openingBalanceMinor }) => {
     const rows = getModelRegister(model, id);
     let balanceMinor = openingBalanceMinor;
+    const rowTexts = [];
+    for (const row of rows) {
+      balanceMinor += getEffectMinor(row);
+      rowTexts.push(`${row.date} ${row.kind} ${row.status} ${balanceMinor}`);
+    }
     return {
       id,
-      rows: rows.map((row) => `${row.date} ${row.kind} ${row.status} ${(balanceMinor += getEffectMinor(row))}`),
+      rows: rowTexts,
       balanceMinor,
       todayBalanceMinor: openingBalanceMinor + sumEffects(rows.filter((row) => row.date <= today)),
       clearedBalanceMinor: openingBalanceMinor + sumEffects(rows.filter((row) => row.status !== 'uncleared')),

@@ -11,11 +11,12 @@ import {
 } from '../../src/ledger/rules/ruleCommands';
 import { addTransaction } from './ledgerModel';
 
-/** Every rule of the model repeats every two weeks. The schedule's own property test covers the other frequencies. */
+/** Every rule of the model repeats every two weeks. posting.property.test.ts covers the other frequencies. */
 function advanceRule(rule) {
   rule.nextDate = addDays(rule.nextDate, 14);
 }
 
+/** By date, then inflows first, then transfer, income, expense. */
 function compareOccurrences(left, right) {
   return (
     left.date.localeCompare(right.date) ||
@@ -47,11 +48,12 @@ export const RULE_STEPS = {
     const { context, model, createInput, pickItem } = simulation;
     const input = { ...(await createInput()), payeeName: 'Rule', isVoid: false, isActive: true };
     const schedule = createSchedule('biweekly', input.date);
-    const { rule } = pickItem([true, false])
-      ? await saveRule(context, { ...input, ...schedule })
-      : await saveRecurringTransaction(context, { ...input, schedule });
+    const isFromTransaction = pickItem([false, true]);
+    const { rule } = isFromTransaction
+      ? await saveRecurringTransaction(context, { ...input, schedule })
+      : await saveRule(context, { ...input, ...schedule });
     const modelRule = { ...input, id: rule.id, nextDate: input.date };
-    if (rule.id !== input.id) {
+    if (isFromTransaction) {
       addTransaction(model, input);
       advanceRule(modelRule);
     }

@@ -25,45 +25,46 @@ export const TRANSACTION_STEPS = {
   },
 
   async editTransaction({ context, model, createInput, getRowPairs, pickItem, pickDate }) {
-    const { row, stored } = pickItem(await getRowPairs()) ?? {};
-    if (!row) return;
+    const { modelRow, storedRow } = pickItem(await getRowPairs()) ?? {};
+    if (!modelRow) return;
     const changes = pickItem([
       { memo: 'edited' },
       { date: pickDate() },
-      { isVoid: row.status !== 'void' },
+      { isVoid: modelRow.status !== 'void' },
       await createInput(),
     ]);
-    const input = { ...(await getTransaction(context.database, stored.id)), ...changes, id: stored.id };
+    const input = { ...(await getTransaction(context.database, storedRow.id)), ...changes, id: storedRow.id };
     await saveTransaction(context, input);
 
     const [side, peerSide] = buildSides(input);
-    applyEdit(row, side);
-    if (input.kind === 'transfer' || input.categoryId !== null || input.splits.length > 0) row.isAdjustment = false;
-    if (row.peer && peerSide) applyEdit(row.peer, peerSide);
-    else if (row.peer) removeRows(model, [row.peer]);
+    applyEdit(modelRow, side);
+    if (input.kind === 'transfer' || input.categoryId !== null || input.splits.length > 0)
+      modelRow.isAdjustment = false;
+    if (modelRow.peer && peerSide) applyEdit(modelRow.peer, peerSide);
+    else if (modelRow.peer) removeRows(model, [modelRow.peer]);
     else if (peerSide) {
-      linkSides(row, peerSide);
+      linkSides(modelRow, peerSide);
       model.rows.push(peerSide);
     }
   },
 
   async setStatus({ context, getRowPairs, pickItem }) {
-    const { row, stored } = pickItem(await getRowPairs()) ?? {};
-    if (!row) return;
+    const { modelRow, storedRow } = pickItem(await getRowPairs()) ?? {};
+    if (!modelRow) return;
     const status = pickItem(['uncleared', 'cleared']);
-    await setTransactionStatus(context, { transactionId: stored.id, status });
-    if (row.status !== 'void') row.status = status;
+    await setTransactionStatus(context, { transactionId: storedRow.id, status });
+    if (modelRow.status !== 'void') modelRow.status = status;
   },
 
   async deleteTransaction({ context, model, getRowPairs, pickItem }) {
-    const { row, stored } = pickItem(await getRowPairs()) ?? {};
-    if (!row) return;
-    await deleteTransaction(context, stored.id);
-    removeRows(model, [row, row.peer]);
+    const { modelRow, storedRow } = pickItem(await getRowPairs()) ?? {};
+    if (!modelRow) return;
+    await deleteTransaction(context, storedRow.id);
+    removeRows(model, [modelRow, modelRow.peer]);
   },
 
   async undoDeletion({ context, getRowPairs, pickItem }) {
-    const { stored } = pickItem(await getRowPairs()) ?? {};
-    if (stored) await restoreTransactions(context, await deleteTransaction(context, stored.id));
+    const { storedRow } = pickItem(await getRowPairs()) ?? {};
+    if (storedRow) await restoreTransactions(context, await deleteTransaction(context, storedRow.id));
   },
 };

@@ -120,6 +120,7 @@ test('status 200 with an HTML body is not taken for an empty list', async () => 
 test('a timeout gives kind unreachable without a retry', async () => {
   const { store, server, config } = await startSignedInDrive();
   config.timeoutMs = 100;
+  // A retry would succeed, because only the first request stalls.
   server.interceptRequests('list', () => 'stall', 1);
 
   await expect(store.list()).rejects.toMatchObject({ kind: 'unreachable' });

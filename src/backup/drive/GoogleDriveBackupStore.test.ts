@@ -74,6 +74,7 @@ test('upload continues its session after the access token expires', async () => 
 
   await store.upload('backup.json', LARGE_TEXT, () => (server.accessToken = null));
 
+  expect(server.getRequests('token')).not.toEqual([]);
   expect(server.getRequests('start')).toHaveLength(1);
 });
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { createBackupContext, restoreText, VERSION_1_TEXT } from '../../../test/backupFixtures';
 import { createNodeConnection } from '../../../test/createNodeConnection';
+import type { SqlConnection } from '../../database/SqlConnection';
 import { getBackupErrorKind } from '../BackupError';
 import { BACKUP_TABLE_NAMES } from './backupSchema';
 import { parseBackup } from './parseBackup';
@@ -27,6 +28,33 @@ function getRejectionKind(text: string) {
   } catch (error) {
     return getBackupErrorKind(error);
   }
+}
+
+/** For each column: BOUNDARY_VALUES in the first row, and null, 0 and the column's values in the first three. */
+function listCandidateChanges(table: string) {
+  const [columnNames, ...rows] = JSON.parse(VERSION_1_TEXT)[table];
+  return columnNames.flatMap((column, columnIndex) => {
+    const values = [...new Set([null, 0, ...rows.map((row) => row[columnIndex])])];
+    return [
+      ...BOUNDARY_VALUES.map((value) => ({ rowIndex: 0, column, value })),
+      ...values.flatMap((value) => rows.slice(0, 3).map((_, rowIndex) => ({ rowIndex, column, value }))),
+    ];
+  });
+}
+
+/** Returns the changes that a constraint of table rejects. Each change is rolled back. */
+async function findConstraintViolations(connection: SqlConnection, table: string, changes) {
+  const [columnNames, ...rows] = JSON.parse(VERSION_1_TEXT)[table];
+  const violations = [];
+  for (const change of changes) {
+    const statement = `UPDATE ${table} SET ${change.column} = ? WHERE (${columnNames.slice(0, 2)}) = (?, ?)`;
+    await connection.executeScript('BEGIN; PRAGMA defer_foreign_keys = ON');
+    await connection
+      .executeQuery(statement, [change.value, ...rows[change.rowIndex].slice(0, 2)])
+      .catch(() => violations.push(change));
+    await connection.executeScript('ROLLBACK');
+  }
+  return violations;
 }
 
 test.each([
@@ -96,24 +124,8 @@ test('parseBackup checks every foreign key of the database', async () => {
 test.each(BACKUP_TABLE_NAMES)('parseBackup rejects each change to %s that a constraint rejects', async (table) => {
   const connection = createNodeConnection();
   await restoreText(await createBackupContext({ connection }), VERSION_1_TEXT);
-  const [columnNames, ...rows] = JSON.parse(VERSION_1_TEXT)[table];
-  const changes = columnNames.flatMap((column, columnIndex) => {
-    const values = [...new Set([null, 0, ...rows.map((row) => row[columnIndex])])];
-    return [
-      ...BOUNDARY_VALUES.map((value) => ({ rowIndex: 0, column, value })),
-      ...values.flatMap((value) => rows.slice(0, 3).map((_, rowIndex) => ({ rowIndex, column, value }))),
-    ];
-  });
 
-  const violations = [];
-  for (const change of changes) {
-    const statement = `UPDATE ${table} SET ${change.column} = ? WHERE (${columnNames.slice(0, 2)}) = (?, ?)`;
-    await connection.executeScript('BEGIN; PRAGMA defer_foreign_keys = ON');
-    await connection
-      .executeQuery(statement, [change.value, ...rows[change.rowIndex].slice(0, 2)])
-      .catch(() => violations.push(change));
-    await connection.executeScript('ROLLBACK');
-  }
+  const violations = await findConstraintViolations(connection, table, listCandidateChanges(table));
 
   const acceptedViolations = violations.filter(
     ({ rowIndex, column, value }) => getRejectionKind(replaceValue(table, rowIndex, column, value)) === null,

@@ -10,8 +10,6 @@ import type { BackupContext } from '../BackupContext';
 import { getBackupState } from '../backupState';
 import { createBackupFile } from '../createBackupFile';
 import { parseBackup } from '../format/parseBackup';
-import { compareWithLedger } from './compareWithLedger';
-import { readBackup } from './readBackup';
 import { listSnapshots } from './snapshots';
 
 async function createRestoredContext() {
@@ -89,18 +87,22 @@ test('a deleted occurrence is not posted again after a restore', async () => {
   expect(await postDueOccurrences(context)).toEqual([]);
 });
 
-test('restoreBackup takes the currency from the backup and keeps the theme and reminder', async () => {
+test('restoreBackup takes the currency from the backup', async () => {
   const context = await createBackupContext({ currencyCode: 'JPY' });
-  await updateSettings(context, { themeId: 'plum', isReminderEnabled: true, reminderTime: '07:15' });
 
   await restoreText(context, VERSION_1_TEXT);
 
-  expect(await getSettings(context.database)).toMatchObject({
-    currency: { code: 'EUR', exponent: 2 },
-    themeId: 'plum',
-    isReminderEnabled: true,
-    reminderTime: '07:15',
-  });
+  expect(await getSettings(context.database)).toMatchObject({ currency: { code: 'EUR', exponent: 2 } });
+});
+
+test('restoreBackup keeps the theme and reminder', async () => {
+  const context = await createBackupContext();
+  const deviceSettings = { themeId: 'plum', isReminderEnabled: true, reminderTime: '07:15' } as const;
+  await updateSettings(context, deviceSettings);
+
+  await restoreText(context, VERSION_1_TEXT);
+
+  expect(await getSettings(context.database)).toMatchObject(deviceSettings);
 });
 
 test('restoreBackup clears latestImport', async () => {
@@ -174,22 +176,4 @@ test('restoreBackup keeps the three latest snapshots although the clock moves ba
 
   const snapshots = await listSnapshots(context.fileStorage);
   expect(snapshots.map(({ createdAt }) => createdAt.slice(0, 10))).toEqual(['2026-03-01', '2026-03-02', '2026-03-03']);
-});
-
-test('readBackup rejects an oversized file without reading it', async () => {
-  const file = { name: 'video.mp4', byteCount: 150_000_001, readBytes: jest.fn() };
-
-  await expect(readBackup({ kind: 'file', file })).rejects.toMatchObject({ kind: 'file_too_large' });
-  expect(file.readBytes).not.toHaveBeenCalled();
-});
-
-test('compareWithLedger summarizes the backup and the ledger', async () => {
-  const context = await createBackupContext();
-  await insertAccount(context);
-
-  expect(await compareWithLedger(context.database, parseBackup(VERSION_1_TEXT))).toEqual({
-    backupCreatedAt: '2026-03-14T09:30:12.000Z',
-    backup: { accountCount: 3, transactionCount: 8, ruleCount: 2, latestDate: '2026-03-04' },
-    ledger: { accountCount: 1, transactionCount: 0, ruleCount: 0, latestDate: null },
-  });
 });

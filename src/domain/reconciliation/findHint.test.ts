@@ -62,14 +62,11 @@ test.each([
 
 test('findHint corrects a typed row before an imported one', () => {
   const rows = [
-    { id: 'imported', signedAmountMinor: -120_00, isChecked: true, isLater: false, isImported: true },
-    { id: 'typed', signedAmountMinor: -64_18, isChecked: true, isLater: false, isImported: false },
+    createRow('imported', -120_00, { isChecked: true, isImported: true }),
+    createRow('typed', -64_18, { isChecked: true, isImported: false }),
   ];
 
-  expect(findHint(rows, { differenceMinor: 18_00, currencyExponent: 2, dismissedKeys: [] })).toMatchObject({
-    rows: [{ id: 'typed' }],
-    correctedMinor: -46_18,
-  });
+  expect(findDollarHint(rows, 18_00)).toMatchObject({ rows: [{ id: 'typed' }], correctedMinor: -46_18 });
 });
 
 test('findHint does not swap digits that are not adjacent', () => {
@@ -103,12 +100,16 @@ test('findHint skips dismissedKeys', () => {
 });
 
 test('every hint from findHint changes the checked total by exactly differenceMinor', () => {
-  const amountMinor = fc.integer({ min: -120, max: 120 }).filter((value) => value !== 0);
-  const rowFields = fc.record({ signedAmountMinor: amountMinor, isChecked: fc.boolean(), isLater: fc.boolean() });
+  const amountArbitrary = fc.integer({ min: -120, max: 120 }).filter((value) => value !== 0);
+  const rowArbitrary = fc.record({
+    signedAmountMinor: amountArbitrary,
+    isChecked: fc.boolean(),
+    isLater: fc.boolean(),
+  });
   const observedKinds = new Set<string>();
 
   fc.assert(
-    fc.property(fc.array(rowFields, { minLength: 10 }), amountMinor, (fieldsByIndex, differenceMinor) => {
+    fc.property(fc.array(rowArbitrary, { minLength: 10 }), amountArbitrary, (fieldsByIndex, differenceMinor) => {
       const rows = fieldsByIndex.map((fields, index) => ({ ...fields, id: String(index) }));
       const dismissedKeys: string[] = [];
       let hint = findDollarHint(rows, differenceMinor);
@@ -122,5 +123,5 @@ test('every hint from findHint changes the checked total by exactly differenceMi
     { seed: 3, numRuns: 300 },
   );
 
-  expect(observedKinds.size).toBe(4);
+  expect(observedKinds).toEqual(new Set(['single_row', 'row_pair', 'reversed_direction', 'transposed_digits']));
 });

@@ -1,4 +1,4 @@
-import { createTestContext } from '../../../test/createTestContext';
+import { createCheckingLedger, createTestContext } from '../../../test/createTestContext';
 import {
   buildOfx,
   buildQif,
@@ -18,15 +18,14 @@ import {
 import { getRecordsWithPeers } from '../../ledger/transactions/transactionRecords';
 import { commitImport } from './commitImport';
 
-async function createRegister() {
-  const context = await createTestContext();
-  const { id: accountId } = await insertAccount(context);
+async function createImportLedger() {
+  const { context, accountId } = await createCheckingLedger();
   return { context, accountId, getNewestRow: async () => (await getRegisterRows(context, accountId))[0] };
 }
 
 describe('a new bank row', () => {
   test('takes the name and category of a known payee, and keeps the description as its memo', async () => {
-    const { context, accountId, getNewestRow } = await createRegister();
+    const { context, accountId, getNewestRow } = await createImportLedger();
     const categoryId = await getCategoryId(context, 'Fuel');
     await insertExpense(context, { accountId, payeeName: 'Hilltop Fuel', categoryId, date: '2026-01-01' });
 
@@ -41,7 +40,7 @@ describe('a new bank row', () => {
   });
 
   test('recognizes a known payee that the bank abbreviates', async () => {
-    const { context, accountId, getNewestRow } = await createRegister();
+    const { context, accountId, getNewestRow } = await createImportLedger();
     await insertExpense(context, { accountId, payeeName: 'Corner Market', date: '2026-01-01' });
 
     await importContent(context, accountId, buildOfx(['2026-03-05,POS CORNER MKT,-38.60']));
@@ -50,7 +49,7 @@ describe('a new bank row', () => {
   });
 
   test('takes the payee that the user paired with its description before', async () => {
-    const { context, accountId, getNewestRow } = await createRegister();
+    const { context, accountId, getNewestRow } = await createImportLedger();
     await insertExpense(context, { accountId, payeeName: 'Rent', amountMinor: 900_00, date: '2026-02-01' });
     const { commit } = await previewImport(context, accountId, buildOfx(['2026-02-02,MCA PROP 0226,-900.00']));
     await commit({ 0: { action: 'match' } });
@@ -61,7 +60,7 @@ describe('a new bank row', () => {
   });
 
   test('is a refund if it is money in from an expense payee', async () => {
-    const { context, accountId, getNewestRow } = await createRegister();
+    const { context, accountId, getNewestRow } = await createImportLedger();
     const categoryId = await getCategoryId(context, 'Clothing');
     await insertExpense(context, { accountId, payeeName: 'Outfitters', categoryId, date: '2026-01-01' });
 
@@ -71,7 +70,7 @@ describe('a new bank row', () => {
   });
 
   test('does not take an income payee if it is money out', async () => {
-    const { context, accountId, getNewestRow } = await createRegister();
+    const { context, accountId, getNewestRow } = await createImportLedger();
     await insertIncome(context, { accountId, payeeName: 'Interest', date: '2026-01-01' });
 
     await importContent(context, accountId, buildOfx(['2026-03-05,INTEREST CHARGE,-4.00']));
@@ -80,7 +79,7 @@ describe('a new bank row', () => {
   });
 
   test('creates no category of the bank', async () => {
-    const { context, accountId, getNewestRow } = await createRegister();
+    const { context, accountId, getNewestRow } = await createImportLedger();
 
     await importContent(
       context,
@@ -89,10 +88,11 @@ describe('a new bank row', () => {
     );
 
     expect((await getNewestRow()).categoryId).toBeNull();
+    await expect(getCategoryId(context, 'Food & Drink')).rejects.toThrow('no result');
   });
 
   test('takes the category that the user chooses in the review', async () => {
-    const { context, accountId, getNewestRow } = await createRegister();
+    const { context, accountId, getNewestRow } = await createImportLedger();
     const categoryId = await getCategoryId(context, 'Bank fees');
     const { commit } = await previewImport(context, accountId, buildOfx(['2026-03-05,SERVICE FEE,-5.00']));
 
@@ -104,7 +104,7 @@ describe('a new bank row', () => {
 
 describe('a QIF row', () => {
   test('brings its check number, status and a new category', async () => {
-    const { context, accountId, getNewestRow } = await createRegister();
+    const { context, accountId, getNewestRow } = await createImportLedger();
 
     await importContent(context, accountId, buildQif('D3/14/2026|T-40.00|N1042|CX|PMarina|LBoat:Mooring'));
 
@@ -116,7 +116,7 @@ describe('a QIF row', () => {
   });
 
   test('brings its splits, with a part that opposes the row', async () => {
-    const { context, accountId, getNewestRow } = await createRegister();
+    const { context, accountId, getNewestRow } = await createImportLedger();
 
     await importContent(
       context,
@@ -134,16 +134,16 @@ describe('a QIF row', () => {
   test.each([
     ['expense', 'D3/14/2026|T30.00|PTarget|SGroceries|$20.00|SHousehold|$10.00'],
     ['income', 'D3/14/2026|T800.00|PAcme|SIncome tax|$-200.00|SSalary|$1,000.00'],
-  ])('that is split money in takes kind %s from its largest part', async (kind, record) => {
-    const { context, accountId, getNewestRow } = await createRegister();
+  ])('that is split money in takes kind %s from its largest part', async (expectedKind, record) => {
+    const { context, accountId, getNewestRow } = await createImportLedger();
 
     await importContent(context, accountId, buildQif(record));
 
-    expect(await getNewestRow()).toMatchObject({ kind, direction: 'inflow' });
+    expect(await getNewestRow()).toMatchObject({ kind: expectedKind, direction: 'inflow' });
   });
 
   test('that is a transfer forms one linked pair with its other side from a second file', async () => {
-    const { context, accountId } = await createRegister();
+    const { context, accountId } = await createImportLedger();
     const savings = await insertAccount(context, { name: 'Savings' });
 
     await importContent(context, accountId, buildQif('D3/14/2026|T-100.00|L[Savings]'));
@@ -157,7 +157,7 @@ describe('a QIF row', () => {
   });
 
   test('that is a transfer leaves an account outside the file unchanged', async () => {
-    const { context, accountId } = await createRegister();
+    const { context, accountId } = await createImportLedger();
     const savings = await insertAccount(context, { name: 'Savings' });
 
     await importContent(context, accountId, buildQif('D3/14/2026|T-100.00|L[Savings]'));
@@ -182,7 +182,7 @@ test('a new account gets the opening balance that leads to the closing balance',
 });
 
 test('committing one preview twice adds its rows once', async () => {
-  const { context, accountId } = await createRegister();
+  const { context, accountId } = await createImportLedger();
   const { commit } = await previewImport(context, accountId, buildOfx(['2026-03-05,Cafe,-5.00']));
 
   await Promise.all([commit(), commit()]);
@@ -191,7 +191,7 @@ test('committing one preview twice adds its rows once', async () => {
 });
 
 test('cancelling after the first inserted batch writes nothing', async () => {
-  const { context, accountId } = await createRegister();
+  const { context, accountId } = await createImportLedger();
   const { preview } = await previewImport(context, accountId, buildOfx(Array(2500).fill('2026-03-05,Cafe,-5.00')));
   const reportProgress = async (fraction: number) => {
     if (fraction > 0.5) throw new Error('cancelled');

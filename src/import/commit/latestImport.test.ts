@@ -1,4 +1,4 @@
-import { createTestContext } from '../../../test/createTestContext';
+import { createCheckingLedger, createTestContext } from '../../../test/createTestContext';
 import { buildOfx, buildQif, getRegisterTexts, importContent, previewImport } from '../../../test/importFixtures';
 import {
   getCategoryId,
@@ -14,11 +14,6 @@ import { getLatestImport, undoImport } from './latestImport';
 
 const CAFE_FILE = buildOfx(['2026-03-05,Cafe,-5.00']);
 
-async function createRegister() {
-  const context = await createTestContext();
-  return { context, accountId: (await insertAccount(context)).id };
-}
-
 function getLedgerTables({ database }: LedgerContext) {
   const tables = ['accounts', 'categories', 'payees', 'transactions', 'splits'] as const;
   return Promise.all(tables.map((table) => database.selectFrom(table).selectAll().execute()));
@@ -32,7 +27,7 @@ async function reconcileOnlyRow(context: LedgerContext, accountId: string) {
 }
 
 test('undoImport reverts added rows, matches and a corrected amount', async () => {
-  const { context, accountId } = await createRegister();
+  const { context, accountId } = await createCheckingLedger();
   await insertExpense(context, { accountId, payeeName: 'Power', amountMinor: 80_00 });
   await insertExpense(context, { accountId, payeeName: 'Cafe', amountMinor: 5_00 });
   const expectedTables = await getLedgerTables(context);
@@ -56,7 +51,7 @@ test('undoImport deletes the account, categories and payees that the import crea
 });
 
 test('undoImport keeps a later row and the created category that it uses', async () => {
-  const { context, accountId } = await createRegister();
+  const { context, accountId } = await createCheckingLedger();
   await importContent(context, accountId, buildQif('D3/14/2026|T-40.00|PMarina|LBoat:Mooring'));
   const categoryId = await getCategoryId(context, 'Mooring');
   await insertExpense(context, { accountId, payeeName: 'Harbor', categoryId });
@@ -67,7 +62,7 @@ test('undoImport keeps a later row and the created category that it uses', async
 });
 
 test('undoImport deletes both sides of an added row that the user made a transfer', async () => {
-  const { context, accountId } = await createRegister();
+  const { context, accountId } = await createCheckingLedger();
   const savings = await insertAccount(context, { name: 'Savings' });
   await importContent(context, accountId, CAFE_FILE);
   const [{ id }] = await getRegisterRows(context, accountId);
@@ -79,7 +74,7 @@ test('undoImport deletes both sides of an added row that the user made a transfe
 });
 
 test('undoImport keeps the side of a transfer that an earlier import added', async () => {
-  const { context, accountId } = await createRegister();
+  const { context, accountId } = await createCheckingLedger();
   const savings = await insertAccount(context, { name: 'Savings' });
   await importContent(context, accountId, buildQif('D3/14/2026|T-100.00|L[Savings]'));
   await importContent(context, savings.id, buildQif('D3/14/2026|T100.00|L[Checking]'));
@@ -90,7 +85,7 @@ test('undoImport keeps the side of a transfer that an earlier import added', asy
 });
 
 test('an import that changes nothing leaves the previous one undoable', async () => {
-  const { context, accountId } = await createRegister();
+  const { context, accountId } = await createCheckingLedger();
   await importContent(context, accountId, CAFE_FILE);
 
   await importContent(context, accountId, CAFE_FILE);
@@ -99,7 +94,7 @@ test('an import that changes nothing leaves the previous one undoable', async ()
 });
 
 test('an import cannot be undone once a reconciliation includes one of its rows', async () => {
-  const { context, accountId } = await createRegister();
+  const { context, accountId } = await createCheckingLedger();
   await importContent(context, accountId, CAFE_FILE);
   await reconcileOnlyRow(context, accountId);
 
@@ -109,7 +104,7 @@ test('an import cannot be undone once a reconciliation includes one of its rows'
 });
 
 test('undoImport rejects the deletion of a reconciled transfer peer', async () => {
-  const { context, accountId } = await createRegister();
+  const { context, accountId } = await createCheckingLedger();
   const savings = await insertAccount(context, { name: 'Savings' });
   await importContent(context, accountId, CAFE_FILE);
   const [{ id }] = await getRegisterRows(context, accountId);
@@ -120,7 +115,7 @@ test('undoImport rejects the deletion of a reconciled transfer peer', async () =
 });
 
 test('a reconciled transfer peer from an earlier import leaves the import undoable', async () => {
-  const { context, accountId } = await createRegister();
+  const { context, accountId } = await createCheckingLedger();
   const savings = await insertAccount(context, { name: 'Savings' });
   await importContent(context, accountId, buildQif('D3/14/2026|T-100.00|L[Savings]'));
   await importContent(context, savings.id, buildQif('D3/14/2026|T100.00|L[Checking]'));

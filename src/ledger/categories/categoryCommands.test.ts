@@ -1,5 +1,6 @@
+import { createCheckingLedger } from '../../../test/createTestContext';
 import { getCategoryId, insertExpense } from '../../../test/ledgerFixtures';
-import { createCheckingLedger, insertRule } from '../../../test/ruleFixtures';
+import { insertRule } from '../../../test/ruleFixtures';
 import type { Category } from '../../domain/category';
 import { searchPayees } from '../payees/payeeQueries';
 import { getRule } from '../rules/ruleQueries';

@@ -1,5 +1,6 @@
+import { createCheckingLedger } from '../../../test/createTestContext';
 import { getRegisterRows, insertAccount, insertExpense, insertTransfer } from '../../../test/ledgerFixtures';
-import { createCheckingLedger, insertRule } from '../../../test/ruleFixtures';
+import { insertRule } from '../../../test/ruleFixtures';
 import { getRegisterPage } from '../register/getRegisterPage';
 import { getRule } from '../rules/ruleQueries';
 import { deletePayee, renamePayee } from './payeeCommands';

@@ -1,15 +1,19 @@
-import { createTestContext } from '../../../test/createTestContext';
-import { getRegisterRows, insertAccount, insertExpense, insertIncome } from '../../../test/ledgerFixtures';
+import { createCheckingLedger } from '../../../test/createTestContext';
+import { getRegisterRows, insertExpense, insertIncome } from '../../../test/ledgerFixtures';
 import { parseSearchTerm } from '../../domain/parseSearchTerm';
 import { deleteTransaction, restoreTransactions, saveTransaction } from '../transactions/transactionCommands';
 import { getRegisterPage } from './getRegisterPage';
+
+const SPLIT_PARTS = [
+  { categoryId: null, amountMinor: 7_00, memo: 'Soap' },
+  { categoryId: null, amountMinor: 3_00, memo: null },
+];
 
 let context;
 let accountId;
 
 beforeEach(async () => {
-  context = await createTestContext();
-  accountId = (await insertAccount(context, { openingBalanceMinor: 100_00 })).id;
+  ({ context, accountId } = await createCheckingLedger());
 });
 
 const getBalances = (rows) => rows.map((row) => row.runningBalanceMinor);
@@ -28,7 +32,7 @@ describe('rows with one date and timestamp', () => {
     await insertExpense(context, { accountId, amountMinor: 5_00 });
   });
 
-  test('are ordered by entry', async () => {
+  test('are ordered by sequence', async () => {
     expect(getBalances(await getRegisterRows(context, accountId))).toEqual([135_00, 140_00, 90_00]);
   });
 
@@ -105,24 +109,8 @@ test.each([
   ['1042', { checkNumber: '1042' }],
   ['$1,264.18', { amountMinor: 1264_18 }],
   ['64', { amountMinor: 64_18 }],
-  [
-    'soap',
-    {
-      splits: [
-        { categoryId: null, amountMinor: 7_00, memo: 'Soap' },
-        { categoryId: null, amountMinor: 3_00, memo: null },
-      ],
-    },
-  ],
-  [
-    '7.00',
-    {
-      splits: [
-        { categoryId: null, amountMinor: 7_00, memo: null },
-        { categoryId: null, amountMinor: 3_00, memo: null },
-      ],
-    },
-  ],
+  ['soap', { splits: SPLIT_PARTS }],
+  ['7.00', { splits: SPLIT_PARTS }],
 ])('searching for %j finds only the matching row', async (text, fields) => {
   await insertExpense(context, { accountId, payeeName: 'Other', amountMinor: 10_00 });
   const { id } = await insertExpense(context, { accountId, amountMinor: 10_00, ...fields });

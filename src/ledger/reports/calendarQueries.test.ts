@@ -1,5 +1,6 @@
+import { createCheckingLedger } from '../../../test/createTestContext';
 import { insertAccount, insertExpense, insertIncome, insertTransfer } from '../../../test/ledgerFixtures';
-import { createCheckingLedger, insertRule } from '../../../test/ruleFixtures';
+import { insertRule } from '../../../test/ruleFixtures';
 import { deleteAccount } from '../accounts/accountCommands';
 import { getCalendarDay, getCalendarMarkers } from './calendarQueries';
 

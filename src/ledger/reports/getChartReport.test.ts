@@ -1,4 +1,4 @@
-import { createTestContext } from '../../../test/createTestContext';
+import { createCheckingLedger } from '../../../test/createTestContext';
 import {
   getCategoryId,
   insertAccount,
@@ -14,8 +14,7 @@ import { getChartReport, type ChartRequest } from './getChartReport';
 
 /** Today is 2026-03-15. getReport defaults to this month's expenses in all accounts. */
 async function createLedger() {
-  const context = await createTestContext();
-  const { id: accountId } = await insertAccount(context);
+  const { context, accountId } = await createCheckingLedger();
   const categories = await getCategories(context.database);
   const getReport = (request: Partial<ChartRequest> = {}) =>
     getChartReport(context.database, {

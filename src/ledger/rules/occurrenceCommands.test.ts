@@ -1,4 +1,5 @@
-import { createCheckingLedger, getRegisterDates, insertRule } from '../../../test/ruleFixtures';
+import { createCheckingLedger } from '../../../test/createTestContext';
+import { getRegisterDates, insertRule } from '../../../test/ruleFixtures';
 import { postNextOccurrence, skipNextOccurrence, undoRuleAdvance } from './occurrenceCommands';
 import { postDueOccurrences } from './posting';
 import { getRule } from './ruleQueries';

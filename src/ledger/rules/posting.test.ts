@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { createCheckingLedger } from '../../../test/createTestContext';
 import { getBalanceMinor, getCategoryId, getRegisterRows, insertAccount } from '../../../test/ledgerFixtures';
-import { createCheckingLedger, getRegisterDates, insertRule } from '../../../test/ruleFixtures';
+import { getRegisterDates, insertRule } from '../../../test/ruleFixtures';
 import { deleteTransaction, saveTransaction } from '../transactions/transactionCommands';
 import { getTransaction } from '../transactions/transactionQueries';
 import { postDueOccurrences } from './posting';

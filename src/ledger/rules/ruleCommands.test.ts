@@ -1,7 +1,7 @@
-import { getCategoryId, getRegisterRows, insertAccount } from '../../../test/ledgerFixtures';
-import { buildRuleInput, createCheckingLedger, getRegisterDates, insertRule } from '../../../test/ruleFixtures';
+import { createCheckingLedger } from '../../../test/createTestContext';
+import { getCategoryId, getRegisterRows } from '../../../test/ledgerFixtures';
+import { buildRuleInput, getRegisterDates, insertRule } from '../../../test/ruleFixtures';
 import { createSchedule } from '../../domain/schedule';
-import { archiveAccount, deleteAccount } from '../accounts/accountCommands';
 import type { LedgerContext } from '../LedgerContext';
 import { getRecentPayees } from '../payees/payeeSuggestions';
 import { postDueOccurrences } from './posting';
@@ -11,13 +11,6 @@ import { getRules } from './ruleQueries';
 function buildMonthlyTransaction(context: LedgerContext, accountId: string, date: string) {
   const template = buildRuleInput(context, { accountId });
   return { ...template, date, checkNumber: '101', isVoid: false, schedule: createSchedule('monthly', date) };
-}
-
-async function createLedgerWithTransferRule() {
-  const { context, accountId } = await createCheckingLedger();
-  const { id: peerAccountId } = await insertAccount(context, { name: 'Card', type: 'credit_card' });
-  await insertRule(context, { accountId, kind: 'transfer', peerAccountId, payeeName: '' });
-  return { context, accountId, peerAccountId };
 }
 
 test('saveRule posts the past occurrences of a new rule', async () => {
@@ -90,11 +83,11 @@ test('saveRule stores no categoryId on a split rule', async () => {
 
 test('saveRule rejects splits that do not sum to amountMinor', async () => {
   const { context, accountId } = await createCheckingLedger();
-  const splits = [{ categoryId: null, amountMinor: 7_00, memo: null }];
+  const splits = [7_00, 2_00].map((amountMinor) => ({ categoryId: null, amountMinor, memo: null }));
 
   const saving = saveRule(context, buildRuleInput(context, { accountId, amountMinor: 10_00, splits }));
 
-  await expect(saving).rejects.toThrow('splits must sum to amountMinor 1000, received 700');
+  await expect(saving).rejects.toThrow('splits must sum to amountMinor 1000, received 900');
 });
 
 test('saveRecurringTransaction makes the saved row the first occurrence', async () => {
@@ -161,37 +154,4 @@ test('deleteRule keeps the posted rows', async () => {
 
   expect(await getRules(context.database)).toEqual([]);
   expect(await getRegisterDates(context, accountId)).toEqual(['2026-03-15']);
-});
-
-test('deleteAccount deletes the rules of the account', async () => {
-  const { context, accountId } = await createLedgerWithTransferRule();
-
-  await deleteAccount(context, accountId);
-
-  expect(await getRules(context.database)).toEqual([]);
-});
-
-test('deleteAccount deletes the rules that transfer into the account and no others', async () => {
-  const { context, accountId, peerAccountId } = await createLedgerWithTransferRule();
-  await insertRule(context, { accountId, payeeName: 'Rent' });
-
-  await deleteAccount(context, peerAccountId);
-
-  expect(await getRules(context.database)).toMatchObject([{ payeeName: 'Rent' }]);
-});
-
-test('archiveAccount with shouldPauseRules pauses the rules that transfer into the account', async () => {
-  const { context, peerAccountId } = await createLedgerWithTransferRule();
-
-  await archiveAccount(context, { accountId: peerAccountId, shouldPauseRules: true });
-
-  expect(await postDueOccurrences(context)).toEqual([]);
-});
-
-test('archiveAccount without shouldPauseRules leaves the rules posting', async () => {
-  const { context, peerAccountId } = await createLedgerWithTransferRule();
-
-  await archiveAccount(context, { accountId: peerAccountId, shouldPauseRules: false });
-
-  expect(await postDueOccurrences(context)).toHaveLength(1);
 });

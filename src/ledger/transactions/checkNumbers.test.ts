@@ -1,4 +1,4 @@
-import { createTestContext } from '../../../test/createTestContext';
+import { createCheckingLedger } from '../../../test/createTestContext';
 import { insertAccount, insertExpense, insertIncome } from '../../../test/ledgerFixtures';
 import { findDuplicateCheck, getNextCheckNumber } from './checkNumbers';
 
@@ -6,8 +6,7 @@ let context;
 let accountId;
 
 beforeEach(async () => {
-  context = await createTestContext();
-  accountId = (await insertAccount(context)).id;
+  ({ context, accountId } = await createCheckingLedger());
 });
 
 test('getNextCheckNumber follows the latest check by date', async () => {

@@ -1,4 +1,4 @@
-import { createTestContext } from '../../../test/createTestContext';
+import { createCheckingLedger } from '../../../test/createTestContext';
 import {
   getBalanceMinor,
   getCategoryId,
@@ -15,8 +15,7 @@ let context;
 let accountId;
 
 beforeEach(async () => {
-  context = await createTestContext();
-  accountId = (await insertAccount(context, { openingBalanceMinor: 100_00 })).id;
+  ({ context, accountId } = await createCheckingLedger());
 });
 
 async function createSplitParts() {
@@ -89,16 +88,16 @@ test('saveTransaction rejects parts that do not sum to amountMinor', async () =>
 });
 
 test.each([
-  { amountMinor: 0 },
-  { amountMinor: -1 },
-  { amountMinor: 1.5 },
-  { payeeName: ' ' },
-  { date: '2026-02-30' },
-  { checkNumber: '12a' },
-])('saveTransaction rejects %j and keeps the stored row', async (fields) => {
+  [{ amountMinor: 0 }, 'amountMinor > 0'],
+  [{ amountMinor: -1 }, 'CHECK constraint failed: amountMinor'],
+  [{ amountMinor: 1.5 }, 'cannot store REAL value in INTEGER column'],
+  [{ payeeName: ' ' }, "payeeName <> ''"],
+  [{ date: '2026-02-30' }, 'CHECK constraint failed: date'],
+  [{ checkNumber: '12a' }, 'CHECK constraint failed: length(checkNumber)'],
+])('saveTransaction rejects %j and keeps the stored row', async (fields, expectedMessage) => {
   const expense = await insertExpense(context, { accountId, amountMinor: 10_00 });
 
-  await expect(saveTransaction(context, { ...expense, ...fields })).rejects.toThrow();
+  await expect(saveTransaction(context, { ...expense, ...fields })).rejects.toThrow(expectedMessage);
 
   expect(await getBalanceMinor(context, accountId)).toBe(90_00);
 });
@@ -121,7 +120,7 @@ describe('an adjustment', () => {
     await context.database.updateTable('transactions').set({ isAdjustment: 1 }).execute();
   });
 
-  test('stays one when its memo changes', async () => {
+  test('keeps isAdjustment when its memo changes', async () => {
     await saveTransaction(context, { ...adjustment, memo: 'Ask the bank' });
 
     expect(await getTransaction(context.database, adjustment.id)).toMatchObject({ isAdjustment: true });

@@ -37,6 +37,7 @@ test('the check number belongs to one side', () => {
 test('setTransactionStatus changes one side', async () => {
   await setTransactionStatus(context, { transactionId: inflow.id, status: 'cleared' });
 
+  expect(await getRegisterRows(context, 'savings')).toMatchObject([{ status: 'cleared' }]);
   expect(await getRegisterRows(context, 'checking')).toMatchObject([{ status: 'reconciled' }]);
 });
 

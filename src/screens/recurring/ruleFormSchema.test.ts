@@ -1,4 +1,5 @@
-import { createCheckingLedger, getRegisterDates, insertRule } from '../../../test/ruleFixtures';
+import { createCheckingLedger } from '../../../test/createTestContext';
+import { getRegisterDates, insertRule } from '../../../test/ruleFixtures';
 import { createBlankTemplate } from '../../components/transaction-fields/templateFormValues';
 import { getCurrency } from '../../domain/currency';
 import { createMoneyFormatter } from '../../domain/moneyFormatter';

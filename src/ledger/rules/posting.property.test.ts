@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
+import { createCheckingLedger } from '../../../test/createTestContext';
 import { getRegisterRows, insertAccount } from '../../../test/ledgerFixtures';
-import { createCheckingLedger, insertRule } from '../../../test/ruleFixtures';
+import { insertRule } from '../../../test/ruleFixtures';
 import { addDays } from '../../domain/dates';
 import { FREQUENCIES, MONTHLY_PATTERNS, WEEKEND_SHIFTS } from '../../domain/schedule';
 import { getProjections } from './getProjections';
@@ -81,4 +82,4 @@ test('launches on any sequence of days post exactly the dates, amounts and balan
       numRuns: 100,
     },
   );
-}, 60_000);
+});
