@@ -22,7 +22,7 @@ interface NoticeProps {
 
 /** A tinted card for a hint, warning, error or confirmation inside a screen. */
 export function Notice({ icon, tone, title, message, action, onDismiss }: NoticeProps): ReactNode {
-  const { spacing, isLargeText } = useTheme();
+  const { spacing, scheme, isLargeText } = useTheme();
   return (
     <Box
       flexDirection="row"
@@ -55,7 +55,7 @@ export function Notice({ icon, tone, title, message, action, onDismiss }: Notice
             paddingHorizontal="l"
             borderRadius="pill"
             borderWidth={1}
-            borderColor={`${tone}Fill`}
+            borderColor={scheme === 'dark' ? 'outline' : 'surface'}
             backgroundColor="surface"
           >
             <Text variant="label">{action.label}</Text>
