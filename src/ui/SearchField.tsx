@@ -5,6 +5,7 @@ import { Box } from './Box';
 import { Icon } from './Icon';
 import { Input, type InputProps } from './Input';
 import { MIN_TOUCH_SIZE } from './theme/createTheme';
+import { useTheme } from './theme/useTheme';
 import { Touchable } from './Touchable';
 
 interface SearchFieldProps extends Omit<InputProps, 'aria-label'> {
@@ -14,8 +15,17 @@ interface SearchFieldProps extends Omit<InputProps, 'aria-label'> {
 }
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+  const { isLargeText } = useTheme();
   return (
-    <Box flexDirection="row" alignItems="center" gap="s" paddingStart="m" borderRadius="control" backgroundColor="fill">
+    <Box
+      flexDirection="row"
+      alignItems="center"
+      gap="s"
+      paddingStart="m"
+      paddingVertical={isLargeText ? 'xs' : 'none'}
+      borderRadius="control"
+      backgroundColor="fill"
+    >
       <Icon icon={Search} color="textSecondary" size={18} />
       <Input
         aria-label={label}

@@ -10,11 +10,21 @@ interface TextFieldProps extends Omit<InputProps, 'aria-label' | 'onFocus' | 'on
   prefix?: string;
   hint?: string;
   errorMessage?: string;
+  /** Strengthens the border, for a field whose surroundings have its own color. */
+  isOnSurface?: boolean;
 }
 
-export function TextField({ label, prefix, hint, errorMessage, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  prefix,
+  hint,
+  errorMessage,
+  isOnSurface,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? 'accent' : 'separator';
+  const unfocusedBorderColor = isOnSurface ? 'outline' : 'separator';
+  const validBorderColor = isFocused ? 'accent' : unfocusedBorderColor;
   return (
     <Box gap="s">
       <Box aria-hidden paddingHorizontal="xs">

@@ -65,6 +65,7 @@ export function Dialog({
               </Box>
               {requiredText !== undefined && (
                 <TextField
+                  isOnSurface
                   label={`Type “${requiredText}” to confirm`}
                   value={typedText}
                   onChangeText={setTypedText}
