@@ -19,6 +19,13 @@ export const CATEGORY_SCENARIOS: Record<string, Scenario> = {
     await captureState('duplicate-name');
     await app.pressControls(/^Subcategory of/);
     await captureState('parent-sheet');
+    await app.open();
+    await app.pressControls('Settings', 'Categories', 'Income');
+    for (const categoryName of [/^Earnings,/, /^Investments,/, /^Other income,/, /^Retirement,/]) {
+      await app.pressControls(categoryName, 'Delete', 'Delete category');
+    }
+    await app.getText('No income categories').waitFor();
+    await captureState('empty');
   },
 
   async 'category-picker'(app, captureState) {

@@ -37,6 +37,19 @@ const TWO_ACCOUNT_QIF = [
   .join('|')
   .replaceAll('|', '\n');
 
+const TWO_BATCH_CSV = `Date,Description,Debit,Credit\n${'2027-01-18,PARKING METER,1.25,\n'.repeat(2001)}`;
+
+/** Drops timers that have no delay. An import awaits one between batches, so its progress stays on screen. */
+async function stallImportBatches(app: AppPage) {
+  await app.page.evaluate(() => {
+    const startTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delayMs?: number) =>
+        delayMs === undefined ? 0 : startTimer(callback, delayMs),
+    });
+  });
+}
+
 function pickStatementFile(app: AppPage, name: string, text: string) {
   return pickFile(app, /^Choose (a|another) file$/, { name, text });
 }
@@ -90,6 +103,9 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
     await captureState('match-sheet');
     await app.pressControls(/^Same transaction/, /^Harbor Books Return, /, 'Refund');
     await captureState('refund-sheet');
+    await app.enterText('Search categories', 'Salary');
+    await captureState('refund-no-match');
+    await app.enterText('Search categories', 'Groceries');
     await app.pressControls('Groceries');
     await captureState('refund');
     await app.pressControls('Close');
@@ -141,7 +157,19 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
     await app.pressControls('OK');
     await stallFileReads(app);
     await pickStatementFile(app, 'january.ofx', JANUARY_OFX);
-    await app.getText('Reading your file').waitFor();
+    await app.getText('Reading your file…').waitFor();
+    await captureState('progress');
+    await app.pressControls('Cancel');
+    await app.getControl('Choose a file').waitFor();
+  },
+
+  async 'import-saving'(app, captureState) {
+    await openFromRegister(app);
+    await pickStatementFile(app, 'history.csv', TWO_BATCH_CSV);
+    await app.getText('Review import').waitFor();
+    await stallImportBatches(app);
+    await app.pressControls('Add 2,001 transactions');
+    await app.getText('Importing…').waitFor();
     await captureState('progress');
   },
 };

@@ -78,6 +78,11 @@ function CategorySearch({
     onChange(categoryId);
   }
 
+  function getNoMatchHint(): string {
+    if (isDeposit) return `Look under ${isRefund ? 'Income' : 'Refund'}, or add it as a new category.`;
+    return canAdd ? 'Check the spelling, or add it as a new category.' : 'Check the spelling, or try a shorter word.';
+  }
+
   const addButton = (
     <Button label="New category" icon={Plus} variant={hasNoMatch ? 'primary' : 'plain'} onPress={formSheet.open} />
   );
@@ -115,15 +120,7 @@ function CategorySearch({
           </Card>
         )}
       </Box>
-      {hasNoMatch && (
-        <EmptyState
-          icon={SearchX}
-          title="No matching category"
-          message={
-            canAdd ? 'Check the spelling, or add it as a new category.' : 'Check the spelling, or try a shorter word.'
-          }
-        />
-      )}
+      {hasNoMatch && <EmptyState icon={SearchX} title="No matching category" message={getNoMatchHint()} />}
       {formSheet.isOpen && (
         <CategoryFormSheet
           draft={searchText === '' ? { kind } : { kind, name: searchText }}

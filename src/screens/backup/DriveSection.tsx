@@ -13,6 +13,7 @@ import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
+import { Separator } from '../../ui/Separator';
 import { AutomaticBackupRow } from './AutomaticBackupRow';
 import { useDriveAccountLabel } from './backupQueries';
 import { FAILURE_DESCRIPTIONS } from './describeBackupFailure';
@@ -82,7 +83,12 @@ function SignedOutCard({ store, state, isOffline }: DriveControlsProps & { isOff
         subtitle="Backups go to a private folder in your own Drive. The app’s developer never sees them."
         leading={<IconTile icon={Cloud} tone="blue" />}
       />
-      {state.automaticBackupMode === 'on' && <AutomaticBackupRow isOn />}
+      {state.automaticBackupMode === 'on' && (
+        <>
+          <Separator inset="tile" />
+          <AutomaticBackupRow isOn />
+        </>
+      )}
       <Box padding="l" paddingTop="xs">
         <Button label="Sign in" isDisabled={isOffline} isBusy={signIn.isPending} onPress={signIn.mutate} />
       </Box>

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import type { BackupSource } from '../../backup/restore/readBackup';
+import { ProgressState } from '../../components/ProgressState';
 import { useFormatter } from '../../state/FormatterProvider';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { FailureState } from './FailureState';
-import { ProgressState } from './ProgressState';
 import { RestorePreview } from './RestorePreview';
 import { useRestore, type RestoreState } from './useRestore';
 

@@ -22,9 +22,9 @@ export function useMonthSwipe(onSwipe: (monthCount: number) => void): {
       'worklet';
       offsetX.set(translationX);
     },
-    onDeactivate: ({ translationX }) => {
+    onDeactivate: ({ translationX, canceled }) => {
       'worklet';
-      if (Math.abs(translationX) > COMMIT_DISTANCE) {
+      if (!canceled && Math.abs(translationX) > COMMIT_DISTANCE) {
         scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1);
         // The new month enters from the opposite side.
         offsetX.set(-translationX);

@@ -32,7 +32,7 @@ export function CategoriesScreen(): ReactNode {
         title="Categories"
         action={<IconButton icon={Plus} label="New category" onPress={() => setDraft({ kind })} />}
       />
-      <Box paddingHorizontal="l" paddingBottom="s">
+      <Box paddingHorizontal="l" paddingTop="xs" paddingBottom="s">
         <CategoryKindControl value={kind} onChange={setKind} />
       </Box>
       <FlashList

@@ -77,13 +77,13 @@ function ChartContent({ request, onChangePeriod }: { request: ChartRequest; onCh
 function NoDataState({ filter, onChangePeriod }: { filter: ReportFilter; onChangePeriod: () => void }): ReactNode {
   const rangeText = useFormatter().formatDateRange(filter.range);
   const account = useAccount(filter.accountId);
-  const kindText = filter.kind === 'expense' ? 'Expenses' : 'Income';
-  const subject = account ? `${kindText} in ${account.name}` : kindText;
+  const kindText = filter.kind === 'expense' ? 'expenses' : 'income';
+  const ownerText = account ? `${account.name} has` : 'You have';
   return (
     <EmptyState
       icon={ChartNoAxesColumn}
       title="No data for this period"
-      message={`${subject} dated ${rangeText} will be charted here, by category.`}
+      message={`${ownerText} no ${kindText} to chart for\n${rangeText}.`}
     >
       <Button label="Choose another period" variant="secondary" onPress={onChangePeriod} />
     </EmptyState>

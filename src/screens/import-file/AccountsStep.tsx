@@ -22,6 +22,8 @@ import { StepPrompt } from './StepPrompt';
 interface AccountsStepProps {
   fileName: string;
   fileAccounts: FileAccount[];
+  /** Preselected if there is one for each of fileAccounts. */
+  previousChoices: readonly AccountChoice[];
   onConfirm: (choices: AccountChoice[]) => void;
   onBack: () => void;
 }
@@ -35,6 +37,11 @@ const SKIP_OPTION = { value: null, title: 'Don’t import', leading: <IconTile i
 function toChoice(value: string | null): AccountChoice {
   if (value === null) return { kind: 'skip' };
   return value === NEW_ACCOUNT_VALUE ? { kind: 'new' } : { kind: 'existing', accountId: value };
+}
+
+function toOptionValue(choice: AccountChoice): string | null {
+  if (choice.kind === 'skip') return null;
+  return choice.kind === 'new' ? NEW_ACCOUNT_VALUE : choice.accountId;
 }
 
 /** An archived account is offered only if the file names it. */
@@ -81,10 +88,18 @@ function SingleAccountChooser({ fileName, fileAccounts, accounts, onConfirm }: C
   );
 }
 
-function MultipleAccountChooser({ fileName, fileAccounts, accounts, onConfirm }: ChooserProps): ReactNode {
+function MultipleAccountChooser({
+  fileName,
+  fileAccounts,
+  previousChoices,
+  accounts,
+  onConfirm,
+}: ChooserProps): ReactNode {
   const formatter = useFormatter();
   const [values, setValues] = useState<(string | null)[]>(() =>
-    fileAccounts.map((fileAccount) => findAccountByName(fileAccount, accounts)?.id ?? NEW_ACCOUNT_VALUE),
+    previousChoices.length === fileAccounts.length
+      ? previousChoices.map(toOptionValue)
+      : fileAccounts.map((fileAccount) => findAccountByName(fileAccount, accounts)?.id ?? NEW_ACCOUNT_VALUE),
   );
   return (
     <>

@@ -34,7 +34,8 @@ export function CurrentStep({ request, step, flow }: FlowEntry & { flow: ImportF
         <AccountsStep
           fileName={fileName}
           fileAccounts={step.fileAccounts}
-          onConfirm={(choices) => flow.updateRequest({ choices })}
+          previousChoices={flow.previousChoices}
+          onConfirm={flow.chooseAccounts}
           onBack={flow.goBack}
         />
       );

@@ -15,8 +15,8 @@ interface DestinationSectionProps {
 }
 
 /** Shows where one account of a file goes, and opens a sheet to change it. */
-export function DestinationSection({ countText, ...sheetProps }: DestinationSectionProps): ReactNode {
-  const { title, options, value } = sheetProps;
+export function DestinationSection({ title, countText, ...sheetProps }: DestinationSectionProps): ReactNode {
+  const { options, value } = sheetProps;
   const sheet = useDisclosure();
   const chosenOption = options.find((option) => option.value === value);
   return (
@@ -30,7 +30,7 @@ export function DestinationSection({ countText, ...sheetProps }: DestinationSect
           onPress={sheet.open}
         />
       </Card>
-      {sheet.isOpen && <OptionSheet {...sheetProps} onClose={sheet.close} />}
+      {sheet.isOpen && <OptionSheet {...sheetProps} title={`Import “${title}” into…`} onClose={sheet.close} />}
     </Section>
   );
 }

@@ -31,7 +31,7 @@ export function ImportScreen({ route }: ImportScreenProps): ReactNode {
   if (work.fraction !== null) {
     return (
       <Screen>
-        <ProgressStep title="Reading your file" fraction={work.fraction} onCancel={work.cancelWork} />
+        <ProgressStep title="Reading your file…" fraction={work.fraction} onCancel={work.cancelWork} />
       </Screen>
     );
   }

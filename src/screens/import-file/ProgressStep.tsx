@@ -1,10 +1,6 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { Box } from '../../ui/Box';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { ProgressBar } from '../../ui/ProgressBar';
+import { ProgressState } from '../../components/ProgressState';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { StepHeader } from './StepHeader';
 
@@ -17,18 +13,13 @@ interface ProgressStepProps {
   onCancel: () => void;
 }
 
-export function ProgressStep({ title, fraction, onCancel }: ProgressStepProps): ReactNode {
+export function ProgressStep(props: ProgressStepProps): ReactNode {
   return (
     <>
-      <StepHeader onBack={onCancel} />
+      <StepHeader onBack={props.onCancel} />
       <ScrollContent>
         <Animated.View entering={FadeIn.delay(APPEARANCE_DELAY_MS)} style={{ flexGrow: 1 }}>
-          <EmptyState icon={FileText} title={title} message="If you cancel, your register stays as it is.">
-            <Box gap="l">
-              <ProgressBar fraction={fraction} accessibilityLabel={title} />
-              <Button label="Cancel" variant="plain" onPress={onCancel} />
-            </Box>
-          </EmptyState>
+          <ProgressState {...props} message="If you cancel, your register stays as it is." />
         </Animated.View>
       </ScrollContent>
     </>

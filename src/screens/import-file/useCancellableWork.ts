@@ -10,6 +10,7 @@ export interface CancellableWork {
   fraction: number | null;
   /** Rejects with a CancellationError if cancelWork is called before the last report of work. */
   runWork: <Result>(work: (reportProgress: ReportProgress) => Promise<Result>) => Promise<Result>;
+  /** Resets fraction at once, because a stalled file read makes no further report. */
   cancelWork: () => void;
 }
 
@@ -25,7 +26,7 @@ export function useCancellableWork(): CancellableWork {
     controllerRef.current = controller;
     setFraction(0);
     return work(async (completedFraction) => {
-      setFraction(completedFraction);
+      if (!controller.signal.aborted) setFraction(completedFraction);
       // The timer lets React draw the progress and deliver a press on Cancel.
       await new Promise((resolve) => setTimeout(resolve));
       if (controller.signal.aborted) throw new CancellationError(`work was cancelled at fraction ${completedFraction}`);
@@ -34,5 +35,10 @@ export function useCancellableWork(): CancellableWork {
     });
   };
 
-  return { fraction, runWork, cancelWork: () => controllerRef.current?.abort() };
+  function cancelWork(): void {
+    controllerRef.current?.abort();
+    setFraction(null);
+  }
+
+  return { fraction, runWork, cancelWork };
 }

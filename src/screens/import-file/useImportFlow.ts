@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { getImportStep, type ImportRequest, type ImportStep } from '../../import/getImportStep';
+import type { AccountChoice } from '../../import/preview/destinations';
 import { useServices } from '../../state/ServicesContext';
 import { useLedger } from '../../state/SessionContext';
 import { useDialogs } from '../../ui/overlays/DialogProvider';
@@ -13,10 +14,13 @@ export interface FlowEntry {
 export interface ImportFlow {
   /** The steps that the user has reached, in order. Empty until a file is read. */
   entries: FlowEntry[];
+  /** The latest choices for the current file. They outlast a return to the accounts step. */
+  previousChoices: readonly AccountChoice[];
   work: CancellableWork;
   pickFile: () => void;
   /** Reads the current file again with changes, and moves to the resulting step. */
   updateRequest: (changes: Partial<ImportRequest>) => void;
+  chooseAccounts: (choices: readonly AccountChoice[]) => void;
   goBack: () => void;
   restart: () => void;
 }
@@ -28,6 +32,7 @@ export function useImportFlow(accountId: string | undefined): ImportFlow {
   const { showAlert } = useDialogs();
   const work = useCancellableWork();
   const [entries, setEntries] = useState<FlowEntry[]>([]);
+  const [previousChoices, setPreviousChoices] = useState<readonly AccountChoice[]>([]);
 
   function reportFailure(error: unknown): void {
     if (error instanceof CancellationError) return;
@@ -49,6 +54,7 @@ export function useImportFlow(accountId: string | undefined): ImportFlow {
   async function openFile(): Promise<void> {
     const file = await filePicker.pickFile();
     if (file === null) return;
+    setPreviousChoices([]);
     await openStep([], {
       file,
       answers: {},
@@ -56,14 +62,23 @@ export function useImportFlow(accountId: string | undefined): ImportFlow {
     });
   }
 
+  function updateRequest(changes: Partial<ImportRequest>): void {
+    const entry = entries.at(-1);
+    if (entry) openStep(entries, { ...entry.request, ...changes }).catch(reportFailure);
+  }
+
+  function chooseAccounts(choices: readonly AccountChoice[]): void {
+    setPreviousChoices(choices);
+    updateRequest({ choices });
+  }
+
   return {
     entries,
+    previousChoices,
     work,
     pickFile: () => void openFile().catch(reportFailure),
-    updateRequest(changes) {
-      const entry = entries.at(-1);
-      if (entry) openStep(entries, { ...entry.request, ...changes }).catch(reportFailure);
-    },
+    updateRequest,
+    chooseAccounts,
     goBack: () => setEntries(entries.slice(0, -1)),
     restart: () => setEntries([]),
   };

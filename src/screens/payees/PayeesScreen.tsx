@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
@@ -26,23 +27,31 @@ import { PayeeFormSheet } from './PayeeFormSheet';
 export function PayeesScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [editedPayee, setEditedPayee] = useState<Payee | null>(null);
+  const query = useLedgerQuery(['payees', searchText], (database) => searchPayees(database, searchText), {
+    shouldKeepPreviousData: true,
+  });
+  // Placeholder data is the result of the previous search text.
+  const hasNoPayees = query.data?.length === 0 && searchText === '' && !query.isPlaceholderData;
   return (
     <Screen>
       <ScreenHeader title="Payees" />
-      <Box paddingHorizontal="l" paddingBottom="s">
-        <SearchField label="Search payees" value={searchText} onChangeText={setSearchText} />
-      </Box>
-      <PayeeList searchText={searchText} onEdit={setEditedPayee} />
+      {hasNoPayees ? (
+        <NoPayeesState />
+      ) : (
+        <>
+          <Box paddingHorizontal="l" paddingTop="xs" paddingBottom="s">
+            <SearchField label="Search payees" value={searchText} onChangeText={setSearchText} />
+          </Box>
+          <PayeeList query={query} onEdit={setEditedPayee} />
+        </>
+      )}
       {editedPayee && <PayeeFormSheet payee={editedPayee} onClose={() => setEditedPayee(null)} />}
     </Screen>
   );
 }
 
-function PayeeList({ searchText, onEdit }: { searchText: string; onEdit: (payee: Payee) => void }): ReactNode {
+function PayeeList({ query, onEdit }: { query: UseQueryResult<Payee[]>; onEdit: (payee: Payee) => void }): ReactNode {
   const contentPadding = useContentPadding();
-  const query = useLedgerQuery(['payees', searchText], (database) => searchPayees(database, searchText), {
-    shouldKeepPreviousData: true,
-  });
   const payees = query.data;
   if (payees === undefined || query.isError) {
     return (
@@ -51,8 +60,6 @@ function PayeeList({ searchText, onEdit }: { searchText: string; onEdit: (payee:
       </ScrollContent>
     );
   }
-  // Placeholder data is the result of the previous search text.
-  if (payees.length === 0 && searchText === '' && !query.isPlaceholderData) return <NoPayeesState />;
 
   return (
     <FlashList

@@ -20,7 +20,6 @@ export function useReminderSwitch(): ReminderSwitch {
   const { isReminderEnabled } = useSettings();
   const [hasPermission, setHasPermission] = useState(true);
   const [wasRequestDenied, setWasRequestDenied] = useState(false);
-  useForegroundEffect(() => void reminders.hasPermission().then(setHasPermission));
 
   const { mutate: setIsOn } = useLedgerMutation(async (context, isOn: boolean) => {
     if (isOn) {
@@ -31,6 +30,15 @@ export function useReminderSwitch(): ReminderSwitch {
     }
     await updateSettings(context, { isReminderEnabled: isOn });
   });
+
+  /** Completes a denied request once the user has allowed notifications in the system settings. */
+  async function refreshPermission(): Promise<void> {
+    const isGranted = await reminders.hasPermission();
+    setHasPermission(isGranted);
+    if (isGranted && wasRequestDenied) setIsOn(true);
+  }
+
+  useForegroundEffect(() => void refreshPermission());
 
   function cancelRequest(): void {
     setWasRequestDenied(false);

@@ -13,6 +13,7 @@ import { Tag, type TagProps } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/useTheme';
 import { Touchable } from '../../../ui/Touchable';
+import { describeMatchEffect } from './describeMatchEffect';
 import type { RowProps } from './RowProps';
 
 const MARK_LAYOUT = { width: 58, alignItems: 'center', justifyContent: 'center' } as const;
@@ -48,7 +49,7 @@ function describeOutcome({ row, action }: RowProps): string | null {
   if (row.group === 'new') return null;
   if (action === 'add') return 'Will be added as new';
   if (row.group !== 'suggested') return null;
-  return action === 'match' ? 'Will clear your entry' : 'Will be left out';
+  return action === 'match' ? describeMatchEffect(row) : 'Will be left out';
 }
 
 function RowMark({ row, action, onChange, title }: RowProps & { title: string }): ReactNode {

@@ -27,7 +27,7 @@ export function ReviewStep({ fileName, preview, csvMapping, ...exits }: ReviewSt
   if (commit.isSuccess) return <FinishedStep preview={preview} summary={summary} onUndone={exits.onRestart} />;
   // A commit of one batch reports no progress, and shows only the busy button.
   if (work.fraction !== null && work.fraction > 0) {
-    return <ProgressStep title="Importing" fraction={work.fraction} onCancel={work.cancelWork} />;
+    return <ProgressStep title="Importing…" fraction={work.fraction} onCancel={work.cancelWork} />;
   }
   return (
     <>

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { AmountText } from '../../../components/AmountText';
 import { CategorySheet } from '../../../components/CategorySheet';
-import type { PreviewRow, RowDecision } from '../../../import/preview/importPreview';
+import type { RowDecision } from '../../../import/preview/importPreview';
 import { useFormatter } from '../../../state/FormatterProvider';
 import { ListRow } from '../../../ui/ListRow';
 import { OptionRow } from '../../../ui/OptionRow';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { RowGroup } from '../../../ui/RowGroup';
+import { describeMatchEffect } from './describeMatchEffect';
 import type { RowProps } from './RowProps';
 
 type RowSheetProps = RowProps & { onClose: () => void };
@@ -25,13 +26,6 @@ export function RowSheet(props: RowSheetProps): ReactNode {
       onClose={onClose}
     />
   );
-}
-
-function describeMatchEffect({ source, candidate }: PreviewRow): string {
-  if (candidate?.status !== 'uncleared') return 'Keep yours as it is';
-  return candidate.signedAmountMinor === source.amountMinor
-    ? 'Keep yours and mark it cleared'
-    : 'Keep yours, with the file’s amount';
 }
 
 function MatchSheet({ row, action, onChange, onClose }: RowSheetProps): ReactNode {
