@@ -42,11 +42,17 @@ export function DotLegend(): ReactNode {
       flexDirection="row"
       flexWrap="wrap"
       justifyContent="space-evenly"
-      columnGap={isLargeText ? 'xl' : 'xs'}
+      paddingHorizontal="xs"
       paddingVertical="s"
     >
       {LEGEND_ITEMS.map(({ label, ...dotProps }) => (
-        <Box key={label} flexDirection="row" alignItems="center" gap="xs">
+        <Box
+          key={label}
+          width={isLargeText ? '50%' : 'auto'}
+          flexDirection="row"
+          alignItems="center"
+          gap={isLargeText ? 's' : 'xs'}
+        >
           <Dot {...dotProps} />
           <Text variant="detail" color="textSecondary">
             {label}

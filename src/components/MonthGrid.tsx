@@ -51,13 +51,14 @@ export function MonthGrid({ month, selectedDate, onSelectDate, markersByDate }: 
 
 function WeekdayInitials({ firstWeekday }: { firstWeekday: number }): ReactNode {
   const { formatDate } = useFormatter();
+  const { isLargeText } = useTheme();
   const today = useToday();
   const weekStart = addDays(today, -getIndexInWeek(today, firstWeekday));
   return (
     <Box aria-hidden flexDirection="row" paddingVertical="xs">
       {listDates({ from: weekStart, to: addDays(weekStart, 6) }).map((date) => (
         <Box key={date} flex={1} alignItems="center">
-          <Text variant="detail" color="textSecondary">
+          <Text variant={isLargeText ? 'day' : 'detail'} color="textSecondary">
             {formatDate(date, 'weekdayInitial')}
           </Text>
         </Box>

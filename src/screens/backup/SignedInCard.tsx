@@ -7,7 +7,6 @@ import { signOutOfDrive } from '../../backup/driveBackups';
 import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Chip } from '../../ui/Chip';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { useDialogs } from '../../ui/overlays/DialogProvider';
@@ -29,15 +28,10 @@ export function SignedInCard({ store, state, accountLabel, isOffline }: SignedIn
   const { isRunning, progressFraction, startBackup } = useManualBackup(store, state);
   return (
     <Card paddingTop="xs">
-      <ListRow
-        title="Signed in"
-        subtitle={accountLabel}
-        leading={<IconTile icon={CloudCheck} tone="blue" />}
-        trailing={!isRunning && <SignOutButton store={store} />}
-      />
+      <ListRow title="Signed in" subtitle={accountLabel} leading={<IconTile icon={CloudCheck} tone="blue" />} />
       <Separator inset="tile" />
       <AutomaticBackupRow isOn={state.automaticBackupMode === 'on'} />
-      <Box gap="s" padding="l" paddingTop="xs">
+      <Box gap="s" paddingHorizontal="l" paddingTop="xs" paddingBottom="s">
         <Button
           label={isRunning ? 'Backing up…' : 'Back up now'}
           isDisabled={isOffline || !state.hasAccounts}
@@ -51,12 +45,13 @@ export function SignedInCard({ store, state, accountLabel, isOffline }: SignedIn
           isDisabled={isOffline || isRunning}
           onPress={() => navigation.navigate('DriveBackups')}
         />
+        <SignOutButton store={store} isDisabled={isRunning} />
       </Box>
     </Card>
   );
 }
 
-function SignOutButton({ store }: { store: BackupStore }): ReactNode {
+function SignOutButton({ store, isDisabled }: { store: BackupStore; isDisabled: boolean }): ReactNode {
   const { requestConfirmation } = useDialogs();
   const signOut = useBackupMutation((context) => signOutOfDrive(context, store));
 
@@ -69,5 +64,5 @@ function SignOutButton({ store }: { store: BackupStore }): ReactNode {
     if (isConfirmed) signOut.mutate();
   }
 
-  return <Chip label="Sign out" onPress={() => void confirmSignOut()} />;
+  return <Button label="Sign out" variant="plain" isDisabled={isDisabled} onPress={() => void confirmSignOut()} />;
 }

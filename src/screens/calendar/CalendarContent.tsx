@@ -2,12 +2,15 @@ import { useRef, type ReactNode } from 'react';
 import { DotLegend } from '../../components/DayDots';
 import type { IsoDate } from '../../domain/dates';
 import type { CalendarDay, DayMarker } from '../../ledger/reports/calendarQueries';
+import { useTheme } from '../../ui/theme/useTheme';
 import { useIsHeightCompact } from '../../ui/useIsHeightCompact';
 import { DayList, type DayListRef } from './DayList';
 import { MonthCard } from './MonthCard';
 
 /** The height of the month's title and weekday rows. Scrolling past them keeps every week in view. */
 const GRID_OFFSET = 80;
+/** The height of the title row alone. GRID_OFFSET would cut through the taller weekday row. */
+const LARGE_TEXT_GRID_OFFSET = 64;
 
 interface CalendarContentProps {
   selectedDate: IsoDate;
@@ -27,12 +30,13 @@ export function CalendarContent({
   onSelectDate,
 }: CalendarContentProps): ReactNode {
   const isHeightCompact = useIsHeightCompact();
+  const gridOffset = useTheme().isLargeText ? LARGE_TEXT_GRID_OFFSET : GRID_OFFSET;
   const listRef = useRef<DayListRef>(null);
 
   function showDay(date: IsoDate): void {
     onSelectDate(date);
     // On a compact screen the day's rows start out of view.
-    if (isHeightCompact) listRef.current?.scrollToOffset({ offset: GRID_OFFSET, animated: true });
+    if (isHeightCompact) listRef.current?.scrollToOffset({ offset: gridOffset, animated: true });
   }
 
   return (

@@ -33,7 +33,7 @@ export function DayList({ ref, day, accountId, children, footer }: DayListProps)
   const navigation = useNavigation();
   const { formatDate, formatSignedMoney } = useFormatter();
   const contentPadding = useContentPadding();
-  const inset = useHasRowIcon() ? 'tile' : 'text';
+  const hasIcon = useHasRowIcon();
   const items: DayItem[] = [
     ...day.rows.map((row) => ({ type: 'posted' as const, row })),
     ...day.scheduledRules.map((rule) => ({ type: 'scheduled' as const, rule })),
@@ -54,7 +54,7 @@ export function DayList({ ref, day, accountId, children, footer }: DayListProps)
         title={`Add on ${formatDate(day.date)}`}
         titleColor="accent"
         subtitle={items.length === 0 ? 'No transactions on this day' : undefined}
-        leading={<IconTile icon={Plus} tone="accent" />}
+        leading={(hasIcon || items.length === 0) && <IconTile icon={Plus} tone="accent" />}
         onPress={() =>
           navigation.navigate('TransactionForm', { defaults: { date: day.date, accountId: accountId ?? undefined } })
         }
@@ -68,7 +68,7 @@ export function DayList({ ref, day, accountId, children, footer }: DayListProps)
       data={items}
       getItemType={(item) => item.type}
       renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={false} inset={inset}>
+        <CardSegment isFirst={index === 0} isLast={false} inset={hasIcon ? 'tile' : 'text'}>
           {item.type === 'posted' ? (
             <PostedRow row={item.row} accountId={accountId} />
           ) : (

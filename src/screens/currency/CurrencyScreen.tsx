@@ -12,6 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/useTheme';
 import { useContentPadding } from '../../ui/useContentPadding';
 import { getCurrencyOptions } from './currencyOptions';
 import { useCurrencyChange } from './useCurrencyChange';
@@ -34,6 +35,7 @@ export function CurrencyScreen(): ReactNode {
 function CurrencyList({ searchText, hasAccounts }: { searchText: string; hasAccounts: boolean }): ReactNode {
   const { currency } = useSettings();
   const selectCurrency = useCurrencyChange(hasAccounts);
+  const { isLargeText } = useTheme();
   const contentPadding = useContentPadding();
   const options = getCurrencyOptions(currency, searchText);
   return (
@@ -51,7 +53,8 @@ function CurrencyList({ searchText, hasAccounts }: { searchText: string; hasAcco
         <CardSegment isFirst={index === 0} isLast={index === options.length - 1}>
           <OptionRow
             title={option.name}
-            trailing={<Text color="textSecondary">{option.code}</Text>}
+            subtitle={isLargeText && option.code}
+            trailing={!isLargeText && <Text color="textSecondary">{option.code}</Text>}
             isSelected={option.code === currency.code}
             onPress={() => void selectCurrency(option)}
           />

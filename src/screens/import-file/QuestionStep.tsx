@@ -8,6 +8,7 @@ import { RowGroup } from '../../ui/RowGroup';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { useIsHeightCompact } from '../../ui/useIsHeightCompact';
 import { getAnswerOptions, type RowQuestion } from './answerOptions';
 import { StepHeader } from './StepHeader';
 import { StepPrompt } from './StepPrompt';
@@ -18,6 +19,9 @@ const MESSAGES_BY_KIND: Record<RowQuestion['kind'], string> = {
   sign: 'The file doesn’t say which way the money went.',
 };
 
+/** More rows would push the answers off a compact screen. */
+const COMPACT_SAMPLE_ROW_COUNT = 2;
+
 interface QuestionStepProps {
   fileName: string;
   question: RowQuestion;
@@ -27,6 +31,8 @@ interface QuestionStepProps {
 
 export function QuestionStep({ fileName, question, onAnswer, onBack }: QuestionStepProps): ReactNode {
   const options = getAnswerOptions(question, useFormatter());
+  const isHeightCompact = useIsHeightCompact();
+  const sampleRows = isHeightCompact ? question.sampleRows.slice(0, COMPACT_SAMPLE_ROW_COUNT) : question.sampleRows;
   return (
     <>
       <StepHeader onBack={onBack} />
@@ -34,7 +40,7 @@ export function QuestionStep({ fileName, question, onAnswer, onBack }: QuestionS
         <StepPrompt title={describeQuestion(question)} message={MESSAGES_BY_KIND[question.kind]} />
         <Section title={`From ${fileName}`}>
           <RowGroup>
-            {question.sampleRows.map((row, index) => (
+            {sampleRows.map((row, index) => (
               <ListRow
                 key={index}
                 title={row.payeeName || 'No description'}

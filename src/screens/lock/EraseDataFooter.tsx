@@ -12,7 +12,7 @@ export function EraseDataFooter({ erasure }: { erasure: DataErasure }): ReactNod
     const isConfirmed = await requestConfirmation({
       title: 'Erase all data?',
       message:
-        'This removes the PIN and every account and transaction on this phone. It can’t be undone. Backups in your Google Drive or saved outside the app are kept.',
+        'The PIN and all records on this phone are erased for good. Backups in Drive or saved as files are kept.',
       requiredText: 'erase',
       confirmLabel: 'Erase everything',
       isDestructive: true,

@@ -19,27 +19,35 @@ import type { RowProps } from './RowProps';
 const MARK_LAYOUT = { width: 58, alignItems: 'center', justifyContent: 'center' } as const;
 const CHOOSE_CATEGORY_TAG: TagProps = { label: 'Category', icon: Plus, tone: 'slate' };
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** A matched row leads with the user's words and a suggested one with the file's. detail gives the other side. */
 function describeRow(
   { row, action, category }: RowProps,
   { formatDate, formatMoney }: Formatter,
 ): { title: string; detail: string; isPair: boolean } {
   const { source, candidate } = row;
+  const dateText = preventLineBreaks(formatDate(source.date));
   if (candidate && row.group === 'suggested') {
     const difference =
       candidate.signedAmountMinor === source.amountMinor
         ? formatDate(candidate.date)
         : formatMoney(candidate.amountMinor);
-    return { title: row.payeeName, detail: `Yours: ${candidate.payeeName} · ${difference}`, isPair: true };
+    return {
+      title: row.payeeName,
+      detail: `Yours: ${candidate.payeeName} · ${preventLineBreaks(difference)}`,
+      isPair: true,
+    };
   }
   if (candidate && action !== 'add') {
     return {
       title: candidate.payeeName || row.payeeName,
-      detail: `${source.payeeName} · ${formatDate(source.date)}`,
+      detail: `${source.payeeName} · ${dateText}`,
       isPair: true,
     };
   }
-  const dateText = formatDate(source.date);
   const isRefund = source.amountMinor > 0 && category?.kind === 'expense';
   return { title: row.payeeName, detail: isRefund ? `${dateText} · Refund` : dateText, isPair: false };
 }

@@ -30,17 +30,31 @@ export function SummaryCard({ fileName, preview, summary }: SummaryCardProps): R
     <Card>
       <ListRow
         title={fileName}
-        subtitle={`${formatDateRange(preview.dateRange)} · into ${describeDestination(preview)}`}
+        subtitle={
+          <Box flexDirection="row" flexWrap="wrap" columnGap="xs">
+            <Text variant="detail" color="textSecondary">
+              {formatDateRange(preview.dateRange)} ·
+            </Text>
+            <Text variant="detail" color="textSecondary">
+              into {describeDestination(preview)}
+            </Text>
+          </Box>
+        }
         leading={<IconTile icon={FileText} tone="slate" />}
       />
       <Box paddingHorizontal="l">
         <Separator />
-        <Box flexDirection={isLargeText ? 'column' : 'row'} justifyContent="space-around" paddingVertical="m">
-          <Count label="Matched" count={summary.clearedCount} />
-          <Count label="New" count={summary.addedCount} />
-          <Count label="Already here" count={summary.presentCount} />
-          {preview.skippedLines.length > 0 && <Count label="Skipped" count={preview.skippedLines.length} />}
-        </Box>
+      </Box>
+      <Box
+        flexDirection={isLargeText ? 'column' : 'row'}
+        justifyContent="space-around"
+        paddingHorizontal={isLargeText ? 'l' : 'xs'}
+        paddingVertical="m"
+      >
+        <Count label="Matched" count={summary.clearedCount} />
+        <Count label="New" count={summary.addedCount} />
+        <Count label="Already here" count={summary.presentCount} />
+        {preview.skippedLines.length > 0 && <Count label="Skipped" count={preview.skippedLines.length} />}
       </Box>
     </Card>
   );
