@@ -33,7 +33,7 @@ export function RegisterContent({ accountId, search, header }: RegisterContentPr
     <RegisterList
       rows={rows}
       areRowsCurrent={query.isEnabled && !query.isRefetching}
-      scrollResetKey={search}
+      resetKey={search}
       header={header}
       footer={isUnfiltered && rows.length > 0 && !hasNextPage ? <OpeningBalanceRow accountId={accountId} /> : null}
       emptyState={search === null ? registerEmptyState : <SearchEmptyState filter={filter} />}

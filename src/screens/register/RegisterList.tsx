@@ -10,7 +10,6 @@ import { Box } from '../../ui/Box';
 import { Section } from '../../ui/Section';
 import { useContentPadding } from '../../ui/useContentPadding';
 import { buildRegisterItems, isHeading, type RegisterItem } from './buildRegisterItems';
-import { findItemAt } from './findItemAt';
 import { RegisterListRow } from './RegisterListRow';
 import { SwipedRow } from './SwipedRow';
 import { useToggleStatus } from './useRegisterPages';
@@ -26,8 +25,8 @@ interface RegisterListProps {
   rows: readonly RegisterRow[];
   /** False while rows may lack the latest write. */
   areRowsCurrent: boolean;
-  /** The list scrolls to its top when this value changes. */
-  scrollResetKey: unknown;
+  /** The list scrolls to its top and closes a swiped row when this value changes. */
+  resetKey: unknown;
   header: ReactElement | null;
   footer: ReactElement | null;
   emptyState: ReactElement | null;
@@ -37,7 +36,7 @@ interface RegisterListProps {
 export function RegisterList({
   rows,
   areRowsCurrent,
-  scrollResetKey,
+  resetKey,
   header,
   footer,
   emptyState,
@@ -49,10 +48,14 @@ export function RegisterList({
   const highlightedId = useSavedRowHighlight(listRef, items, areRowsCurrent);
   const toggleStatus = useToggleStatus();
   const deleteTransaction = useDeleteTransaction();
-  const { gesture, swipedRowId, offsetX, closeRow } = useRowSwipe(
-    (touchY) => (listRef.current && findItemAt(listRef.current, touchY)?.id) ?? null,
-  );
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
+  const { gesture, swipedRowId, offsetX, setTargetRowId, closeRow } = useRowSwipe(resetKey);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+
+  /** Runs before the capture handler of a touched row, which then replaces the target. */
+  function resetSwipeTarget(): boolean {
+    setTargetRowId(swipedRowId);
+    return false;
+  }
 
   function renderItem({ item }: { item: RegisterItem }): ReactElement {
     if (isHeading(item)) return <MonthHeading month={item.month} />;
@@ -60,6 +63,7 @@ export function RegisterList({
       <RegisterListRow
         row={item}
         isHighlighted={item.id === highlightedId}
+        onTouchStart={setTargetRowId}
         onToggleStatus={toggleStatus}
         onDelete={deleteTransaction}
       />
@@ -74,7 +78,7 @@ export function RegisterList({
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <Box flex={1} collapsable={false}>
+      <Box flex={1} collapsable={false} onStartShouldSetResponderCapture={resetSwipeTarget}>
         <FlashList
           ref={listRef}
           data={items}

@@ -28,13 +28,20 @@ const STATUS_COLUMN_WIDTH = 58;
 interface RegisterListRowProps {
   row: RegisterRow;
   isHighlighted: boolean;
+  onTouchStart: (transactionId: string) => void;
   onToggleStatus: (row: RegisterRow) => void;
   onDelete: (transactionId: string) => void;
 }
 
 export const RegisterListRow = memoByValue(TransactionRow);
 
-function TransactionRow({ row, isHighlighted, onToggleStatus, onDelete }: RegisterListRowProps): ReactNode {
+function TransactionRow({
+  row,
+  isHighlighted,
+  onTouchStart,
+  onToggleStatus,
+  onDelete,
+}: RegisterListRowProps): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { label: categoryLabel } = useRowAppearance(row);
@@ -48,8 +55,14 @@ function TransactionRow({ row, isHighlighted, onToggleStatus, onDelete }: Regist
     if (nativeEvent.actionName === 'delete') onDelete(row.id);
   }
 
+  /** Returns false, so that the touch still reaches the buttons. */
+  function reportTouchStart(): boolean {
+    onTouchStart(row.id);
+    return false;
+  }
+
   return (
-    <Box backgroundColor={isHighlighted ? 'accentFill' : 'surface'}>
+    <Box backgroundColor={isHighlighted ? 'accentFill' : 'surface'} onStartShouldSetResponderCapture={reportTouchStart}>
       <Box flexDirection="row">
         <Touchable
           role="checkbox"

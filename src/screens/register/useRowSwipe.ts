@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { ScreenFocusContext } from '../../ui/ScreenFocusContext';
 import { ANIMATION_DURATION_MS } from '../../ui/theme/createTheme';
 
 export const REVEALED_WIDTH = 96;
@@ -14,21 +15,28 @@ interface RowSwipe {
   /** The row that is being dragged or is open. */
   swipedRowId: string | null;
   offsetX: SharedValue<number>;
+  /** Sets the row that the touch now starting will move, if it becomes a swipe. */
+  setTargetRowId: (rowId: string | null) => void;
   closeRow: () => void;
 }
 
 /**
  * Slides one row of a list to the left. The list has a single gesture, because one per row doubles the time that a
- * row takes to mount. findRowId receives the distance of the touch from the top of the list.
+ * row takes to mount. An open row closes when resetKey or the screen's focus changes.
  */
-export function useRowSwipe(findRowId: (touchY: number) => string | null): RowSwipe {
+export function useRowSwipe(resetKey: unknown): RowSwipe {
   const [swipedRowId, setSwipedRowId] = useState<string | null>(null);
+  const targetRowId = useRef<string | null>(null);
   const offsetX = useSharedValue(0);
+  const isScreenFocused = use(ScreenFocusContext);
 
-  function selectRow(touchY: number): void {
-    const rowId = findRowId(touchY);
-    if (rowId !== swipedRowId) offsetX.set(0);
-    setSwipedRowId(rowId);
+  function setTargetRowId(rowId: string | null): void {
+    targetRowId.current = rowId;
+  }
+
+  function startSwipe(): void {
+    if (targetRowId.current !== swipedRowId) offsetX.set(0);
+    setSwipedRowId(targetRowId.current);
   }
 
   function closeRow(): void {
@@ -45,13 +53,18 @@ export function useRowSwipe(findRowId: (touchY: number) => string | null): RowSw
     else offsetX.set(withTiming(-REVEALED_WIDTH, { duration: ANIMATION_DURATION_MS }));
   }
 
+  const closeOpenRow = useEffectEvent(() => {
+    if (swipedRowId !== null) closeRow();
+  });
+  useEffect(() => closeOpenRow(), [resetKey, isScreenFocused]);
+
   const gesture = usePanGesture({
     // While no row is open, a rightward drag is left to the navigator's back gesture.
     activeOffsetX: [-ACTIVATION_DISTANCE, swipedRowId === null ? Number.MAX_SAFE_INTEGER : ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onActivate: ({ y }) => {
+    onActivate: () => {
       'worklet';
-      scheduleOnRN(selectRow, y);
+      scheduleOnRN(startSwipe);
     },
     onUpdate: ({ changeX }) => {
       'worklet';
@@ -63,5 +76,5 @@ export function useRowSwipe(findRowId: (touchY: number) => string | null): RowSw
     },
   });
 
-  return { gesture, swipedRowId, offsetX, closeRow };
+  return { gesture, swipedRowId, offsetX, setTargetRowId, closeRow };
 }
