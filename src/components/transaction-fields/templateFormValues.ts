@@ -77,7 +77,7 @@ export function getNewPayeeChanges(values: TemplateFormValues, payeeName: string
 
 /**
  * Returns the values that change with kind. Categories belong to one kind, so they are cleared, except that returning
- * to the initial kind restores what the form opened with.
+ * to the initial kind restores those of initialValues.
  */
 export function getKindChanges(
   values: TemplateFormValues,
