@@ -15,6 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useIsHeightCompact } from '../../ui/useIsHeightCompact';
 import { SuccessBadge } from './SuccessBadge';
 
 const TITLE = 'You agree with the bank';
@@ -22,6 +23,7 @@ const TITLE = 'You agree with the bank';
 export function FinishedStep({ account, summary }: { account: Account; summary: ReconciliationSummary }): ReactNode {
   const navigation = useNavigation();
   const { formatDate, formatInteger, formatMoney } = useFormatter();
+  const isHeightCompact = useIsHeightCompact();
   const labels = getStatementLabels(account.type);
   const adjustmentText = `Includes an adjustment of ${formatMoney(Math.abs(summary.adjustmentMinor))}`;
   useAnnouncement(TITLE);
@@ -31,7 +33,7 @@ export function FinishedStep({ account, summary }: { account: Account; summary: 
         <Box flexGrow={1} justifyContent="center" gap="l" paddingTop="s">
           <Box alignItems="center" gap="s" paddingHorizontal="s" paddingBottom="s">
             <SuccessBadge />
-            <Text role="heading" variant="title" textAlign="center">
+            <Text role="heading" variant={isHeightCompact ? 'subtitle' : 'title'} textAlign="center">
               {TITLE}
             </Text>
             <Text variant="paragraph" color="textSecondary" textAlign="center">

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import type { IsoDate } from '../../domain/dates';
+import { preventSignBreak } from '../../domain/moneyFormatter';
 import { sumCheckedRows, type WorksheetEntry } from '../../domain/reconciliation/worksheet';
 import { useFormatter } from '../../state/FormatterProvider';
 import { Box } from '../../ui/Box';
@@ -31,7 +32,7 @@ export function LaterRowsToggle({ statementDate, rows, isExpanded, onChange }: L
       <CardSegment isFirst isLast={!isExpanded} inset="smallTile">
         <ListRow
           title={isExpanded ? 'Hide later items' : 'Show later items'}
-          subtitle={subtitle}
+          subtitle={preventSignBreak(subtitle)}
           leading={<IconTile icon={CalendarClock} tone="slate" size="small" />}
           accessory={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="outline" size={18} />}
           onPress={() => onChange(!isExpanded)}

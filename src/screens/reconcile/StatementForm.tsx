@@ -60,7 +60,7 @@ export function StatementForm({ account, initialFigures, latest, isSaving, onSub
         <Card>
           <DateRow label="Statement date" value={statementDate.value} onChange={statementDate.onChange} />
           {latest !== null && statementDate.value < latest.statementDate && (
-            <Box paddingHorizontal="l" paddingBottom="m">
+            <Box marginStart="xxl" paddingHorizontal="l" paddingBottom="m">
               <FieldMessage
                 color="warning"
                 message={`Already reconciled through ${formatter.formatDate(latest.statementDate)}.`}

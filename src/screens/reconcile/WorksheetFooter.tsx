@@ -10,6 +10,7 @@ import { useIsHeightCompact } from '../../ui/useIsHeightCompact';
 
 interface WorksheetFooterProps {
   differenceMinor: number;
+  hasHint: boolean;
   isFinishing: boolean;
   onFinish: () => void;
   /** Stays in view above the buttons. */
@@ -17,7 +18,13 @@ interface WorksheetFooterProps {
 }
 
 /** Repeats the difference where DifferenceCard scrolls away. Later only leaves: each check is already stored. */
-export function WorksheetFooter({ differenceMinor, isFinishing, onFinish, children }: WorksheetFooterProps): ReactNode {
+export function WorksheetFooter({
+  differenceMinor,
+  hasHint,
+  isFinishing,
+  onFinish,
+  children,
+}: WorksheetFooterProps): ReactNode {
   const navigation = useNavigation();
   const isHeightCompact = useIsHeightCompact();
   const differenceText = `Difference ${useFormatter().formatMoney(Math.abs(differenceMinor))}`;
@@ -27,9 +34,16 @@ export function WorksheetFooter({ differenceMinor, isFinishing, onFinish, childr
     <Footer>
       {children}
       {isHeightCompact && (
-        <Text variant="label" color={isBalanced ? 'accent' : 'text'} textAlign="center" isTabular>
-          {differenceText}
-        </Text>
+        <Box flexDirection="row" flexWrap="wrap" justifyContent="center" columnGap="m">
+          <Text variant="label" color={isBalanced ? 'accent' : 'text'} textAlign="center" isTabular>
+            {differenceText}
+          </Text>
+          {hasHint && (
+            <Text variant="label" color="warning">
+              Scroll for a hint
+            </Text>
+          )}
+        </Box>
       )}
       <Box flexDirection="row" gap="m">
         <Box flexGrow={1}>

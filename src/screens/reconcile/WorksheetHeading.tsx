@@ -34,34 +34,33 @@ export function WorksheetHeading({ title, rows, onToggleRows }: WorksheetHeading
     });
   }
 
+  const heading = (
+    <Text role="heading" variant="detailStrong" color="textSecondary">
+      {title} · {formatInteger(rows.length - uncheckedRows.length)} of {formatInteger(rows.length)}
+    </Text>
+  );
   return (
-    <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="m" paddingHorizontal="xs">
-      <Box
-        flexGrow={1}
-        flexBasis={isLargeText ? '100%' : 0}
-        flexDirection="row"
-        flexWrap="wrap"
-        columnGap="m"
-        paddingTop={isLargeText ? 'l' : 'none'}
-      >
-        <Text role="heading" variant="detailStrong" color="textSecondary">
-          {title} · {formatInteger(rows.length - uncheckedRows.length)} of {formatInteger(rows.length)}
-        </Text>
-        <Text variant="detail" color="textSecondary" isTabular>
-          {formatSignedMoney(sumCheckedRows(rows))}
-        </Text>
+    <Box paddingHorizontal="xs" paddingTop={isLargeText ? 'l' : 'none'}>
+      {isLargeText && heading}
+      <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="m">
+        <Box flexGrow={1} flexBasis={isLargeText ? 'auto' : 0} flexDirection="row" flexWrap="wrap" columnGap="m">
+          {!isLargeText && heading}
+          <Text variant="detail" color="textSecondary" isTabular>
+            {formatSignedMoney(sumCheckedRows(rows))}
+          </Text>
+        </Box>
+        <Touchable
+          role="button"
+          aria-label={`${buttonLabel} ${title.toLowerCase()}`}
+          onPress={toggleSection}
+          minHeight={MIN_TOUCH_SIZE}
+          justifyContent="center"
+        >
+          <Text variant="label" color="accent">
+            {buttonLabel}
+          </Text>
+        </Touchable>
       </Box>
-      <Touchable
-        role="button"
-        aria-label={`${buttonLabel} ${title.toLowerCase()}`}
-        onPress={toggleSection}
-        minHeight={MIN_TOUCH_SIZE}
-        justifyContent="center"
-      >
-        <Text variant="label" color="accent">
-          {buttonLabel}
-        </Text>
-      </Touchable>
     </Box>
   );
 }

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { StatementLabels } from '../../components/statementLabels';
 import type { Worksheet } from '../../domain/reconciliation/worksheet';
 import type { WorksheetRow } from '../../ledger/reconciliations/worksheetQueries';
 import { Box } from '../../ui/Box';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useContentPadding } from '../../ui/useContentPadding';
 import { buildWorksheetItems, type WorksheetItem } from './buildWorksheetItems';
@@ -17,16 +18,24 @@ interface WorksheetListProps {
   labels: StatementLabels;
   worksheet: Worksheet<WorksheetRow>;
   onToggleRows: ToggleRows;
+  onAddTransaction: () => void;
   header: ReactNode;
   /** Scrolls with the list, below its last row. */
   children: ReactNode;
 }
 
-export function WorksheetList({ labels, worksheet, onToggleRows, header, children }: WorksheetListProps): ReactNode {
+export function WorksheetList({
+  labels,
+  worksheet,
+  onToggleRows,
+  onAddTransaction,
+  header,
+  children,
+}: WorksheetListProps): ReactNode {
   const { rows, statement } = worksheet;
   const { paddingHorizontal } = useContentPadding();
   const [areLaterRowsShown, setAreLaterRowsShown] = useState(() => rows.some((row) => row.isLater && row.isChecked));
-  const items = useMemo(() => buildWorksheetItems(rows, areLaterRowsShown), [rows, areLaterRowsShown]);
+  const items = buildWorksheetItems(rows, areLaterRowsShown);
 
   function renderItem({ item }: { item: WorksheetItem }): ReactElement {
     switch (item.type) {
@@ -61,8 +70,10 @@ export function WorksheetList({ labels, worksheet, onToggleRows, header, childre
         <EmptyState
           icon={CheckCheck}
           title="Nothing to check off"
-          message="If your statement lists something new, such as a fee or interest, tap + to add it."
-        />
+          message="If your statement lists something new, such as a fee or interest, add it here."
+        >
+          <Button label="Add a transaction" variant="secondary" onPress={onAddTransaction} />
+        </EmptyState>
       }
       ListFooterComponent={
         <Box gap="s" paddingTop="m" paddingBottom="s">

@@ -1,9 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useMemo, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { StatementLabels } from '../../components/statementLabels';
-import { findHint, getHintKey, type Hint } from '../../domain/reconciliation/findHint';
+import type { Hint } from '../../domain/reconciliation/findHint';
 import { getDifferenceMinor, type Worksheet } from '../../domain/reconciliation/worksheet';
 import type { WorksheetRow } from '../../ledger/reconciliations/worksheetQueries';
 import { useFormatter } from '../../state/FormatterProvider';
@@ -15,28 +15,30 @@ import type { ToggleRows } from './useWorksheet';
 interface WorksheetNoticeProps {
   labels: StatementLabels;
   worksheet: Worksheet<WorksheetRow>;
+  hint: Hint<WorksheetRow> | null;
+  onDismissHint: (hint: Hint<WorksheetRow>) => void;
   onToggleRows: ToggleRows;
   onShowHelp: () => void;
 }
 
 /** Always shows one notice, so that a hint never appears where the user is about to press a row. */
-export function WorksheetNotice({ labels, worksheet, onToggleRows, onShowHelp }: WorksheetNoticeProps): ReactNode {
+export function WorksheetNotice({
+  labels,
+  worksheet,
+  hint,
+  onDismissHint,
+  onToggleRows,
+  onShowHelp,
+}: WorksheetNoticeProps): ReactNode {
   const formatter = useFormatter();
   const applyCorrection = useApplyCorrection(worksheet.statement);
-  const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
-  const differenceMinor = getDifferenceMinor(worksheet);
-  const currencyExponent = formatter.currency.exponent;
-  const hint = useMemo(
-    () => findHint(worksheet.rows, { differenceMinor, currencyExponent, dismissedKeys }),
-    [worksheet.rows, differenceMinor, currencyExponent, dismissedKeys],
-  );
 
   function applyHint(acceptedHint: Hint<WorksheetRow>): void {
     if ('correctedMinor' in acceptedHint) applyCorrection(acceptedHint);
     else onToggleRows(acceptedHint.rows);
   }
 
-  if (differenceMinor === 0) {
+  if (getDifferenceMinor(worksheet) === 0) {
     return (
       <Notice
         icon={CircleCheck}
@@ -55,7 +57,7 @@ export function WorksheetNotice({ labels, worksheet, onToggleRows, onShowHelp }:
         title="Not matching yet"
         message={
           hasUncheckedRows
-            ? 'Check off each item that appears on your statement.'
+            ? 'Check off each item that your statement lists.'
             : 'Look for an item that is missing, extra or mistyped.'
         }
         action={{ label: 'Help', onPress: onShowHelp }}
@@ -70,7 +72,7 @@ export function WorksheetNotice({ labels, worksheet, onToggleRows, onShowHelp }:
       title={title}
       message={message}
       action={{ label: 'Yes', onPress: () => applyHint(hint) }}
-      onDismiss={() => setDismissedKeys([...dismissedKeys, getHintKey(hint)])}
+      onDismiss={() => onDismissHint(hint)}
     />
   );
 }

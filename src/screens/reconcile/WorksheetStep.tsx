@@ -19,6 +19,7 @@ import { DifferenceCard } from './DifferenceCard';
 import { DifferenceHelpSheet } from './DifferenceHelpSheet';
 import type { ReconcileEvent } from './reconcileMachine';
 import { useCheckAddedRows } from './useCheckAddedRows';
+import { useHint } from './useHint';
 import { useToggleRows, useWorksheet } from './useWorksheet';
 import { WorksheetFooter } from './WorksheetFooter';
 import { WorksheetList } from './WorksheetList';
@@ -51,6 +52,7 @@ function LoadedWorksheet({
   const isHeightCompact = useIsHeightCompact();
   const helpSheet = useDisclosure();
   const toggleRows = useToggleRows(statement);
+  const { hint, dismissHint } = useHint(worksheet);
   const labels = getStatementLabels(accountType);
   const differenceMinor = getDifferenceMinor(worksheet);
   const editStatement = (): void => sendEvent({ type: 'editStatement' });
@@ -65,7 +67,14 @@ function LoadedWorksheet({
   const card = <DifferenceCard accountType={accountType} worksheet={worksheet} />;
   // The notice is always below the rows, because its changing height would shift them as they are checked.
   const notice = (
-    <WorksheetNotice labels={labels} worksheet={worksheet} onToggleRows={toggleRows} onShowHelp={helpSheet.open} />
+    <WorksheetNotice
+      labels={labels}
+      worksheet={worksheet}
+      hint={hint}
+      onDismissHint={dismissHint}
+      onToggleRows={toggleRows}
+      onShowHelp={helpSheet.open}
+    />
   );
   return (
     <Screen>
@@ -79,14 +88,20 @@ function LoadedWorksheet({
           {card}
         </Box>
       )}
-      <WorksheetList labels={labels} worksheet={worksheet} onToggleRows={toggleRows} header={isHeightCompact && card}>
+      <WorksheetList
+        labels={labels}
+        worksheet={worksheet}
+        onToggleRows={toggleRows}
+        onAddTransaction={addTransaction}
+        header={isHeightCompact && card}
+      >
         {isHeightCompact && notice}
-        {differenceMinor !== 0 && (
-          <Button label="Can’t find the difference?" variant="plain" onPress={helpSheet.open} />
-        )}
+        {/* A hint replaces the notice that has the Help button. */}
+        {hint !== null && <Button label="Can’t find the difference?" variant="plain" onPress={helpSheet.open} />}
       </WorksheetList>
       <WorksheetFooter
         differenceMinor={differenceMinor}
+        hasHint={hint !== null}
         isFinishing={isFinishing}
         onFinish={() => sendEvent({ type: 'finish', differenceMinor })}
       >

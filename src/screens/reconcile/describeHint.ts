@@ -11,11 +11,16 @@ interface HintText {
   message: string;
 }
 
-function getRowName({ checkNumber, direction, payeeName }: WorksheetRow): string {
-  if (checkNumber !== null && direction === 'outflow') return `Check #${checkNumber}`;
-  const characters = Array.from(payeeName);
-  if (characters.length <= MAX_NAME_LENGTH) return payeeName;
+function truncateName(name: string): string {
+  const characters = Array.from(name);
+  if (characters.length <= MAX_NAME_LENGTH) return name;
   return `${characters.slice(0, MAX_NAME_LENGTH).join('')}…`;
+}
+
+function getRowName({ checkNumber, direction, kind, payeeName }: WorksheetRow): string {
+  if (checkNumber !== null && direction === 'outflow') return `Check #${checkNumber}`;
+  // The payeeName of a transfer is an account's name. Alone, it would make the amount read as that account's balance.
+  return kind === 'transfer' ? `${truncateName(payeeName)} transfer` : truncateName(payeeName);
 }
 
 function describeSingleRow(row: WorksheetRow, { formatMoney, formatDate }: Formatter): HintText {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { getStatementLabels } from '../../components/statementLabels';
 import type { AccountType } from '../../domain/account';
 import { convertPrintedBalance } from '../../domain/balanceEntry';
+import { preventSignBreak } from '../../domain/moneyFormatter';
 import type { Reconciliation } from '../../ledger/reconciliations/reconciliationQueries';
 import { useFormatter } from '../../state/FormatterProvider';
 import { IconTile } from '../../ui/IconTile';
@@ -21,7 +22,7 @@ export function PastStatementRow({ accountType, reconciliation }: PastStatementR
   return (
     <ListRow
       title={formatDate(reconciliation.statementDate, 'monthDayYear')}
-      subtitle={`${getStatementLabels(accountType).balance} ${balanceText}`}
+      subtitle={`${getStatementLabels(accountType).balance} ${preventSignBreak(balanceText)}`}
       leading={<IconTile icon={FileCheck} tone="accent" />}
       hasChevron
       onPress={() => navigation.navigate('PastStatement', { reconciliationId: reconciliation.id, accountType })}
