@@ -32,6 +32,11 @@ export const REGISTER_SCENARIOS: Record<string, Scenario> = {
     await captureState('form');
     await app.pressControls('Delete account');
     await captureState('delete-dialog');
+    await app.pressControls('Cancel', 'Close', 'More options', /^Archive account/);
+    await captureState('archive-dialog');
+    await app.pressControls('Archive and pause', 'Back', 'Show archived accounts');
+    await app.getControl('Reorder accounts').scrollIntoViewIfNeeded();
+    await captureState('archived');
   },
 
   async register(app, captureState) {
@@ -83,6 +88,8 @@ export const REGISTER_SCENARIOS: Record<string, Scenario> = {
     await captureState('transfer');
     await app.pressControls('Close');
     await captureState('discard-dialog');
+    await app.pressControls('Keep editing', 'Expense', 'More options', 'Mark as refund');
+    await captureState('refund');
   },
 
   async 'database-failures'(app, captureState) {

@@ -16,9 +16,11 @@ import { useScheduleForm } from './useScheduleForm';
 interface ScheduleFieldsProps {
   /** False where the form has a date field of its own. */
   hasStartDate: boolean;
+  /** Rows that follow the end date. */
+  children?: ReactNode;
 }
 
-export function ScheduleFields({ hasStartDate }: ScheduleFieldsProps): ReactNode {
+export function ScheduleFields({ hasStartDate, children }: ScheduleFieldsProps): ReactNode {
   const { values, errors, changeValues } = useScheduleForm();
   const [firstDay, secondDay] = getSemimonthlyDays(values);
   return (
@@ -71,6 +73,7 @@ export function ScheduleFields({ hasStartDate }: ScheduleFieldsProps): ReactNode
         />
       )}
       <EndDateRow />
+      {children}
     </RowGroup>
   );
 }

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { useKeyboardHeight } from '../../ui/useKeyboardHeight';
 import { useIsKeypadVisible } from '../transaction-fields/TemplateFormLayout';
 import { CatchUpNotice } from './CatchUpNotice';
 import { NextDatesPreview } from './NextDatesPreview';
@@ -6,9 +7,10 @@ import { NextDatesPreview } from './NextDatesPreview';
 /** The effect of saving. It belongs above Save, where it stays in view while the schedule fields scroll. */
 export function SchedulePreview(props: ComponentProps<typeof CatchUpNotice>): ReactNode {
   const isKeypadVisible = useIsKeypadVisible();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   return (
     <>
-      {!isKeypadVisible && <NextDatesPreview cursor={props.cursor} />}
+      {!isKeypadVisible && !isKeyboardVisible && <NextDatesPreview cursor={props.cursor} />}
       <CatchUpNotice {...props} />
     </>
   );

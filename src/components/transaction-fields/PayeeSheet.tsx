@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 import type { Payee } from '../../domain/payee';
 import { foldCase, normalizeName } from '../../domain/text';
@@ -7,12 +8,12 @@ import { getPayeeSuggestions } from '../../ledger/payees/payeeSuggestions';
 import { useCategories } from '../../state/CategoriesProvider';
 import { useLedgerQuery } from '../../state/useLedgerQuery';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { SheetFrame, SheetPortal } from '../../ui/overlays/Sheet';
 import { RowGroup } from '../../ui/RowGroup';
 import { SearchField } from '../../ui/SearchField';
-import { Text } from '../../ui/Text';
 import { getCategoryAppearance } from '../categoryAppearance';
 
 interface PayeeSheetProps {
@@ -100,9 +101,11 @@ function PayeeAutocomplete({ initialName, onPickPayee, onEnterName, onClose }: P
         )}
       </RowGroup>
       {name === '' && payees?.length === 0 && (
-        <Text variant="paragraph" color="textSecondary" textAlign="center">
-          Type who you paid, or who paid you. Next time the name is one tap away.
-        </Text>
+        <EmptyState
+          icon={Store}
+          title="No payees yet"
+          message="Type who you paid, or who paid you. Next time the name is one tap away."
+        />
       )}
     </SheetFrame>
   );

@@ -9,5 +9,5 @@ export function RefundNotice(): ReactNode {
   const { control } = useTemplateForm();
   const [kind, direction] = useWatch({ control, name: ['kind', 'direction'] });
   if (!isRefund({ kind, direction })) return null;
-  return <Notice icon={Undo2} tone="accent" title="Refund" message="Adds to your balance and lowers your spending." />;
+  return <Notice icon={Undo2} tone="accent" title="Refund" message="Adds to your balance and lowers spending." />;
 }

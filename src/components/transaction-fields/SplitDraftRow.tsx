@@ -49,7 +49,7 @@ export function SplitDraftRow({
           role="button"
           aria-label={`Part ${partNumber} category, ${categoryName}`}
           onPress={sheet.open}
-          flexGrow={3}
+          flexGrow={8}
           flexBasis={isLargeText ? '100%' : 110}
           minHeight={MIN_TOUCH_SIZE}
           justifyContent="center"

@@ -6,12 +6,16 @@ import { ACCOUNT_APPEARANCES } from '../../components/accountAppearance';
 import { BalanceText } from '../../components/AmountText';
 import { useArchiveAction } from '../../components/useArchiveAction';
 import type { Account } from '../../domain/account';
+import { preventSignBreak } from '../../domain/moneyFormatter';
 import { useFormatter } from '../../state/FormatterProvider';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { ActionSheet } from '../../ui/overlays/ActionSheet';
 import { Text } from '../../ui/Text';
 import { useDisclosure } from '../../ui/useDisclosure';
+
+/** Fits the longest name, because the accounts at one bank often differ only in their last word. */
+export const ACCOUNT_NAME_LINE_COUNT = 4;
 
 export function AccountRow({ account, canReorder }: { account: Account; canReorder: boolean }): ReactNode {
   const navigation = useNavigation();
@@ -35,7 +39,8 @@ export function AccountRow({ account, canReorder }: { account: Account; canReord
     <>
       <ListRow
         title={name}
-        subtitle={clearedText}
+        titleLineCount={ACCOUNT_NAME_LINE_COUNT}
+        subtitle={preventSignBreak(clearedText)}
         leading={<IconTile {...ACCOUNT_APPEARANCES[account.type]} />}
         trailing={
           <>

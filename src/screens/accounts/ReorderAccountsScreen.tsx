@@ -22,6 +22,7 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/useTheme';
 import { useContentPadding } from '../../ui/useContentPadding';
+import { ACCOUNT_NAME_LINE_COUNT } from './AccountRow';
 
 const TITLE = 'Reorder accounts';
 
@@ -40,7 +41,7 @@ export function ReorderAccountsScreen(): ReactNode {
       <ScreenHeader title={TITLE} />
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={{ ...padding, gap: spacing.l }}>
         <Text variant="detail" color="textSecondary" textAlign="center">
-          Drag a handle, or tap an arrow.
+          Drag a handle, or tap an arrow.{'\n'}Accounts move only within their type.
         </Text>
         {groups.map(({ type, accounts }) => (
           <Section key={type} title={ACCOUNT_APPEARANCES[type].groupLabel}>
@@ -77,7 +78,11 @@ function ReorderRow({ account, isFirst, onMoveUp }: ReorderRowProps): ReactNode 
   return (
     <Card flexDirection="row" alignItems="center">
       <Box flex={1}>
-        <ListRow title={account.name} leading={<IconTile {...ACCOUNT_APPEARANCES[account.type]} />} />
+        <ListRow
+          title={account.name}
+          titleLineCount={ACCOUNT_NAME_LINE_COUNT}
+          leading={<IconTile {...ACCOUNT_APPEARANCES[account.type]} />}
+        />
       </Box>
       <IconButton icon={ArrowUp} label={`Move ${account.name} up`} isDisabled={isFirst} onPress={onMoveUp} />
       <Sortable.Handle>

@@ -14,7 +14,7 @@ import type { RecurringRule } from '../../domain/recurringRule';
 import { useFormatter } from '../../state/FormatterProvider';
 import { Box } from '../../ui/Box';
 import { RowGroup } from '../../ui/RowGroup';
-import { ActiveSwitch } from './ActiveSwitch';
+import { ActiveFootnote, ActiveSwitch } from './ActiveSwitch';
 import { createRuleFormSchema, toRuleFormValues } from './ruleFormSchema';
 import { RulePreview } from './RulePreview';
 import { SaveRuleButton } from './SaveRuleButton';
@@ -46,9 +46,11 @@ export function RuleForm({ initialRule, isNew }: { initialRule: RecurringRule; i
           <CategoryOrAccountRow />
           <MemoRow />
         </RowGroup>
-        <Box gap="m" paddingTop="s">
-          <ScheduleFields hasStartDate />
-          <ActiveSwitch isNew={isNew} />
+        <Box gap="s" paddingTop="s">
+          <ScheduleFields hasStartDate>
+            <ActiveSwitch />
+          </ScheduleFields>
+          <ActiveFootnote isNew={isNew} />
         </Box>
       </TemplateFormLayout>
     </FormProvider>

@@ -27,7 +27,7 @@ export function RegisterSearchBar({ account, search, onChange, onClose }: Regist
   useBackButton(onClose);
   return (
     <>
-      <ScreenHeader title={`Search ${account.name}`} exitKind="close" onExit={onClose} />
+      <ScreenHeader title={account.name} exitKind="close" onExit={onClose} />
       <Box gap="xs" paddingHorizontal="l">
         <SearchField
           label="Search"

@@ -22,12 +22,12 @@ import { useDisclosure } from '../../ui/useDisclosure';
 import type { TransactionFormValues } from './transactionFormSchema';
 
 /** Below this width the check number wraps to its own line. */
-const MIN_CHECK_FIELD_WIDTH = 180;
+const MIN_CHECK_FIELD_WIDTH = 192;
 
 export function DateAndCheckRow(): ReactNode {
   return (
-    <Box paddingStart="l" paddingEnd="m">
-      <Box flexDirection="row" flexWrap="wrap" columnGap="m">
+    <Box paddingStart="l">
+      <Box flexDirection="row" flexWrap="wrap" columnGap="m" overflow="hidden">
         <DateField />
         <CheckNumberField />
       </Box>
@@ -52,6 +52,7 @@ function DateField(): ReactNode {
         alignItems="center"
         gap="m"
         minHeight={50}
+        paddingVertical="m"
       >
         <Icon icon={Calendar} color="textSecondary" />
         <Text>{dateText}</Text>
@@ -78,7 +79,10 @@ function CheckNumberField(): ReactNode {
       alignItems="center"
       gap="m"
       minHeight={50}
+      paddingVertical={isLargeText ? 's' : 'none'}
+      paddingEnd="m"
     >
+      <FieldDividers />
       <Icon icon={Hash} color="textSecondary" />
       <Input
         aria-label="Check number"
@@ -95,6 +99,24 @@ function CheckNumberField(): ReactNode {
   );
 }
 
+/** A line before the field and a line above it. The row clips the first if the field wraps, and the second if not. */
+function FieldDividers(): ReactNode {
+  const { spacing } = useTheme();
+  return (
+    <>
+      <Box
+        position="absolute"
+        top={spacing.m}
+        bottom={spacing.m}
+        left={-spacing.s}
+        width={1}
+        backgroundColor="separator"
+      />
+      <Box position="absolute" top={-1} left={spacing.xxl} right={0} height={1} backgroundColor="separator" />
+    </>
+  );
+}
+
 function OpeningDateWarning(): ReactNode {
   const { formatDate } = useFormatter();
   const { control } = useFormContext<TransactionFormValues>();
@@ -102,7 +124,7 @@ function OpeningDateWarning(): ReactNode {
   const account = useAccount(accountId);
   if (account === undefined || date >= account.openingDate) return null;
   return (
-    <Box paddingBottom="m">
+    <Box paddingStart="xxl" paddingEnd="m" paddingBottom="m">
       <FieldMessage
         color="warning"
         message={`This is before the opening date, ${formatDate(account.openingDate)}. The opening balance may already include it.`}
@@ -126,7 +148,7 @@ function CheckNumberMessage(): ReactNode {
   const message = fieldState.error?.message ?? warning;
   if (!message) return null;
   return (
-    <Box paddingBottom="m">
+    <Box paddingStart="xxl" paddingEnd="m" paddingBottom="m">
       <FieldMessage color={fieldState.invalid ? 'expense' : 'warning'} message={message} />
     </Box>
   );

@@ -24,7 +24,7 @@ export function LowestBalanceCard({ projection }: { projection: Projection }): R
           {lowestPoint.date === range.from ? 'Today' : formatter.formatDate(lowestPoint.date, 'long')}
         </Text>
         {overdraft !== null && (
-          <Text variant="detailStrong" color="expense">
+          <Text variant="label" color="expense">
             {overdraft.text}
           </Text>
         )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
+import { useHasRowIcon } from '../../components/useHasRowIcon';
 import { useFormatter } from '../../state/FormatterProvider';
 import { Box } from '../../ui/Box';
 import { Card } from '../../ui/Card';
@@ -65,13 +66,14 @@ interface SummaryCardProps {
 
 function SummaryCard({ title, subtitle, accountId, dayCount }: SummaryCardProps): ReactNode {
   const navigation = useNavigation();
+  const hasIcon = useHasRowIcon();
   return (
     <Card {...CARD_MARGINS}>
       <ListRow
         title={title}
         subtitle={subtitle}
         accessibilityLabel={`${title}. ${subtitle}`}
-        leading={<ScheduledMark icon={Repeat} />}
+        leading={hasIcon && <ScheduledMark icon={Repeat} />}
         hasChevron
         onPress={() => navigation.navigate('Upcoming', { accountId, initialDayCount: dayCount })}
       />
