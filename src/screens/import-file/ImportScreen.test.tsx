@@ -120,7 +120,27 @@ test('the review loads the rows beyond its first page of 200 on scrolling', asyn
   expect(await screen.findByText('Shop 201')).toBeOnTheScreen();
 });
 
-test('Cancel during reading returns to the start', async () => {
+test('Change account keeps the destinations that were chosen', async () => {
+  await openImport(
+    joinLines('Date,Account,Payee,Amount', '2026-03-05,Checking,Cafe,-5.00', '2026-03-06,Boat,Marina,-9.00'),
+  );
+  await pressControls('Choose a file', /^New account/, 'Don’t import', 'Continue');
+
+  await pressControls('More options', 'Change account');
+
+  expect(await findControl('Don’t import')).toBeOnTheScreen();
+});
+
+test('Cancel returns to the start while the file read is still pending', async () => {
+  const { services } = await openImport(STATEMENT);
+  services.filePicker.nextFile = { ...createStatementFile(STATEMENT), readBytes: () => new Promise(() => undefined) };
+
+  await pressControls('Choose a file', 'Cancel');
+
+  expect(await findControl('Choose a file')).toBeOnTheScreen();
+});
+
+test('a file read that finishes after Cancel opens no review', async () => {
   const { services } = await openImport(STATEMENT);
   const file = createStatementFile(STATEMENT);
   const pendingBytes = Promise.withResolvers<Uint8Array>();

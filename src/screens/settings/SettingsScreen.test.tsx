@@ -100,6 +100,19 @@ describe('daily reminder', () => {
     expect(services.reminders).toMatchObject({ scheduledReminder: null, systemSettingsOpenCount: 1 });
   });
 
+  test('a permission granted in the system settings completes a denied request', async () => {
+    const { services, renderApp } = await createTestApp();
+    services.reminders.isPermissionGranted = false;
+    await renderApp();
+    await pressControls('Settings', 'Daily reminder', 'Phone settings');
+
+    services.reminders.isPermissionGranted = true;
+    await act(() => services.appLifecycle.emitState('active'));
+    await flushUpdates();
+
+    expect(await findControl('Daily reminder')).toBeChecked();
+  });
+
   test('a permission revoked in the background is reported on return', async () => {
     const { services, renderApp } = await createTestApp();
     await renderApp();
