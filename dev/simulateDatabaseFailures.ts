@@ -10,7 +10,7 @@ const OPEN_FAILURE_KINDS = {
 /**
  * Wraps file so that it fails while failures, which is read on each call, contains a mode:
  * `database:open`, `database:corrupt` (until quarantined) or `database:newer` when opening, `database:full` for each
- * write, and `database:read` for each read of transactions.
+ * write, and `database:read` for each read of transactions. With `database:stall`, such a read never finishes.
  */
 export function simulateDatabaseFailures(file: DatabaseFile, failures: readonly string[]): DatabaseFile {
   let isQuarantined = false;
@@ -32,6 +32,7 @@ export function simulateDatabaseFailures(file: DatabaseFile, failures: readonly 
           const readsTransactions = /transactions|reportParts/.test(sql);
           if (isWrite && failures.includes('database:full')) throw new Error('database or disk is full');
           if (readsTransactions && failures.includes('database:read')) throw new Error('disk I/O error');
+          if (readsTransactions && failures.includes('database:stall')) return new Promise(() => undefined);
           return connection.executeQuery(sql, parameters);
         },
       };

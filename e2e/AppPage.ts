@@ -6,7 +6,7 @@ const CONTROL_ROLES = ['button', 'radio', 'checkbox', 'switch'] as const;
 
 /** Drives the dev entry by accessible names. A string must match the whole name. */
 export class AppPage {
-  /** Added to the query string of each call to open. */
+  /** Added to the query string of each call to loadApp. */
   defaultOptions: Record<string, string> = { today: '2027-01-21' };
 
   /** The origin of each network request that the page or its workers have made. */
@@ -17,7 +17,7 @@ export class AppPage {
   }
 
   /** options are those of dev/devOptions.ts. */
-  async open(options: Record<string, string> = {}) {
+  async loadApp(options: Record<string, string> = {}) {
     await this.page.goto(`/?${new URLSearchParams({ ...this.defaultOptions, ...options })}`);
     await this.page.getByRole('heading').first().waitFor({ timeout: 100_000 });
   }
@@ -55,7 +55,7 @@ export class AppPage {
     await this.pressControls('Done');
   }
 
-  async dragBy(locator, offsetX: number, offsetY: number) {
+  async dragElement(locator, offsetX: number, offsetY: number) {
     await waitUntilSettled(this.page);
     await locator.scrollIntoViewIfNeeded();
     const box = await locator.boundingBox();

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
-/** Resolves when nothing is loading and the document has not changed for 300 ms. */
-export async function waitUntilSettled(page: Page) {
+/** Resolves when the spinner's visibility equals isLoading and the document has not changed for 300 ms. */
+export async function waitUntilSettled(page: Page, { isLoading } = { isLoading: false }) {
   const spinner = page.getByRole('progressbar', { name: 'Loading' }).first();
   do {
-    await spinner.waitFor({ state: 'hidden' });
+    await spinner.waitFor({ state: isLoading ? 'visible' : 'hidden' });
     await waitUntilUnchanged(page);
-  } while (await spinner.isVisible());
+  } while ((await spinner.isVisible()) !== isLoading);
 }
 
 function waitUntilUnchanged(page: Page) {

@@ -4,8 +4,9 @@ import type { FileSharing } from '../../src/platform/fileSharing';
 export function createBrowserFileSharing(failures: readonly string[]): FileSharing {
   return {
     shareFile({ name, text }) {
-      if (failures.includes('fileSharing:share'))
+      if (failures.includes('fileSharing:share')) {
         return Promise.reject(new Error('simulated failure fileSharing:share'));
+      }
       const link = document.createElement('a');
       link.href = URL.createObjectURL(new Blob([text]));
       link.download = name;

@@ -5,8 +5,9 @@ const KEY_PREFIX = 'secure:';
 /** Keeps entries in localStorage, unencrypted. Failure modes: `secureStorage:read` and `secureStorage:write`. */
 export function createBrowserSecureStorage(failures: readonly string[]): SecureStorage {
   function runOperation<Result>(mode: 'read' | 'write' | 'delete', operation: () => Result): Promise<Result> {
-    if (failures.includes(`secureStorage:${mode}`))
+    if (failures.includes(`secureStorage:${mode}`)) {
       return Promise.reject(new Error(`simulated failure secureStorage:${mode}`));
+    }
     return Promise.resolve(operation());
   }
 

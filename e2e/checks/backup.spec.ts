@@ -10,7 +10,7 @@ async function downloadFile(app: AppPage, controlName: string | RegExp) {
 }
 
 test('acceptance 10: the CSV has a header and three rows with signed amounts', async ({ app }) => {
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '100');
   await app.addTransaction({ amount: '25.50', payee: 'Cafe' });
   await app.addTransaction({ amount: '1200', payee: 'Payroll', kind: 'Income' });
@@ -31,7 +31,7 @@ test('acceptance 10: the CSV has a header and three rows with signed amounts', a
 });
 
 test('acceptance 11: a restore brings back a deleted account and its transactions', async ({ app }) => {
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '100');
   await app.addTransaction({ amount: '25.50', payee: 'Cafe' });
   await app.pressControls('Settings', /^Backup & Restore/, 'Sign in', 'Back up now', 'Not now', 'Back');
@@ -46,7 +46,7 @@ test('acceptance 11: a restore brings back a deleted account and its transaction
 });
 
 test('acceptance 12: Back up now is disabled while offline', async ({ app, context }) => {
-  await app.open({ data: 'sample' });
+  await app.loadApp({ data: 'sample' });
   await app.pressControls('Settings', /^Backup & Restore/, 'Sign in');
   await expect(app.getControl('Back up now')).toBeEnabled();
 
@@ -58,11 +58,11 @@ test('acceptance 12: Back up now is disabled while offline', async ({ app, conte
 });
 
 test('a saved backup file restores on an empty ledger', async ({ app }) => {
-  await app.open({ data: 'sample' });
+  await app.loadApp({ data: 'sample' });
   const expectedText = await app.getControl(/^Everyday Checking, Balance/).textContent();
   await app.pressControls('Settings', /^Backup & Restore/);
   const backupFile = await downloadFile(app, /^Save a backup file/);
-  await app.open({ data: 'empty' });
+  await app.loadApp({ data: 'empty' });
   await app.pressControls('Restore a backup');
 
   await pickFile(app, /^Restore from a file/, backupFile);

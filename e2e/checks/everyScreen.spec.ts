@@ -37,8 +37,8 @@ for (const [scenarioIndex, [scenarioName, runScenario]] of Object.entries(SCENAR
     test.slow();
     app.defaultOptions.theme = theme;
 
-    await runScenario(app, async (stateName) => {
-      await waitUntilSettled(page);
+    await runScenario(app, async (stateName, captureOptions) => {
+      await waitUntilSettled(page, captureOptions);
       const violations = await getSeriousViolations(createAxeBuilder(page).disableRules(DISABLED_AXE_RULES));
       expect.soft(violations, `axe violations in ${stateName}`).toEqual([]);
       expect.soft(await getSmallControlNames(app), `small controls in ${stateName}`).toEqual([]);
@@ -54,8 +54,8 @@ for (const [scenarioIndex, [scenarioName, runScenario]] of Object.entries(SCENAR
       test.slow();
       app.defaultOptions.theme = otherTheme;
 
-      await runScenario(app, async (stateName) => {
-        await waitUntilSettled(page);
+      await runScenario(app, async (stateName, captureOptions) => {
+        await waitUntilSettled(page, captureOptions);
         const violations = await getSeriousViolations(createAxeBuilder(page).withRules('color-contrast'));
         expect.soft(violations, `contrast violations in ${stateName}`).toEqual([]);
       });

@@ -15,7 +15,7 @@ function getSnackbar(app: AppPage, message: RegExp) {
 
 /** The statement lists both rows, which are unchecked, so the worksheet opens with the longest kind of hint. */
 async function openWorksheet(app: AppPage) {
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '2000');
   await app.pressControls(/^Checking, Balance/);
   await app.addTransaction({ amount: '1800', payee: 'Maple Court Apartments' });
@@ -58,7 +58,7 @@ test.describe('at 320 × 568', () => {
   });
 
   test('a snackbar is below the button of an empty state', async ({ app }) => {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
 
     await app.pressControls(/^Car Loan, Balance/, /^1 upcoming/, /^Everyday Checking/, /^Pause/);
 

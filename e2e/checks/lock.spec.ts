@@ -4,9 +4,9 @@ import { enterWrongPins, setPageVisibility, setPin, updatePinRecord } from '../l
 
 test('acceptance 9: five wrong PINs disable input for 30 s', async ({ app, page }) => {
   await page.clock.setFixedTime('2027-01-21T17:00:00Z');
-  await app.open();
+  await app.loadApp();
   await setPin(app, '1234');
-  await app.open();
+  await app.loadApp();
 
   await enterWrongPins(app, 5);
   await expect(app.getText('Try again in 30 seconds')).toBeVisible();
@@ -22,7 +22,7 @@ test('acceptance 9: five wrong PINs disable input for 30 s', async ({ app, page 
 
 test('a form is hidden after 60 s in the background and intact after the unlock', async ({ app, page }) => {
   await page.clock.setFixedTime('2027-01-21T17:00:00Z');
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '100');
   await setPin(app, '1234');
   await app.pressControls('Back', 'Add transaction');
@@ -39,9 +39,9 @@ test('a form is hidden after 60 s in the background and intact after the unlock'
 });
 
 test('keyboard focus starts at the keypad while locked', async ({ app, page }) => {
-  await app.open({ data: 'sample' });
+  await app.loadApp({ data: 'sample' });
   await setPin(app, '1234');
-  await app.open({ data: 'sample' });
+  await app.loadApp({ data: 'sample' });
 
   await page.keyboard.press('Tab');
 
@@ -49,17 +49,17 @@ test('keyboard focus starts at the keypad while locked', async ({ app, page }) =
 });
 
 test('erased data and its PIN stay deleted after a reload', async ({ app }) => {
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '100');
   await setPin(app, '1234');
   await updatePinRecord(app, { failureCount: 10 });
-  await app.open();
+  await app.loadApp();
 
   await app.pressControls('Erase all data');
   await app.enterText('Type “erase” to confirm', 'erase');
   await app.pressControls('Erase everything');
   await app.getControl('Add your first account').waitFor();
-  await app.open();
+  await app.loadApp();
 
   await expect(app.getControl('Add your first account')).toBeVisible();
 });

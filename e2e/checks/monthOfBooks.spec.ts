@@ -13,7 +13,7 @@ test('a month of entries from an empty ledger reconciles and survives a restore'
   test.slow();
 
   await test.step('create three accounts', async () => {
-    await app.open({ today: '2027-01-04' });
+    await app.loadApp({ today: '2027-01-04' });
     await app.addAccount('Checking', '2000');
     await app.addAccount('Savings', '500', 'Savings');
     await app.addAccount('Visa', '300', 'Credit card');
@@ -89,7 +89,7 @@ test('a month of entries from an empty ledger reconciles and survives a restore'
   });
 
   await test.step('launch on January 31, after two paydays and the rent', async () => {
-    await app.open({ today: '2027-01-31' });
+    await app.loadApp({ today: '2027-01-31' });
 
     await expect(app.getText('Added 3 recurring transactions')).toBeVisible();
     await expect(app.getControl(/^Checking, Balance \$3,525\.82/)).toBeVisible();
@@ -133,7 +133,7 @@ test('a month of entries from an empty ledger reconciles and survives a restore'
   });
 
   await test.step('reload and verify every balance', async () => {
-    await app.open({ today: '2027-01-31' });
+    await app.loadApp({ today: '2027-01-31' });
 
     await expect(app.getControl('Checking, Balance $3,523.52, Cleared $3,523.52')).toBeVisible();
     await expect(app.getControl('Savings, Balance $500.00, Cleared $500.00')).toBeVisible();

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { test } from '../AppPage';
 
 test.beforeEach(async ({ app }) => {
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '100');
   await app.pressControls(/^Checking, Balance/);
   await app.addTransaction({ amount: '10', payee: 'Cafe' });
@@ -29,7 +29,7 @@ test('the statement and its checks persist across a reload', async ({ app }) => 
   await app.pressControls(/^Cafe, −/);
   await expect(app.getControl(/^Cafe, −/)).toBeChecked();
 
-  await app.open();
+  await app.loadApp();
   await app.pressControls(/^Checking, Balance/, 'Reconcile', 'Continue');
 
   await expect(app.getControl('Finish')).toBeEnabled();

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { test } from '../AppPage';
 
 test('acceptance 1: an expense updates the balance and the running balance', async ({ app }) => {
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '100.00');
   await app.pressControls(/^Checking, Balance/);
 
@@ -13,14 +13,14 @@ test('acceptance 1: an expense updates the balance and the running balance', asy
 });
 
 test('acceptance 2: a transfer links both accounts', async ({ app }) => {
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '74.50');
   await app.addAccount('Savings', '0', 'Savings');
 
   await app.addTransaction({ amount: '20', toAccount: 'Savings' });
   await expect(app.getControl(/^Checking, Balance \$54\.50/)).toBeVisible();
   await app.pressControls(/^Savings, Balance \$20\.00/);
-  await app.dragBy(app.getControl(/^Checking, transfer in/), -120, 0);
+  await app.dragElement(app.getControl(/^Checking, transfer in/), -120, 0);
   await app.pressControls('Delete');
 
   await expect(app.getText('No transactions yet')).toBeVisible();
@@ -29,7 +29,7 @@ test('acceptance 2: a transfer links both accounts', async ({ app }) => {
 });
 
 test('acceptance 3: clearing a row changes the cleared balance alone', async ({ app }) => {
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '100');
   await app.pressControls(/^Checking, Balance/);
   await app.addTransaction({ amount: '10', payee: 'Cafe' });
@@ -42,7 +42,7 @@ test('acceptance 3: clearing a row changes the cleared balance alone', async ({ 
 });
 
 test('acceptance 6: a payee fills its last amount only with the setting on', async ({ app }) => {
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '100');
   await app.addTransaction({ amount: '42', payee: 'Gym' });
 
@@ -55,33 +55,33 @@ test('acceptance 6: a payee fills its last amount only with the setting on', asy
 });
 
 test('balances persist across a reload', async ({ app }) => {
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '100');
   await app.addTransaction({ amount: '12.75', payee: 'Cafe' });
 
-  await app.open();
+  await app.loadApp();
 
   await expect(app.getControl(/^Checking, Balance \$87\.25/)).toBeVisible();
 });
 
 test('dragging an account changes the order', async ({ app, page }) => {
-  await app.open({ data: 'sample' });
+  await app.loadApp({ data: 'sample' });
   await app.pressControls('Reorder accounts');
 
-  await app.dragBy(page.getByTestId('Drag Vacation'), 0, -70);
+  await app.dragElement(page.getByTestId('Drag Vacation'), 0, -70);
   await app.pressControls('Back');
 
   await expect(app.getControl(/^(Vacation|Emergency Fund), Balance/)).toHaveText([/Vacation/, /Emergency Fund/]);
 });
 
 test('a swipe in a scrolled register reveals Delete for the row under the finger', async ({ app, page }) => {
-  await app.open({ data: 'sample' });
+  await app.loadApp({ data: 'sample' });
   await app.pressControls(/^Everyday Checking, Balance/);
   await page.getByRole('checkbox').first().hover();
   await page.mouse.wheel(0, 900);
   const row = app.getControl(/^Beacon Mutual, expense \$112\.50, Jan 7/);
 
-  await app.dragBy(row, -120, 0);
+  await app.dragElement(row, -120, 0);
   await app.pressControls('Delete');
 
   await expect(app.getText('Transaction deleted')).toBeVisible();
@@ -89,9 +89,9 @@ test('a swipe in a scrolled register reveals Delete for the row under the finger
 });
 
 test('a tap closes a swiped row without opening its form', async ({ app }) => {
-  await app.open({ data: 'sample' });
+  await app.loadApp({ data: 'sample' });
   await app.pressControls(/^Everyday Checking, Balance/);
-  await app.dragBy(app.getControl(/^Corner Market, expense/).first(), -120, 0);
+  await app.dragElement(app.getControl(/^Corner Market, expense/).first(), -120, 0);
 
   await app.pressControls('Keep transaction');
 
@@ -100,7 +100,7 @@ test('a tap closes a swiped row without opening its form', async ({ app }) => {
 });
 
 test('renaming a payee to the name of another merges their transactions', async ({ app }) => {
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '100');
   await app.addTransaction({ amount: '1', payee: 'Market' });
   await app.addTransaction({ amount: '2', payee: 'POS MKT' });

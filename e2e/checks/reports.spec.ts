@@ -8,7 +8,7 @@ const GREEN = 'rgb(18, 112, 58)';
 test('acceptance 7: a day with an expense and an income shows a red and a green dot, and lists both', async ({
   app,
 }) => {
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '100');
   await app.addTransaction({ amount: '10', payee: 'Cafe' });
   await app.addTransaction({ amount: '50', payee: 'Payroll', kind: 'Income' });
@@ -25,7 +25,7 @@ test('acceptance 7: a day with an expense and an income shows a red and a green 
 });
 
 test('acceptance 8: a parent bar sums its subcategories and drills into them', async ({ app }) => {
-  await app.open();
+  await app.loadApp();
   await app.addAccount('Checking', '100');
   await app.addTransaction({ amount: '30', payee: 'Market', category: 'Groceries' });
   await app.addTransaction({ amount: '10', payee: 'Cafe', category: 'Dining' });
@@ -39,10 +39,10 @@ test('acceptance 8: a parent bar sums its subcategories and drills into them', a
 });
 
 test('a swipe to the left shows the next month, and Today returns', async ({ app }) => {
-  await app.open();
+  await app.loadApp();
   await app.pressControls('Calendar');
 
-  await app.dragBy(app.getControl('Friday, January 15'), -150, 0);
+  await app.dragElement(app.getControl('Friday, January 15'), -150, 0);
   await expect(app.getControl('Monday, February 1')).toBeChecked();
   await app.pressControls('Today');
 
@@ -50,7 +50,7 @@ test('a swipe to the left shows the next month, and Today returns', async ({ app
 });
 
 test('scrubbing the line shows the total through that date until release', async ({ app, page }) => {
-  await app.open({ data: 'sample' });
+  await app.loadApp({ data: 'sample' });
   await app.pressControls('Charts', 'Income');
   await waitUntilSettled(page);
   const { x, y, width, height } = await page.getByRole('img', { name: /^Running total/ }).boundingBox();

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { test } from '../AppPage';
 
 test('returning from Transfer to Expense restores the entered payee and its category', async ({ app }) => {
-  await app.open({ data: 'sample' });
+  await app.loadApp({ data: 'sample' });
   await app.pressControls('Add transaction', 'Corner Market');
 
   await app.pressControls('Transfer', 'Expense');

@@ -6,7 +6,7 @@ import type { Scenario } from './Scenario';
 const FIXTURE_TEXT = readFileSync('test/fixtures/backup-version-1.json', 'utf8');
 
 async function openBackupScreen(app: AppPage, options: Record<string, string> = {}) {
-  await app.open({ data: 'sample', ...options });
+  await app.loadApp({ data: 'sample', ...options });
   await app.pressControls('Settings', /^Backup & Restore/);
 }
 
@@ -59,7 +59,7 @@ export const BACKUP_SCENARIOS: Record<string, Scenario> = {
   },
 
   async 'backup-file'(app, captureState) {
-    await app.open({ fail: 'drive:unconfigured' });
+    await app.loadApp({ fail: 'drive:unconfigured' });
     await app.pressControls('Restore a backup');
     await captureState('first-launch');
     await pickBackupFile(app, FIXTURE_TEXT.slice(0, 500));
@@ -94,7 +94,7 @@ export const BACKUP_SCENARIOS: Record<string, Scenario> = {
     await app.pressControls('OK', 'Restore');
     await app.getControl('Try again').waitFor();
     await captureState('list');
-    await app.open({ data: 'sample', today: '2027-02-25' });
+    await app.loadApp({ data: 'sample', today: '2027-02-25' });
     await app.getText('Time for a backup').scrollIntoViewIfNeeded();
     await captureState('overdue-notice');
     await app.pressControls('Settings');
@@ -105,7 +105,7 @@ export const BACKUP_SCENARIOS: Record<string, Scenario> = {
   },
 
   async 'corrupt-database'(app, captureState) {
-    await app.open({ fail: 'database:corrupt' });
+    await app.loadApp({ fail: 'database:corrupt' });
     await app.pressControls('Restore a backup');
     await captureState('dialog');
     await app.pressControls('Continue');
@@ -113,7 +113,7 @@ export const BACKUP_SCENARIOS: Record<string, Scenario> = {
   },
 
   async 'export-csv'(app, captureState) {
-    await app.open({ data: 'sample', fail: 'fileSharing:share' });
+    await app.loadApp({ data: 'sample', fail: 'fileSharing:share' });
     await app.pressControls('Settings', 'Export CSV');
     await captureState('all');
     await app.pressControls(/^Account,/, /^Everyday Checking/, /^Dates,/);
@@ -124,7 +124,7 @@ export const BACKUP_SCENARIOS: Record<string, Scenario> = {
     await captureState('failure');
     await app.pressControls('OK', /^From,/, 'Today', /^To,/, 'Yesterday');
     await captureState('empty');
-    await app.open({ data: 'sample', fail: 'database:read' });
+    await app.loadApp({ data: 'sample', fail: 'database:read' });
     await app.pressControls('Settings', 'Export CSV');
     await app.getControl('Try again').waitFor();
     await captureState('read-failure');

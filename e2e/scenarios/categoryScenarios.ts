@@ -2,7 +2,7 @@ import type { Scenario } from './Scenario';
 
 export const CATEGORY_SCENARIOS: Record<string, Scenario> = {
   async categories(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await app.pressControls('Settings', 'Categories');
     await captureState('tree');
     await app.pressControls('Income');
@@ -19,7 +19,7 @@ export const CATEGORY_SCENARIOS: Record<string, Scenario> = {
     await captureState('duplicate-name');
     await app.pressControls(/^Subcategory of/);
     await captureState('parent-sheet');
-    await app.open();
+    await app.loadApp();
     await app.pressControls('Settings', 'Categories', 'Income');
     for (const categoryName of [/^Earnings,/, /^Investments,/, /^Other income,/, /^Retirement,/]) {
       await app.pressControls(categoryName, 'Delete', 'Delete category');
@@ -29,7 +29,7 @@ export const CATEGORY_SCENARIOS: Record<string, Scenario> = {
   },
 
   async 'category-picker'(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await app.pressControls('Add transaction', /^Category/);
     await app.enterText('Search categories', 'Quilting');
     await captureState('no-match');
@@ -41,7 +41,7 @@ export const CATEGORY_SCENARIOS: Record<string, Scenario> = {
   },
 
   async payees(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await app.pressControls('Settings', 'Payees');
     await captureState('list');
     await app.pressControls(/^Blue Door Cafe,/);
@@ -54,7 +54,7 @@ export const CATEGORY_SCENARIOS: Record<string, Scenario> = {
     await app.pressControls('Stop suggesting');
     await app.enterText('Search payees', 'beacon');
     await captureState('no-match');
-    await app.open();
+    await app.loadApp();
     await app.pressControls('Settings', 'Payees');
     await captureState('empty');
   },

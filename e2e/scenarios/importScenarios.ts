@@ -55,12 +55,12 @@ function pickStatementFile(app: AppPage, name: string, text: string) {
 }
 
 async function openFromRegister(app: AppPage) {
-  await app.open({ data: 'sample' });
+  await app.loadApp({ data: 'sample' });
   await app.pressControls(/^Everyday Checking/, 'More options', 'Import a file');
 }
 
 async function openFromSettings(app: AppPage) {
-  await app.open({ data: 'sample' });
+  await app.loadApp({ data: 'sample' });
   await app.pressControls('Settings', 'Import a file');
 }
 

@@ -14,7 +14,7 @@ async function scrollToListEnd(app: AppPage) {
 
 export const RECONCILE_SCENARIOS: Record<string, Scenario> = {
   async reconcile(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await app.pressControls(/^Everyday Checking, Balance/);
     const clearedText = await app.getControl(/^Cleared \$/).innerText();
     const clearedBalance = Number(/[\d.]+/.exec(clearedText.replaceAll(',', '')));
@@ -43,7 +43,7 @@ export const RECONCILE_SCENARIOS: Record<string, Scenario> = {
   },
 
   async 'reconcile-hints'(app, captureState) {
-    await app.open();
+    await app.loadApp();
     await app.addAccount('Checking', '500');
     await app.pressControls(/^Checking, Balance/, 'More options', 'Past statements');
     await captureState('history-empty');
@@ -76,18 +76,18 @@ export const RECONCILE_SCENARIOS: Record<string, Scenario> = {
   },
 
   async 'reconcile-currencies'(app, captureState) {
-    await app.open({ data: 'sample', locale: 'de-DE', currency: 'EUR' });
+    await app.loadApp({ data: 'sample', locale: 'de-DE', currency: 'EUR' });
     await app.pressControls(/^Rewards Card, Balance/, 'Reconcile');
     await submitStatement(app, '612,41', 'Amount owed');
     await captureState('euro-card');
-    await app.open({ data: 'sample', locale: 'ja-JP', currency: 'JPY' });
+    await app.loadApp({ data: 'sample', locale: 'ja-JP', currency: 'JPY' });
     await app.pressControls(/^Vacation, Balance/, 'Reconcile');
     await submitStatement(app, '83500');
     await captureState('yen-savings');
   },
 
   async 'reconcile-extreme'(app, captureState) {
-    await app.open({ data: 'extreme' });
+    await app.loadApp({ data: 'extreme' });
     await app.pressControls(/^Wellington.*, Balance/, 'Reconcile', 'This account is overdrawn');
     await submitStatement(app, '999999999.99');
     await captureState('worksheet');

@@ -2,7 +2,7 @@ import type { Scenario } from './Scenario';
 
 export const RECURRING_SCENARIOS: Record<string, Scenario> = {
   async 'recurring-list'(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await app.pressControls(/^Everyday Checking, Balance/, 'Recurring');
     await captureState('rules');
     await app.pressControls('Options for Lumen Internet');
@@ -22,7 +22,7 @@ export const RECURRING_SCENARIOS: Record<string, Scenario> = {
   },
 
   async 'recurring-form'(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await app.pressControls(/^Everyday Checking, Balance/, 'Recurring', /^Lumen Internet/);
     await captureState('edit');
     await app.pressControls('More options');
@@ -46,7 +46,7 @@ export const RECURRING_SCENARIOS: Record<string, Scenario> = {
   },
 
   async 'make-recurring'(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await app.pressControls('Add transaction');
     await app.enterAmount('1600');
     await app.enterPayee('Lakeview Tuition');
@@ -63,7 +63,7 @@ export const RECURRING_SCENARIOS: Record<string, Scenario> = {
   },
 
   async upcoming(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await app.pressControls(/^Everyday Checking, Balance/);
     await captureState('summary');
     await app.pressControls(/^\d+ upcoming/);
@@ -78,7 +78,7 @@ export const RECURRING_SCENARIOS: Record<string, Scenario> = {
   },
 
   async 'recurring-extreme'(app, captureState) {
-    await app.open({ data: 'extreme', locale: 'de-DE', currency: 'EUR' });
+    await app.loadApp({ data: 'extreme', locale: 'de-DE', currency: 'EUR' });
     await app.pressControls(/^Wellington-Montgomery/, 'Recurring', 'Add recurring transaction');
     await app.enterAmount('999999999');
     await app.enterPayee('Metropolitan Water and Sewerage Services');
@@ -92,14 +92,14 @@ export const RECURRING_SCENARIOS: Record<string, Scenario> = {
   },
 
   async posting(app, captureState) {
-    await app.open({ data: 'sample' });
-    await app.open({ data: 'sample', today: '2027-02-12', fail: 'database:full' });
+    await app.loadApp({ data: 'sample' });
+    await app.loadApp({ data: 'sample', today: '2027-02-12', fail: 'database:full' });
     await app.getControl('Retry').waitFor();
     await captureState('failed');
-    await app.open({ data: 'sample', today: '2027-02-12' });
+    await app.loadApp({ data: 'sample', today: '2027-02-12' });
     await app.pressControls('View');
     await captureState('sheet');
-    await app.open({ data: 'sample', today: '2027-02-19' });
+    await app.loadApp({ data: 'sample', today: '2027-02-19' });
     await app.getControl('View').waitFor();
     await captureState('snackbar');
   },

@@ -2,7 +2,7 @@ import type { Scenario } from './Scenario';
 
 export const REGISTER_SCENARIOS: Record<string, Scenario> = {
   async 'first-launch'(app, captureState) {
-    await app.open();
+    await app.loadApp();
     await app.getControl('Add your first account').waitFor();
     await captureState('accounts');
     await app.pressControls('Add transaction');
@@ -22,7 +22,7 @@ export const REGISTER_SCENARIOS: Record<string, Scenario> = {
   },
 
   async accounts(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await captureState('list');
     await app.getControl(/^Vacation/).click({ delay: 700 });
     await captureState('menu');
@@ -40,13 +40,13 @@ export const REGISTER_SCENARIOS: Record<string, Scenario> = {
   },
 
   async register(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await app.pressControls(/^Everyday Checking, Balance/);
     await captureState('list');
     await app.pressControls('More options');
     await captureState('menu');
     await app.pressControls('Close');
-    await app.dragBy(app.getControl(/^Riverside Dental/).first(), -120, 0);
+    await app.dragElement(app.getControl(/^Riverside Dental/).first(), -120, 0);
     await captureState('swiped');
     await app.pressControls('Delete');
     await app.getControl(/^Riverside Dental.*check 1042/).waitFor({ state: 'hidden' });
@@ -61,7 +61,7 @@ export const REGISTER_SCENARIOS: Record<string, Scenario> = {
   },
 
   async 'transaction-form'(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await app.pressControls('Add transaction');
     await app.enterAmount('64.18');
     await app.pressControls('Corner Market');
@@ -94,8 +94,10 @@ export const REGISTER_SCENARIOS: Record<string, Scenario> = {
 
   async 'database-failures'(app, captureState) {
     for (const mode of ['open', 'newer', 'corrupt', 'read']) {
-      await app.open({ data: 'sample', fail: `database:${mode}` });
+      await app.loadApp({ data: 'sample', fail: `database:${mode}` });
       await captureState(mode);
     }
+    await app.loadApp({ data: 'sample', fail: 'database:stall' });
+    await captureState('loading', { isLoading: true });
   },
 };

@@ -8,7 +8,7 @@ async function chooseCustomPeriod(app: AppPage, fromControls: (string | RegExp)[
 
 export const REPORT_SCENARIOS: Record<string, Scenario> = {
   async calendar(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await app.pressControls('Calendar', /^Friday, January 15/);
     await captureState('day');
     await app.pressControls(/^Tuesday, January 19/);
@@ -21,7 +21,7 @@ export const REPORT_SCENARIOS: Record<string, Scenario> = {
   },
 
   async charts(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await app.pressControls('Charts');
     await captureState('month');
     await app.pressControls(/^Food,/);
@@ -42,7 +42,7 @@ export const REPORT_SCENARIOS: Record<string, Scenario> = {
   },
 
   async 'reports-extreme'(app, captureState) {
-    await app.open({ data: 'extreme', locale: 'de-DE', currency: 'EUR' });
+    await app.loadApp({ data: 'extreme', locale: 'de-DE', currency: 'EUR' });
     await app.pressControls('Calendar', /20\. Januar/);
     await captureState('calendar');
     await app.pressControls('Charts');
@@ -52,7 +52,7 @@ export const REPORT_SCENARIOS: Record<string, Scenario> = {
   },
 
   async 'reports-failure'(app, captureState) {
-    await app.open({ data: 'sample', fail: 'database:read' });
+    await app.loadApp({ data: 'sample', fail: 'database:read' });
     await app.pressControls('Calendar');
     await captureState('calendar');
     await app.pressControls('Charts');

@@ -3,7 +3,7 @@ import type { Scenario } from './Scenario';
 
 export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
   async settings(app, captureState) {
-    await app.open({ data: 'sample' });
+    await app.loadApp({ data: 'sample' });
     await app.pressControls('Settings', 'Daily reminder');
     await app.getControl(/^Reminder time/).waitFor();
     await captureState('list');
@@ -26,17 +26,17 @@ export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
     await app.pressControls('Cancel');
     await app.enterText('Search currencies', 'doubloon');
     await captureState('currency-no-match');
-    await app.open({ fail: 'notifications:denied' });
+    await app.loadApp({ fail: 'notifications:denied' });
     await app.pressControls('Settings', 'Daily reminder', 'Phone settings');
     await captureState('reminder-denied');
   },
 
   async passcode(app, captureState) {
-    await app.open({ fail: 'secureStorage:write' });
+    await app.loadApp({ fail: 'secureStorage:write' });
     await app.pressControls('Settings', /^Passcode/, 'Turn passcode on', ...'1234', 'Continue', ...'1234', 'Save PIN');
     await app.getText('Couldn’t save').waitFor();
     await captureState('save-failure');
-    await app.open();
+    await app.loadApp();
     await app.pressControls('Settings', /^Passcode/);
     await captureState('off');
     await app.pressControls('Turn passcode on', ...'12345');
@@ -54,28 +54,28 @@ export const SETTINGS_SCENARIOS: Record<string, Scenario> = {
   },
 
   async lock(app, captureState) {
-    await app.open();
+    await app.loadApp();
     await setPin(app, '1234');
     await setPageVisibility(app, 'hidden');
     await captureState('app-switcher');
     await updatePinRecord(app, { isBiometricsEnabled: true });
-    await app.open();
+    await app.loadApp();
     await enterWrongPins(app, 2);
     await app.pressControls(...'12');
     await captureState('wrong-pin');
     await updatePinRecord(app, { failureCount: 9 });
-    await app.open();
+    await app.loadApp();
     await enterWrongPins(app, 1);
     await captureState('lockout');
     await app.pressControls('Erase all data');
     await captureState('erase-dialog');
-    await app.open({ fail: 'secureStorage:read' });
+    await app.loadApp({ fail: 'secureStorage:read' });
     await captureState('unreadable');
   },
 
   async 'render-error'(app, captureState) {
     // Intl throws for a malformed language tag while the formatter is created.
-    await app.open({ locale: 'not_a_tag' });
+    await app.loadApp({ locale: 'not_a_tag' });
     await app.getText('Something went wrong').waitFor();
     await captureState('screen');
   },

@@ -7,7 +7,7 @@ const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20 }
 const TABLET = { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } };
 
 async function visitMainScreens(app, captureState) {
-  await app.open({ data: app.defaultOptions.data ?? 'sample' });
+  await app.loadApp({ data: app.defaultOptions.data ?? 'sample' });
   await captureState('accounts');
   await app.pressControls(/Checking, Balance/);
   await captureState('register');
@@ -52,8 +52,8 @@ for (const [variantName, [scenarios, { viewport, insets }, options]] of Object.e
         const session = await page.context().newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
         Object.assign(app.defaultOptions, options);
-        await runScenario(app, async (stateName) => {
-          await waitUntilSettled(page);
+        await runScenario(app, async (stateName, captureOptions) => {
+          await waitUntilSettled(page, captureOptions);
           await page.screenshot({ path: `screenshots/${variantName}/${scenarioName}-${stateName}.png` });
         });
       });

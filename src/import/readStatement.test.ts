@@ -104,8 +104,9 @@ test.each(Object.entries(FIXTURES_BY_FORMAT))(
       fc.array(mutationArbitrary, { minLength: 1, maxLength: 4 }),
       async (mutations) => {
         const bytes = [...Buffer.from(fixture)];
-        for (const { position, deletedCount, insertedBytes } of mutations)
+        for (const { position, deletedCount, insertedBytes } of mutations) {
           bytes.splice(position % bytes.length, deletedCount, ...insertedBytes);
+        }
         const result = await readContent(Uint8Array.from(bytes));
         if (result.outcome !== 'import') return;
         importCount += 1;

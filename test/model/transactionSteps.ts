@@ -38,8 +38,9 @@ export const TRANSACTION_STEPS = {
 
     const [side, peerSide] = buildSides(input);
     applyEdit(modelRow, side);
-    if (input.kind === 'transfer' || input.categoryId !== null || input.splits.length > 0)
+    if (input.kind === 'transfer' || input.categoryId !== null || input.splits.length > 0) {
       modelRow.isAdjustment = false;
+    }
     if (modelRow.peer && peerSide) applyEdit(modelRow.peer, peerSide);
     else if (modelRow.peer) removeRows(model, [modelRow.peer]);
     else if (peerSide) {

@@ -49,8 +49,9 @@ export function tryParseBody<Body>({ body }: HttpResponse, schema: z.ZodType<Bod
 
 export function parseBody<Body>(response: HttpResponse, schema: z.ZodType<Body>): Body {
   const body = tryParseBody(response, schema);
-  if (body === undefined)
+  if (body === undefined) {
     throw new BackupError('refused', `response with status ${response.status} has an invalid body`);
+  }
   return body;
 }
 

@@ -28,7 +28,7 @@ export function KindControl(): ReactNode {
       const { payeeName, categoryId, isCategoryPicked, splits } = values;
       setInitialValues({ ...initialValues, payeeName, categoryId, isCategoryPicked, splits });
     }
-    changeValues(getKindChanges(values, initialValues, nextKind, isLiabilityAccount));
+    changeValues(getKindChanges(values, initialValues, nextKind, { isLiabilityAccount }));
   }
 
   return <SegmentedControl accessibilityLabel="Kind" options={KIND_OPTIONS} value={kind} onChange={changeKind} />;

@@ -52,7 +52,7 @@ test.each([
 ])('a card expense with amountSource %s becomes a transfer with direction %s', (amountSource, expectedDirection) => {
   const values = { ...BLANK_VALUES, amountSource };
 
-  expect(getKindChanges(values, values, 'transfer', true).direction).toBe(expectedDirection);
+  expect(getKindChanges(values, values, 'transfer', { isLiabilityAccount: true }).direction).toBe(expectedDirection);
 });
 
 test('returning to the initial kind restores a refund', () => {

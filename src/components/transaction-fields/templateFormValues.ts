@@ -83,7 +83,7 @@ export function getKindChanges(
   values: TemplateFormValues,
   initialValues: TemplateFormValues,
   kind: TransactionKind,
-  isLiabilityAccount = false,
+  { isLiabilityAccount } = { isLiabilityAccount: false },
 ): Partial<TemplateFormValues> {
   const { direction, categoryId, isCategoryPicked, splits } = initialValues;
   if (kind === initialValues.kind) {

@@ -38,8 +38,9 @@ export async function insertMissingPayees(
 ): Promise<string[]> {
   const categorizedRecords = records.filter((record) => record.categoryId !== null && record.status !== 'void');
   const latestRecordsByKey = new Map(categorizedRecords.map((record) => [foldCase(record.payeeName), record]));
-  for (const { nameKey } of await database.selectFrom('payees').select('nameKey').execute())
+  for (const { nameKey } of await database.selectFrom('payees').select('nameKey').execute()) {
     latestRecordsByKey.delete(nameKey);
+  }
   const payees = [...latestRecordsByKey.values()].map((record) => ({
     ...getPayeeNameColumns(record.payeeName),
     id: context.generateId(),

@@ -6,6 +6,7 @@ import { runCommand } from '../../ledger/runCommand';
 import { isVisibleChange, parseUndoRecord, type UndoRecord } from './undoRecord';
 
 export interface LatestImport extends Pick<UndoRecord, 'addedCount' | 'clearedCount'> {
+  correctedCount: number;
   fileName: string;
   importedAt: string;
   /** A reconciliation includes one of its rows, so undoing it would unbalance that statement. */
@@ -48,6 +49,7 @@ export async function getLatestImport(database: Database): Promise<LatestImport 
     importedAt: row.importedAt,
     addedCount: record.addedCount,
     clearedCount: record.clearedCount,
+    correctedCount: record.rowChanges.filter(({ before, after }) => before.amountMinor !== after.amountMinor).length,
     isReconciled: await hasReconciledRow(database, record),
   };
 }

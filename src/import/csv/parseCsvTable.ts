@@ -90,10 +90,12 @@ export function parseCsvTable(text: string): CsvTable | Refusal {
     const errorCode = errorCodesByRow.get(rowIndex);
     const hasQuoteError = errorCode !== undefined;
     // A stray quote that spans lines has swallowed the transactions on them.
-    if (errorCode === 'MissingQuotes' || (hasQuoteError && lineCount > 1))
+    if (errorCode === 'MissingQuotes' || (hasQuoteError && lineCount > 1)) {
       return { kind: 'unclosed_quote', lineNumber };
-    if (content.trim() !== '' && !/^sep=.?$/i.test(content))
+    }
+    if (content.trim() !== '' && !/^sep=.?$/i.test(content)) {
       lines.push({ lineNumber, cells: cells.map(cleanCell), hasQuoteError });
+    }
     lineNumber += lineCount;
   }
   const headerIndex = findHeaderIndex(lines.slice(0, SAMPLE_LINE_COUNT));

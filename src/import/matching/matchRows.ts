@@ -54,8 +54,9 @@ export async function matchRows(
     matches.set(row, match);
     pairedCandidates.add(match.candidate);
   }
-  for (const [row, candidate] of findImportedRows(rows, candidates))
+  for (const [row, candidate] of findImportedRows(rows, candidates)) {
     addMatch(row, { candidate, confidence: 'imported' });
+  }
   if (matches.size === Math.min(rows.length, candidates.length)) return matches;
 
   // A cleared row that precedes the statement was probably on the previous one, so it is paired last.

@@ -80,8 +80,9 @@ export async function parseOfx(text: string, reportProgress?: ReportProgress): P
       },
       onclosetag(name) {
         fieldName = null;
-        if (NESTED_AGGREGATE_TAGS.has(name.toUpperCase()))
+        if (NESTED_AGGREGATE_TAGS.has(name.toUpperCase())) {
           fields = statements.at(-1)?.fields ?? new Map<string, string>();
+        }
       },
     },
     { xmlMode: true },

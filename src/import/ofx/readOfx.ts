@@ -54,8 +54,9 @@ function readRow(transaction: OfxTransaction, options: RowOptions): StatementRow
   const { fields, isPending } = transaction;
   if (isPending) return 'pending';
   // TRNAMT is in the currency of a CURRENCY aggregate, but already converted from that of an ORIGCURRENCY.
-  if (fields.has('CURRENCY') && isOtherCurrency(getField(fields, 'CURSYM'), options.currencyCode))
+  if (fields.has('CURRENCY') && isOtherCurrency(getField(fields, 'CURSYM'), options.currencyCode)) {
     return 'other_currency';
+  }
   const rowText = getRowText(transaction);
   const values = parseRowText(rowText, options.notation);
   if (typeof values === 'string') return values;

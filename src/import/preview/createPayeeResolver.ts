@@ -29,8 +29,9 @@ function toTitleCase(text: string): string {
 function listPhrases(words: readonly string[]): string[] {
   const phrases: string[] = [];
   for (let wordCount = MAX_PAYEE_WORD_COUNT; wordCount > 0; wordCount--) {
-    for (let index = 0; index + wordCount <= words.length; index++)
+    for (let index = 0; index + wordCount <= words.length; index++) {
       phrases.push(words.slice(index, index + wordCount).join(''));
+    }
   }
   return phrases;
 }

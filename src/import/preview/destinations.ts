@@ -105,8 +105,9 @@ export function resolveDestinations(
       choice.kind === 'new'
         ? createAccount(source, existingNames, options)
         : options.accounts.find(({ id }) => id === choice.accountId);
-    if (account === undefined)
+    if (account === undefined) {
       throw new Error(`choices[${index}] must name an existing account, received ${JSON.stringify(choice)}`);
+    }
     sourcesByAccount.set(account, [...(sourcesByAccount.get(account) ?? []), source]);
   }
   return [...sourcesByAccount].map(([account, accountSources]) => {

@@ -76,3 +76,8 @@ export function changeDecisions(
 export function isClearedByMatch({ group, candidate, source }: PreviewRow): boolean {
   return group !== 'present' && candidate?.status === 'uncleared' && source.status !== 'uncleared';
 }
+
+/** Returns whether pairing row with its candidate gives the candidate another amount. */
+export function isAmountReplacedByMatch({ group, candidate, source }: PreviewRow): boolean {
+  return group === 'suggested' && candidate?.signedAmountMinor !== source.amountMinor;
+}

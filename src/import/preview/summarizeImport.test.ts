@@ -1,4 +1,4 @@
-import { createTestContext } from '../../../test/createTestContext';
+import { createCheckingLedger, createTestContext } from '../../../test/createTestContext';
 import { buildOfx, previewImport } from '../../../test/importFixtures';
 import { insertAccount, insertExpense } from '../../../test/ledgerFixtures';
 import { changeDecisions } from './importPreview';
@@ -40,4 +40,14 @@ test('a new row before the opening date is reported', async () => {
   const { preview } = await createPreview();
 
   expect(summarizeImport(preview, new Map()).rowsBeforeOpening).toMatchObject([{ payeeName: 'Fee' }]);
+});
+
+test('an accepted suggestion with another amount counts as a correction', async () => {
+  const { context, accountId } = await createCheckingLedger();
+  await insertExpense(context, { accountId, payeeName: 'Cafe', amountMinor: 20_00, date: '2026-03-04' });
+  const { preview, rows } = await previewImport(context, accountId, buildOfx(['2026-03-05,CAFE,-23.00']));
+
+  const summary = summarizeImport(preview, changeDecisions(new Map(), rows, { action: 'match' }));
+
+  expect(summary).toMatchObject({ addedCount: 0, correctedCount: 1 });
 });

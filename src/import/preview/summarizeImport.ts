@@ -3,6 +3,7 @@ import { sumAmounts } from '../../domain/money';
 import type { ClosingBalance } from '../statement';
 import {
   getDecision,
+  isAmountReplacedByMatch,
   isClearedByMatch,
   type ImportPreview,
   type PreviewAccount,
@@ -24,6 +25,8 @@ export interface ImportSummary {
   addedCount: number;
   /** Rows that pair with a register row and leave its status as it is. */
   presentCount: number;
+  /** Cleared or present rows that replace the amount of their register row. */
+  correctedCount: number;
   /** Rows to add that precede the opening date of their account, so its opening balance may include them. */
   rowsBeforeOpening: PreviewRow[];
   balanceChecks: BalanceCheck[];
@@ -55,6 +58,7 @@ export function summarizeImport({ accounts }: ImportPreview, decisions: RowDecis
     clearedCount: 0,
     addedCount: 0,
     presentCount: 0,
+    correctedCount: 0,
     rowsBeforeOpening: [],
     balanceChecks: accounts.flatMap((account) => checkBalance(account, decisions)),
   };
@@ -62,6 +66,7 @@ export function summarizeImport({ accounts }: ImportPreview, decisions: RowDecis
     for (const row of rows) {
       const { action } = getDecision(row, decisions);
       if (action === 'match') summary[isClearedByMatch(row) ? 'clearedCount' : 'presentCount']++;
+      if (action === 'match' && isAmountReplacedByMatch(row)) summary.correctedCount++;
       if (action === 'add') summary.addedCount++;
       if (action === 'add' && row.source.date < account.openingDate) summary.rowsBeforeOpening.push(row);
     }

@@ -55,8 +55,9 @@ export async function readQif(text: string, options: ReadOptions): Promise<ReadR
     .flatMap((section) => section.records.map((record) => skipRecord(record, 'investment')));
   if (records.length === 0 && skippedLines.length > 0) return refuseFile({ kind: 'investment' });
   if (records.length > MAX_ROW_COUNT) return refuseFile({ kind: 'too_many_rows' });
-  if (unterminatedRecord === records.at(-1) && isTruncated(unterminatedRecord, text))
+  if (unterminatedRecord === records.at(-1) && isTruncated(unterminatedRecord, text)) {
     return refuseFile({ kind: 'truncated' });
+  }
   const notation = resolveNotation(records.map(getRowText), options);
   if ('kind' in notation) return askQuestion(notation);
 

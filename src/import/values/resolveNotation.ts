@@ -66,8 +66,9 @@ function createDateParser(dateOrder: DateOrder): Notation['parseDate'] {
 function findSampleRows(rows: readonly RowText[], isSample: (row: RowText) => boolean): RowText[] {
   const sampleRows: RowText[] = [];
   for (const row of rows) {
-    if (isSample(row))
+    if (isSample(row)) {
       sampleRows.push({ dateText: row.dateText, amountText: row.amountText, payeeName: row.payeeName });
+    }
     if (sampleRows.length === SAMPLE_ROW_COUNT) break;
   }
   return sampleRows;

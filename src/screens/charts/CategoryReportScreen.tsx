@@ -35,8 +35,9 @@ export function CategoryReportScreen({ route }: CategoryReportScreenProps): Reac
   const rowsQuery = useCategoryRows(filter, categoryIds);
   const title = getScopeLabel(findCategory(scope.categoryId), scope.includesSubcategories);
 
-  if (totalsQuery.data === undefined || totalsQuery.isError)
+  if (totalsQuery.data === undefined || totalsQuery.isError) {
     return <ScreenFallback title={title} query={totalsQuery} />;
+  }
   if (rowsQuery.data === undefined || rowsQuery.isError) return <ScreenFallback title={title} query={rowsQuery} />;
 
   const rows = rowsQuery.data;

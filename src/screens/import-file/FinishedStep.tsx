@@ -24,7 +24,7 @@ interface FinishedStepProps {
 export function FinishedStep({ preview, summary, onUndone }: FinishedStepProps): ReactNode {
   const navigation = useNavigation();
   const message = `${describeFinishedImport(summary, useFormatter())}.`;
-  const hasChanges = summary.addedCount + summary.clearedCount > 0;
+  const hasChanges = summary.addedCount + summary.clearedCount + summary.correctedCount > 0;
   const hasOneAccount = preview.accounts.length === 1;
   const soleCheck = hasOneAccount ? summary.balanceChecks[0] : undefined;
   const getReconcileParams = ({ account, statement }: BalanceCheck) => ({ accountId: account.id, statement });

@@ -13,8 +13,9 @@ import { PostedSheet } from './PostedSheet';
 function describePosting(occurrences: readonly ScheduledOccurrence[], formatter: Formatter): string {
   const onlyRule = occurrences.length === 1 ? occurrences[0]?.rule : undefined;
   if (onlyRule === undefined) return `Added ${formatter.formatCount(occurrences.length, 'recurring transaction')}`;
-  if (onlyRule.kind === 'transfer')
+  if (onlyRule.kind === 'transfer') {
     return `Added a recurring transfer of ${formatter.formatMoney(onlyRule.amountMinor)}`;
+  }
   return `Added ${onlyRule.payeeName}, ${formatter.formatSignedMoney(getSignedAmountMinor(onlyRule))}`;
 }
 

@@ -21,8 +21,9 @@ export function describeOverdraft(
   { formatDate }: Formatter,
 ): { text: string; textWithAccountName: string } | null {
   if (overdraftDate === null) return null;
-  if (account.todayBalanceMinor < 0)
+  if (account.todayBalanceMinor < 0) {
     return { text: 'Overdrawn now', textWithAccountName: `${account.name} is overdrawn` };
+  }
   const dateText = formatDate(overdraftDate);
   return {
     text: `May be overdrawn on ${dateText}`,

@@ -1,8 +1,7 @@
-import { isClearedByMatch, type PreviewRow } from '../../../import/preview/importPreview';
+import { isAmountReplacedByMatch, isClearedByMatch, type PreviewRow } from '../../../import/preview/importPreview';
 
 /** Returns what matching row does to the user's own transaction. */
 export function describeMatchEffect(row: PreviewRow): string {
-  const isAmountReplaced = row.group === 'suggested' && row.candidate?.signedAmountMinor !== row.source.amountMinor;
-  if (isAmountReplaced) return 'Yours gets the file’s amount';
+  if (isAmountReplacedByMatch(row)) return 'Yours gets the file’s amount';
   return isClearedByMatch(row) ? 'Yours will be marked cleared' : 'Yours stays as it is';
 }
