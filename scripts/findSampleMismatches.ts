@@ -70,7 +70,7 @@ function compareResult(sample: Sample, result: ReadResult, askedKinds: string[])
 /** expectedText is either in a row or, as with a header name or a currency symbol, only in the decoded file. */
 async function compareText({ expectedText }: Sample, file: PickedFile, result: ReadResult): Promise<string[]> {
   const texts = [JSON.stringify(result), decodeText(await file.readBytes())];
-  return texts.some((text) => text?.includes(expectedText)) ? [] : [`expectedText ${expectedText} is missing`];
+  return texts.some((text) => text.includes(expectedText)) ? [] : [`expectedText ${expectedText} is missing`];
 }
 
 /** Reads file, answering each allowed question, and returns the differences from sample. */

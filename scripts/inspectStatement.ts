@@ -69,7 +69,7 @@ async function inspectStatement(): Promise<void> {
     }),
   );
   // npm runs a script in the project root and passes the caller's directory as INIT_CWD.
-  const file = await openStatementFile(resolve(process.env.INIT_CWD ?? '', positionals[0]));
+  const file = await openStatementFile(resolve(String(process.env.INIT_CWD ?? ''), positionals[0]));
   const result = await readStatement(file, {
     currency: getCurrency(values.currency),
     answers: {

@@ -6,7 +6,7 @@ import {
   WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 } from 'expo-secure-store';
 
-export type SecureKey = 'pinRecord' | 'driveRefreshToken';
+export type SecureKey = 'pinRecord' | 'driveCredentials';
 
 export interface SecureStorage {
   /** Resolves to null if there is no entry. Rejects if the keychain cannot be read. */
@@ -19,7 +19,7 @@ export interface SecureStorage {
 /** The PIN moves to a new iPhone together with the database; the drive sign-in does not. */
 const ACCESSIBILITY_BY_KEY: Record<SecureKey, number> = {
   pinRecord: WHEN_UNLOCKED,
-  driveRefreshToken: WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+  driveCredentials: WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 };
 
 export const deviceSecureStorage: SecureStorage = {

@@ -240,7 +240,7 @@ test('a launch deletes the temporary files', async () => {
 
 test('recovery from a corrupt database keeps the file and the drive sign-in', async () => {
   const { context, services, renderApp } = await createTestApp();
-  await services.secureStorage.setItem('driveRefreshToken', 'credentials');
+  await services.secureStorage.setItem('driveCredentials', 'credentials');
   await context.database.destroy();
   const corruptContent = 'not a database'.repeat(100);
   writeFileSync(services.databaseFile.path, corruptContent);
@@ -250,5 +250,5 @@ test('recovery from a corrupt database keeps the file and the drive sign-in', as
   await findControl('Add your first account');
 
   expect(readFileSync(join(dirname(services.databaseFile.path), 'corrupt-register.db'), 'utf8')).toBe(corruptContent);
-  expect(await services.secureStorage.getItem('driveRefreshToken')).toBe('credentials');
+  expect(await services.secureStorage.getItem('driveCredentials')).toBe('credentials');
 });

@@ -180,7 +180,7 @@ test('restoring the backup of a locked app does not lock an app without a PIN', 
 
 test('a reinstall deletes the PIN and the drive sign-in that the keychain kept', async () => {
   const { services, renderApp } = await createLockedApp();
-  await services.secureStorage.setItem('driveRefreshToken', 'token');
+  await services.secureStorage.setItem('driveCredentials', 'token');
   await services.databaseFile.delete();
 
   await renderApp();

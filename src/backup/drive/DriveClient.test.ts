@@ -5,7 +5,7 @@ test('signIn stores the refresh token and the label, but not the access token', 
   const { secureStorage } = await startSignedInDrive();
 
   expect([...secureStorage.items]).toEqual([
-    ['driveRefreshToken', '{"refreshToken":"refresh-1","accountLabel":"pat@example.com"}'],
+    ['driveCredentials', '{"refreshToken":"refresh-1","accountLabel":"pat@example.com"}'],
   ]);
 });
 
@@ -72,7 +72,7 @@ test('a refresh stores a replacement refresh token', async () => {
 
   await createStore().list();
 
-  expect(secureStorage.items.get('driveRefreshToken')).toContain('"refreshToken":"new"');
+  expect(secureStorage.items.get('driveCredentials')).toContain('"refreshToken":"new"');
 });
 
 test.each([

@@ -38,7 +38,7 @@ export class DriveClient {
   /** Does not revoke the grant, which would also sign out the user's other devices. */
   async signOut(): Promise<void> {
     this.accessToken = null;
-    await this.secureStorage.deleteItem('driveRefreshToken');
+    await this.secureStorage.deleteItem('driveCredentials');
   }
 
   async getAccountLabel(): Promise<string | null> {
@@ -84,11 +84,11 @@ export class DriveClient {
   }
 
   private async readCredentials(): Promise<Credentials | null> {
-    const json = await this.secureStorage.getItem('driveRefreshToken');
+    const json = await this.secureStorage.getItem('driveCredentials');
     return json === null ? null : credentialsSchema.parse(JSON.parse(json));
   }
 
   private saveCredentials(credentials: Credentials): Promise<void> {
-    return this.secureStorage.setItem('driveRefreshToken', JSON.stringify(credentials));
+    return this.secureStorage.setItem('driveCredentials', JSON.stringify(credentials));
   }
 }
