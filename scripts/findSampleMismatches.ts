@@ -1,9 +1,9 @@
+import { ensureString } from 'ensure-string';
 import { z } from 'zod';
 import { getCurrency } from '../src/domain/currency';
 import { sumAmounts } from '../src/domain/money';
 import { DIRECTIONS } from '../src/domain/transaction';
 import type { ReadAnswers } from '../src/import/csvMapping';
-import { decodeText } from '../src/import/decodeText';
 import type { Question, ReadResult } from '../src/import/readResult';
 import { readStatement } from '../src/import/readStatement';
 import type { Statement } from '../src/import/statement';
@@ -69,7 +69,7 @@ function compareResult(sample: Sample, result: ReadResult, askedKinds: string[])
 
 /** expectedText is either in a row or, as with a header name or a currency symbol, only in the decoded file. */
 async function compareText({ expectedText }: Sample, file: PickedFile, result: ReadResult): Promise<string[]> {
-  const texts = [JSON.stringify(result), decodeText(await file.readBytes())];
+  const texts = [JSON.stringify(result), ensureString(await file.readBytes())];
   return texts.some((text) => text.includes(expectedText)) ? [] : [`expectedText ${expectedText} is missing`];
 }
 

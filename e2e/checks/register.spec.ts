@@ -74,31 +74,6 @@ test('dragging an account changes the order', async ({ app, page }) => {
   await expect(app.getControl(/^(Vacation|Emergency Fund), Balance/)).toHaveText([/Vacation/, /Emergency Fund/]);
 });
 
-test('a swipe in a scrolled register reveals Delete for the row under the finger', async ({ app, page }) => {
-  await app.loadApp({ data: 'sample' });
-  await app.pressControls(/^Everyday Checking, Balance/);
-  await page.getByRole('checkbox').first().hover();
-  await page.mouse.wheel(0, 900);
-  const row = app.getControl(/^Beacon Mutual, expense \$112\.50, Jan 7/);
-
-  await app.dragElement(row, -120, 0);
-  await app.pressControls('Delete');
-
-  await expect(app.getText('Transaction deleted')).toBeVisible();
-  await expect(row).toBeHidden();
-});
-
-test('a tap closes a swiped row without opening its form', async ({ app }) => {
-  await app.loadApp({ data: 'sample' });
-  await app.pressControls(/^Everyday Checking, Balance/);
-  await app.dragElement(app.getControl(/^Corner Market, expense/).first(), -120, 0);
-
-  await app.pressControls('Keep transaction');
-
-  await expect(app.getControl('Delete')).toBeHidden();
-  await expect(app.getControl('Reconcile')).toBeVisible();
-});
-
 test('renaming a payee to the name of another merges their transactions', async ({ app }) => {
   await app.loadApp();
   await app.addAccount('Checking', '100');

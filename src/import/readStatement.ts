@@ -1,6 +1,6 @@
+import { ensureString } from 'ensure-string';
 import type { PickedFile } from '../platform/filePicker';
 import { readCsv } from './csv/readCsv';
-import { decodeText } from './decodeText';
 import { readOfx } from './ofx/readOfx';
 import { readQif } from './qif/readQif';
 import { refuseFile, type ReadOptions, type ReadResult } from './readResult';
@@ -29,7 +29,8 @@ async function readText(text: string, options: ReadOptions): Promise<ReadResult>
 /** Reads a CSV, OFX or QIF file, recognized from its content. Every account of a returned statement has a row. */
 export async function readStatement(file: PickedFile, options: ReadOptions): Promise<ReadResult> {
   if (file.byteCount > MAX_FILE_MEGABYTES * 2 ** 20) return refuseFile({ kind: 'too_large' });
-  const text = decodeText(await file.readBytes());
+  // Decodes as UTF-16 after its byte order mark, as UTF-8 if the bytes are valid UTF-8, and otherwise as Windows-1252.
+  const text = ensureString(await file.readBytes());
   const result = await readText(text.replace(/\r\n?/g, '\n'), options);
   if (result.outcome !== 'import') return result;
 

@@ -21,8 +21,8 @@ interface RowSwipe {
 }
 
 /**
- * Slides one row of a list to the left. The list has a single gesture, because one per row doubles the time that a
- * row takes to mount. An open row closes when resetKey or the screen's focus changes.
+ * Slides one row of a list to the left. The list has a single gesture, because one per row makes each row slower to
+ * mount. An open row closes when resetKey or the screen's focus changes.
  */
 export function useRowSwipe(resetKey: unknown): RowSwipe {
   const [swipedRowId, setSwipedRowId] = useState<string | null>(null);
