@@ -34,6 +34,14 @@ const VIOLATION_QUERIES = {
     GROUP BY accountKey, kind, month, categoryKey
     HAVING sum(totalMinor) OR sum(partCount)`,
   emptyCategoryTotals: 'SELECT * FROM categoryTotals WHERE partCount = 0',
+  searchIndex: `
+    SELECT id FROM transactions LEFT JOIN splits ON transactionId = id WHERE NOT EXISTS (
+      SELECT 1 FROM searchIndex
+      WHERE searchIndex.accountId = transactions.accountId AND searchIndex.date = transactions.date AND (
+        isStale OR instr(texts, payeeSearchText) AND instr(texts, detailSearchText)
+          AND instr(amounts, transactions.amountMinor || ' ') AND instr(amounts, concat(abs(splits.amountMinor), ' '))
+      )
+    )`,
   transferPairs: `
     SELECT id FROM transactions AS side WHERE transferPeerId IS NOT NULL AND NOT EXISTS (
       SELECT 1 FROM transactions AS peer

@@ -52,10 +52,14 @@ async function insertEntry(context: BackupContext, { shape, accountIds, nextActi
   await saveRule(context, { ...input, ...createSchedule('weekly', input.date), isActive: true });
 }
 
-/** monthlyTotals is compared through the balances, because a deletion leaves rows of zeros in it. */
+/** A deletion leaves empty rows in monthlyTotals and searchIndex, which a restore does not create. */
 async function dumpLedger(context: BackupContext) {
-  const { settings, backupState, monthlyTotals, ...tables } = await dumpDatabase(context);
-  return { ...tables, balances: await getAccounts(context.database, context.clock.getToday()) };
+  const { settings, backupState, monthlyTotals, searchIndex, ...tables } = await dumpDatabase(context);
+  return {
+    ...tables,
+    searchIndex: searchIndex.filter((day) => day.texts !== null),
+    balances: await getAccounts(context.database, context.clock.getToday()),
+  };
 }
 
 /** Restores a backup of source over a database that holds another ledger. */

@@ -2,11 +2,13 @@ import { createDatabase } from './createDatabase';
 import { DatabaseError, toDatabaseError } from './DatabaseError';
 import { INITIAL_SCHEMA } from './migrations/001-initialSchema';
 import { CATEGORY_TOTALS } from './migrations/002-categoryTotals';
+import { SEARCH_INDEX } from './migrations/003-searchIndex';
+import { REPORT_ROWS } from './migrations/004-reportRows';
 import type { SqlConnection } from './SqlConnection';
 import type { Database } from './tables';
 
 /** The script at index n upgrades user_version n to n + 1. A released script never changes. */
-const MIGRATIONS = [INITIAL_SCHEMA, CATEGORY_TOTALS];
+export const MIGRATIONS = [INITIAL_SCHEMA, CATEGORY_TOTALS, SEARCH_INDEX, REPORT_ROWS];
 
 /**
  * A page cache of 32 MB holds the indexes that search and charts scan at 100,000 transactions. temp_store keeps

@@ -107,6 +107,17 @@ interface CategoryTotalTable extends Pick<ReportPartView, 'kind' | 'categoryKey'
   partCount: number;
 }
 
+/** What a search can match in one account on one day. Triggers mark a day as stale; refreshSearchIndex computes it. */
+interface SearchIndexTable {
+  accountId: string;
+  date: IsoDate;
+  isStale: Generated<SqlBoolean>;
+  /** The folded payees and details, one per line. */
+  texts: string | null;
+  /** The amounts of the transactions and split parts in minor units, each between two spaces. */
+  amounts: string | null;
+}
+
 interface RecurringRuleTable extends Schedule {
   id: string;
   accountId: string;
@@ -193,6 +204,7 @@ export interface Tables {
   monthlyTotals: MonthlyTotalTable;
   categoryTotals: CategoryTotalTable;
   reportParts: ReportPartView;
+  searchIndex: SearchIndexTable;
   recurringRules: RecurringRuleTable;
   ruleSplits: RuleSplitTable;
   reconciliations: ReconciliationTable;

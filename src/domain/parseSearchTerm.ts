@@ -2,15 +2,21 @@ import { parseAmountMinor } from './money';
 import { normalizeAmountInput, type AmountNotation } from './parseAmountInput';
 import { foldForSearch, normalizeName } from './text';
 
+/** Inclusive bounds that differ only in their trailing digits, which are 0 in minMinor and 9 in maxMinor. */
+export interface AmountRange {
+  minMinor: number;
+  maxMinor: number;
+}
+
 export interface SearchTerm {
   /** Folded text to find in the payee, memo or check number. */
   text: string;
-  /** Inclusive bounds of the amounts that the term matches, or null if it is not a number. */
-  amountRange: { minMinor: number; maxMinor: number } | null;
+  /** The amounts that the term matches, or null if it is not a number. */
+  amountRange: AmountRange | null;
 }
 
 /** Omitted fraction digits match any value: `64` covers 64.00 to 64.99, and `64.1` covers 64.10 to 64.19. */
-function parseAmountRange(text: string, { exponent, decimalSeparator }: AmountNotation): SearchTerm['amountRange'] {
+function parseAmountRange(text: string, { exponent, decimalSeparator }: AmountNotation): AmountRange | null {
   const decimalText = normalizeAmountInput(text.replace(/^[-+−]/, ''), decimalSeparator);
   const minMinor = parseAmountMinor(decimalText, exponent);
   if (minMinor === null) return null;

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/tables';
 import type { LedgerContext } from './LedgerContext';
+import { refreshSearchIndex } from './register/searchIndex';
 
 const totalChangeCount = sql<number>`total_changes()`;
 
@@ -23,6 +24,7 @@ export function runCommand<Result>(
       })
       .where(totalChangeCount, '>', before.changeCount)
       .execute();
+    await refreshSearchIndex(database);
     return result;
   });
 }

@@ -8,6 +8,7 @@ const EXCLUDED_COLUMNS_BY_TABLE = {
   transactions: ['payeeSearchText', 'detailSearchText', 'signedAmountMinor'],
   monthlyTotals: ['accountId', 'month', 'totalMinor', 'clearedMinor', 'reconciledMinor', 'unclearedCount'],
   categoryTotals: ['accountKey', 'kind', 'month', 'categoryKey', 'totalMinor', 'partCount'],
+  searchIndex: ['accountId', 'date', 'isStale', 'texts', 'amounts'],
   // Specific to one device.
   latestImport: ['id', 'fileName', 'importedAt', 'undoJson'],
   settings: [

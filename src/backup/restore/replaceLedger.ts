@@ -3,6 +3,7 @@ import { insertRows } from '../../database/bulkStatements';
 import { runWithoutSchemaObjects } from '../../database/runWithoutSchemaObjects';
 import type { Database } from '../../database/tables';
 import { getPayeeNameColumns } from '../../ledger/payees/recordPayeeUse';
+import { refreshSearchIndex } from '../../ledger/register/searchIndex';
 import { insertTransactionRecords } from '../../ledger/transactions/transactionRecords';
 import type { ProgressListener } from '../BackupStore';
 import { BACKUP_TABLE_NAMES, type Backup } from '../format/backupSchema';
@@ -13,6 +14,7 @@ const CLEARED_TABLE_NAMES = [
   ...BACKUP_TABLE_NAMES.filter((table) => table !== 'settings'),
   'monthlyTotals',
   'categoryTotals',
+  'searchIndex',
   'latestImport',
 ] as const;
 
@@ -48,12 +50,16 @@ async function insertBackup(database: Database, backup: Backup, onProgress?: Pro
 }
 
 /** database must be a transaction with foreign keys off: without indexes, each check would scan a table. */
-export function replaceLedger(database: Database, backup: Backup, onProgress?: ProgressListener): Promise<void> {
+export async function replaceLedger(database: Database, backup: Backup, onProgress?: ProgressListener): Promise<void> {
   // SQLite truncates a table without triggers at once, and builds an index faster than it updates one per row.
-  return runWithoutSchemaObjects(database, ['index', 'trigger'], async () => {
+  await runWithoutSchemaObjects(database, ['index', 'trigger'], async () => {
     await clearTables(database);
     await insertBackup(database, backup, onProgress);
     await sql`INSERT INTO monthlyTotals SELECT * FROM computedMonthlyTotals`.execute(database);
     await sql`INSERT INTO categoryTotals SELECT * FROM computedCategoryTotals`.execute(database);
   });
+  await sql`INSERT INTO searchIndex (accountId, date) SELECT DISTINCT accountId, date FROM transactions`.execute(
+    database,
+  );
+  await refreshSearchIndex(database);
 }

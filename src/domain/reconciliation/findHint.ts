@@ -31,15 +31,15 @@ function getToggleEffectMinor(row: WorksheetEntry): number {
 /** Compares the amounts as they are written, so 0.05 is a transposition of 0.50. */
 function isTransposition(leftMinor: number, rightMinor: number, currencyExponent: number): boolean {
   if (Math.sign(leftMinor) !== Math.sign(rightMinor)) return false;
+  // Swapping the digits of weights w and 10w changes an amount by 9w times the difference of those digits.
+  const ninthMinor = Math.abs(leftMinor - rightMinor) / 9;
+  if (ninthMinor === 0 || ninthMinor % 1 !== 0) return false;
+  const lowWeight = 10 ** (String(ninthMinor).length - 1);
   const magnitudeMinor = Math.abs(leftMinor);
-  const maxWeight = Math.max(magnitudeMinor, 10 ** currencyExponent);
-  for (let lowWeight = 1; lowWeight * 10 <= maxWeight; lowWeight *= 10) {
-    const lowDigit = Math.floor(magnitudeMinor / lowWeight) % 10;
-    const highDigit = Math.floor(magnitudeMinor / (lowWeight * 10)) % 10;
-    const swappedMinor = magnitudeMinor + 9 * lowWeight * (lowDigit - highDigit);
-    if (swappedMinor === Math.abs(rightMinor)) return true;
-  }
-  return false;
+  if (lowWeight * 10 > Math.max(magnitudeMinor, 10 ** currencyExponent)) return false;
+  const lowDigit = Math.floor(magnitudeMinor / lowWeight) % 10;
+  const highDigit = Math.floor(magnitudeMinor / (lowWeight * 10)) % 10;
+  return magnitudeMinor + 9 * lowWeight * (lowDigit - highDigit) === Math.abs(rightMinor);
 }
 
 function* generateSingleRowHints<Row extends WorksheetEntry>(
@@ -59,10 +59,7 @@ function* generateCorrectionHints<Row extends WorksheetEntry>(
     const correctedMinor = differenceMinor + (row.isChecked ? row.signedAmountMinor : 0);
     if (correctedMinor === negateAmount(row.signedAmountMinor)) {
       yield { kind: 'reversed_direction', rows: [row], correctedMinor };
-    } else if (
-      correctedMinor !== row.signedAmountMinor &&
-      isTransposition(row.signedAmountMinor, correctedMinor, currencyExponent)
-    ) {
+    } else if (isTransposition(row.signedAmountMinor, correctedMinor, currencyExponent)) {
       yield { kind: 'transposed_digits', rows: [row], correctedMinor };
     }
   }

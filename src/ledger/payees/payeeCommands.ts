@@ -1,10 +1,8 @@
-import { sql } from 'kysely';
 import { selectValues } from '../../database/bulkStatements';
 import type { Database } from '../../database/tables';
 import { foldCase, foldForSearch, normalizeName } from '../../domain/text';
 import type { LedgerContext } from '../LedgerContext';
 import { runCommand } from '../runCommand';
-import { SEARCH_TEXT } from '../transactions/transactionRecords';
 import { getPayeeNameColumns } from './recordPayeeUse';
 
 /** A transfer is named after an account, so it belongs to no payee. SQLite cannot fold case beyond ASCII. */
@@ -14,17 +12,11 @@ function filterByPayee<Row extends { kind: string; payeeName: string }>(rows: Ro
 }
 
 async function renameInTransactions(database: Database, oldName: string, newName: string): Promise<void> {
-  const firstLine = `${foldForSearch(oldName)}\n`;
-  // The subquery reads the register's index alone. It also matches other payees whose names differ by an accent.
-  const candidateSequences = database
-    .selectFrom('transactions')
-    .select('sequence')
-    .where('accountId', 'in', database.selectFrom('accounts').select('id'))
-    .where(sql`instr(${SEARCH_TEXT}, ${firstLine})`, '=', 1);
+  // The candidates include other payees whose names differ by an accent.
   const candidates = await database
     .selectFrom('transactions')
     .select(['sequence', 'kind', 'payeeName'])
-    .where('sequence', 'in', candidateSequences)
+    .where('payeeSearchText', '=', foldForSearch(oldName))
     .execute();
   await database
     .updateTable('transactions')

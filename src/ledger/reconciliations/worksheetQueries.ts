@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import type { Database, SqlBoolean } from '../../database/tables';
 import type { Statement, Worksheet, WorksheetEntry } from '../../domain/reconciliation/worksheet';
-import { SPLIT_COUNT_COLUMN, type TransactionSummary } from '../transactions/transactionSummary';
+import type { TransactionSummary } from '../transactions/transactionSummary';
 import { getLaterChecks } from './reconciliationDrafts';
 
 /** A worksheet can have thousands of rows, and the time to read one grows with its number of columns. */
 const STORED_COLUMNS = ['id', 'kind', 'payeeName', 'signedAmountMinor', 'date', 'checkNumber', 'status'] as const;
 
-type OpenRow = Pick<TransactionSummary, (typeof STORED_COLUMNS)[number] | 'splitCount'>;
+type OpenRow = Pick<TransactionSummary, (typeof STORED_COLUMNS)[number]>;
 
 export type WorksheetRow = OpenRow & Pick<TransactionSummary, 'direction' | 'amountMinor'> & WorksheetEntry;
 
@@ -27,12 +27,7 @@ export async function getReconciledBalanceMinor(database: Database, accountId: s
 function getOpenRows(database: Database, accountId: string): Promise<(OpenRow & { isImported: SqlBoolean })[]> {
   const accountRows = database
     .selectFrom('transactions')
-    .select([
-      ...STORED_COLUMNS,
-      'sequence',
-      SPLIT_COUNT_COLUMN,
-      sql<SqlBoolean>`importKey IS NOT NULL`.as('isImported'),
-    ])
+    .select([...STORED_COLUMNS, 'sequence', sql<SqlBoolean>`importKey IS NOT NULL`.as('isImported')])
     .where('accountId', '=', accountId);
   // transactionsByStatus has the rows of each status in order, so SQLite merges the two and needs no sort.
   return accountRows
@@ -59,7 +54,6 @@ export async function getWorksheet(database: Database, statement: Statement): Pr
       date: row.date,
       checkNumber: row.checkNumber,
       status: row.status,
-      splitCount: row.splitCount,
       isLater,
       isChecked: row.status === 'cleared' && (!isLater || laterChecks.has(row.id)),
       isImported: row.isImported === 1,

@@ -2,9 +2,9 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/tables';
 import type { IsoDate } from '../../domain/dates';
 import type { SearchTerm } from '../../domain/parseSearchTerm';
-import { SEARCH_TEXT } from '../transactions/transactionRecords';
 import { TRANSACTION_SUMMARY_COLUMNS } from '../transactions/transactionSummary';
 import { buildEndingBalance, buildRunningBalance, deriveRunningBalances, type RegisterRow } from './runningBalances';
+import { buildDayCondition, buildRowCondition } from './searchIndex';
 
 const DEFAULT_PAGE_SIZE = 50;
 
@@ -32,27 +32,31 @@ export interface RegisterPage {
   nextCursor: RegisterCursor | null;
 }
 
-function buildSearchCondition({ text, amountRange }: SearchTerm): RawBuilder<boolean> {
-  const matchesText = sql<boolean>`instr(${SEARCH_TEXT}, ${text})`;
-  if (amountRange === null) return matchesText;
-  const isInRange = sql`BETWEEN ${amountRange.minMinor} AND ${amountRange.maxMinor}`;
-  return sql<boolean>`(${matchesText} OR amountMinor ${isInRange} OR sequence IN (
-    SELECT sequence FROM splits CROSS JOIN transactions ON id = transactionId WHERE abs(splits.amountMinor) ${isInRange}
-  ))`;
+/** Reads only the days that searchIndex matches, newest first. CROSS JOIN makes them SQLite's outer loop. */
+function selectMatchingRows(database: Database, { accountId, cursor }: SizedRequest, searchTerm: SearchTerm) {
+  let days = database
+    .selectFrom('searchIndex')
+    .select('date as matchingDate')
+    .where('accountId', '=', accountId)
+    .where(buildDayCondition(searchTerm));
+  if (cursor) days = days.where('date', '<=', cursor.date);
+  return database
+    .selectFrom(days.as('days'))
+    .crossJoin('transactions')
+    .whereRef('date', '=', 'matchingDate')
+    .where(buildRowCondition(searchTerm));
 }
 
 /** Returns one row more than pageSize if there is a next page. */
 function getRows(database: Database, request: SizedRequest, balance: RawBuilder<number>): Promise<RegisterRow[]> {
   const { accountId, cursor, searchTerm, isUnclearedOnly, pageSize } = request;
-  let query = database
-    .selectFrom('transactions')
+  let query = (searchTerm ? selectMatchingRows(database, request, searchTerm) : database.selectFrom('transactions'))
     .select([...TRANSACTION_SUMMARY_COLUMNS, balance.as('runningBalanceMinor')])
     .where('accountId', '=', accountId);
   if (cursor) query = query.where(sql<boolean>`(date, sequence) < (${cursor.date}, ${cursor.sequence})`);
-  if (searchTerm) query = query.where(buildSearchCondition(searchTerm));
   if (isUnclearedOnly) query = query.where('status', '=', 'uncleared');
   return query
-    .orderBy('date', 'desc')
+    .orderBy(searchTerm ? sql`matchingDate` : 'date', 'desc')
     .orderBy('sequence', 'desc')
     .limit(pageSize + 1)
     .execute();

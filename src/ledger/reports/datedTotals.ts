@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/tables';
 import type { DatedTotal } from '../../domain/cumulativeSeries';
-import { buildPartCondition, type ReportFilter } from './reportFilter';
+import { buildReportCondition, type ReportFilter } from './reportFilter';
 import { buildInnerMonthCondition, selectOuterMonths, sumForKind } from './totalFragments';
 
 /** Returns the total of each date that has a row in filter, in date order. */
 export async function getDailyTotals(database: Database, filter: ReportFilter): Promise<DatedTotal[]> {
   const { rows } = await sql<DatedTotal>`
-    SELECT date, ${sumForKind(filter.kind)} AS totalMinor FROM reportParts WHERE ${buildPartCondition(filter)}
+    SELECT date, ${sumForKind(filter.kind)} AS totalMinor FROM reportRows WHERE ${buildReportCondition(filter)}
     GROUP BY date ORDER BY date
   `.execute(database);
   return rows;

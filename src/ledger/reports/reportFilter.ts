@@ -22,7 +22,7 @@ export function selectRowsInRange(database: Database, range: DateRange, accountI
   return database.selectFrom('transactions').where(buildRangeCondition(range, accountId));
 }
 
-/** Matches the rows of reportParts that the filter selects. */
-export function buildPartCondition({ kind, range, accountId }: ReportFilter): RawBuilder<boolean> {
+/** Matches the rows of reportRows or reportParts that the filter selects. */
+export function buildReportCondition({ kind, range, accountId }: ReportFilter): RawBuilder<boolean> {
   return sql`${buildRangeCondition(range, accountId)} AND kind = ${kind}`;
 }

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { CategoryKind } from '../../domain/category';
 import { getMonthKey, getMonthRange, type DateRange } from '../../domain/dates';
-import { buildPartCondition, type ReportFilter } from './reportFilter';
+import { buildReportCondition, type ReportFilter } from './reportFilter';
 
 /** Sums signedAmountMinor so that money spent is positive for kind expense, and money received for kind income. */
 export function sumForKind(kind: CategoryKind): RawBuilder<number> {
@@ -17,11 +17,12 @@ function getOuterRanges({ from, to }: DateRange): DateRange[] {
   ];
 }
 
-/** The first and last months of filter can be partial, so their amounts come from reportParts. */
+/** The first and last months of filter can be partial, so their amounts come from the transactions. */
 export function selectOuterMonths(filter: ReportFilter, column: 'date' | 'categoryKey'): RawBuilder<unknown> {
+  const view = column === 'date' ? sql`reportRows` : sql`reportParts`;
   const queries = getOuterRanges(filter.range).map(
     (range) => sql`
-      SELECT ${sql.id(column)}, signedAmountMinor FROM reportParts WHERE ${buildPartCondition({ ...filter, range })}
+      SELECT ${sql.id(column)}, signedAmountMinor FROM ${view} WHERE ${buildReportCondition({ ...filter, range })}
     `,
   );
   return sql.join(queries, sql` UNION ALL `);

@@ -1,4 +1,4 @@
-import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
 import { insertRows, selectValues } from '../../database/bulkStatements';
 import type { Database, TransactionTable } from '../../database/tables';
 import { foldForSearch } from '../../domain/text';
@@ -12,9 +12,6 @@ export interface TransactionRecord extends Omit<Selectable<TransactionTable>, De
   sequence: number | null;
   splits: readonly SplitPart[];
 }
-
-/** The payee, then the details, one per line. SQLite reads this exact expression from transactionsByRegisterOrder. */
-export const SEARCH_TEXT = sql<string>`payeeSearchText || char(10) || detailSearchText`;
 
 function getDetailText({ memo, checkNumber, splits }: TransactionRecord): string {
   const details = [memo, checkNumber === null ? null : `#${checkNumber}`, ...splits.map((part) => part.memo)];

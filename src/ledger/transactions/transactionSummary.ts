@@ -25,7 +25,7 @@ export interface TransactionSummary extends Pick<Selectable<TransactionTable>, (
 }
 
 /** Only a row without a category can have split parts. */
-export const SPLIT_COUNT_COLUMN = sql<number>`
+const SPLIT_COUNT_COLUMN = sql<number>`
   CASE WHEN categoryId IS NULL THEN (SELECT count(*) FROM splits WHERE transactionId = transactions.id) ELSE 0 END
 `.as('splitCount');
 

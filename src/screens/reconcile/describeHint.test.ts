@@ -15,7 +15,6 @@ const CAFE: WorksheetRow = {
   kind: 'expense',
   direction: 'outflow',
   payeeName: 'Cafe',
-  splitCount: 0,
   amountMinor: 12_75,
   signedAmountMinor: -12_75,
   date: '2026-03-10',

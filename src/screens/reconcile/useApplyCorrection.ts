@@ -18,22 +18,16 @@ export function useApplyCorrection(statement: Statement): (hint: CorrectionHint<
   const confirmReconciledChange = useConfirmReconciledChange();
   const openForm = (row: WorksheetRow): void => navigation.navigate('TransactionForm', { transactionId: row.id });
 
-  const correction = useLedgerMutation(
-    async (context, { rows: [row], correctedMinor }: CorrectionHint<WorksheetRow>) => {
-      const input = applySignedAmount(await getTransaction(context.database, row.id), correctedMinor);
-      const accountNames = await getAccountNamesUnreconciledBySave(context, input);
-      if (!(await confirmReconciledChange(accountNames, 'Fix anyway'))) return;
-      await saveCorrection(context, { statement, input });
-      showSnackbar({
-        message: `${row.payeeName} changed to ${formatSignedMoney(correctedMinor)}`,
-        action: { label: 'Edit', onPress: () => openForm(row) },
-      });
-    },
-  );
-
-  return (hint) => {
-    const [row] = hint.rows;
-    if (row.splitCount > 0) openForm(row);
-    else correction.mutate(hint);
-  };
+  return useLedgerMutation(async (context, { rows: [row], correctedMinor }: CorrectionHint<WorksheetRow>) => {
+    const transaction = await getTransaction(context.database, row.id);
+    if (transaction.splits.length > 0) return openForm(row);
+    const input = applySignedAmount(transaction, correctedMinor);
+    const accountNames = await getAccountNamesUnreconciledBySave(context, input);
+    if (!(await confirmReconciledChange(accountNames, 'Fix anyway'))) return;
+    await saveCorrection(context, { statement, input });
+    showSnackbar({
+      message: `${row.payeeName} changed to ${formatSignedMoney(correctedMinor)}`,
+      action: { label: 'Edit', onPress: () => openForm(row) },
+    });
+  }).mutate;
 }

@@ -1,0 +1,54 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../database/tables';
+import type { AmountRange, SearchTerm } from '../../domain/parseSearchTerm';
+import { truncateText } from '../../domain/text';
+
+/** A search term has no line break, so it cannot match across two lines. */
+const ROW_TEXT = sql`payeeSearchText || char(10) || detailSearchText`;
+/** The largest currency exponent. Padded to this width, the bounds of an AmountRange have equal lengths. */
+const MIN_AMOUNT_WIDTH = 4;
+/** SQLite limits the length of a GLOB pattern. */
+const MAX_PATTERN_TEXT_LENGTH = 100;
+
+function formatAmount(amountMinor: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`format(' %0*d ', ${sql.lit(MIN_AMOUNT_WIDTH)}, ${amountMinor})`;
+}
+
+/** Computes the days that triggers have marked as stale. */
+export async function refreshSearchIndex(database: Database): Promise<void> {
+  await sql`
+    UPDATE searchIndex SET isStale = 0, (texts, amounts) = (
+      SELECT group_concat(${ROW_TEXT}, char(10)), group_concat(concat(
+        ${formatAmount(sql`amountMinor`)},
+        (SELECT group_concat(${formatAmount(sql`abs(amountMinor)`)}, '') FROM splits WHERE transactionId = id)
+      ), '')
+      FROM transactions WHERE accountId = searchIndex.accountId AND date = searchIndex.date
+    )
+    WHERE isStale = 1
+  `.execute(database);
+}
+
+function buildTextPattern(text: string): string {
+  return `*${truncateText(text, MAX_PATTERN_TEXT_LENGTH).replace(/[*?[]/g, '[$&]')}*`;
+}
+
+/** Returns `* 64?? *` for the range 6400 to 6499. */
+function buildAmountPattern({ minMinor, maxMinor }: AmountRange): string {
+  const toDigits = (amountMinor: number): string => String(amountMinor).padStart(MIN_AMOUNT_WIDTH, '0');
+  const digits = Array.from(toDigits(minMinor), (digit, index) => (digit === toDigits(maxMinor)[index] ? digit : '?'));
+  return `* ${digits.join('')} *`;
+}
+
+/** Matches at least the rows of searchIndex whose day has a transaction that matches buildRowCondition. */
+export function buildDayCondition({ text, amountRange }: SearchTerm): RawBuilder<boolean> {
+  const matchesAmount = amountRange === null ? sql`FALSE` : sql`amounts GLOB ${buildAmountPattern(amountRange)}`;
+  return sql`(isStale = 1 OR texts GLOB ${buildTextPattern(text)} OR ${matchesAmount})`;
+}
+
+/** Matches the transactions that contain text, or whose amount or that of a split part is in amountRange. */
+export function buildRowCondition({ text, amountRange }: SearchTerm): RawBuilder<boolean> {
+  const matchesText = sql<boolean>`instr(${ROW_TEXT}, ${text})`;
+  if (amountRange === null) return matchesText;
+  const isInRange = sql`abs(amountMinor) BETWEEN ${amountRange.minMinor} AND ${amountRange.maxMinor}`;
+  return sql`(${matchesText} OR ${isInRange} OR EXISTS (SELECT 1 FROM splits WHERE transactionId = id AND ${isInRange}))`;
+}
