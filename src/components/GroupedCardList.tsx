@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { Box } from '../ui/Box';
 import { CardSegment } from '../ui/CardSegment';
 import { Section } from '../ui/Section';
 import type { SeparatorInset } from '../ui/Separator';
 import { useContentPadding } from '../ui/useContentPadding';
+import { VirtualList } from '../ui/VirtualList';
 import { buildGroupedItems, type GroupedItem } from './buildGroupedItems';
 
 interface GroupedCardListProps<Row> {
@@ -51,7 +51,7 @@ export function GroupedCardList<Row>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={buildGroupedItems(rows, getGroupTitle, getKey)}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
@@ -59,8 +59,6 @@ export function GroupedCardList<Row>({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
     />
   );

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { openDatabase } from '../database/openDatabase';
 import type { Category } from '../domain/category';
 import { getCurrency } from '../domain/currency';
@@ -8,6 +8,9 @@ import { initializeLedger, isLedgerInitialized } from '../ledger/initializeLedge
 import type { LedgerContext } from '../ledger/LedgerContext';
 import { getSettings } from '../ledger/settings';
 import type { Services } from './Services';
+
+// The default scheduler is a timer, which delays each result by up to a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /** An open database, its query cache, and the values that the first render needs. */
 export interface Session {

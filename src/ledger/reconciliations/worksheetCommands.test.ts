@@ -51,7 +51,8 @@ test.each([
 
   await saveChecks(context, { statement, checks: [{ id, isChecked: false }] });
 
-  expect((await getWorksheet(database, statement)).rows).toMatchObject([{ isChecked: false, status: expectedStatus }]);
+  expect((await getWorksheet(database, statement)).rows).toMatchObject([{ isChecked: false }]);
+  expect(await getRegisterRows(context, accountId)).toMatchObject([{ status: expectedStatus }]);
 });
 
 test('saveCorrection saves the input and checks its row', async () => {

@@ -9,7 +9,9 @@ const STORED_COLUMNS = ['id', 'kind', 'payeeName', 'signedAmountMinor', 'date', 
 
 type OpenRow = Pick<TransactionSummary, (typeof STORED_COLUMNS)[number]>;
 
-export type WorksheetRow = OpenRow & Pick<TransactionSummary, 'direction' | 'amountMinor'> & WorksheetEntry;
+export type WorksheetRow = Omit<OpenRow, 'status'> &
+  Pick<TransactionSummary, 'direction' | 'amountMinor'> &
+  WorksheetEntry;
 
 /** Returns the opening balance of accountId plus its reconciled rows. */
 export async function getReconciledBalanceMinor(database: Database, accountId: string): Promise<number> {
@@ -53,7 +55,6 @@ export async function getWorksheet(database: Database, statement: Statement): Pr
       signedAmountMinor: row.signedAmountMinor,
       date: row.date,
       checkNumber: row.checkNumber,
-      status: row.status,
       isLater,
       isChecked: row.status === 'cleared' && (!isLater || laterChecks.has(row.id)),
       isImported: row.isImported === 1,

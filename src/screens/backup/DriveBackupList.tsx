@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import type { BackupStore, StoredBackup } from '../../backup/BackupStore';
 import { useFormatter } from '../../state/FormatterProvider';
@@ -6,6 +5,7 @@ import { Box } from '../../ui/Box';
 import { CardSegment } from '../../ui/CardSegment';
 import { Section } from '../../ui/Section';
 import { useContentPadding } from '../../ui/useContentPadding';
+import { VirtualList } from '../../ui/VirtualList';
 import { DriveBackupRow } from './DriveBackupRow';
 import { OfflineNotice } from './OfflineNotice';
 
@@ -38,7 +38,7 @@ export function DriveBackupList({
     </Box>
   );
   return (
-    <FlashList
+    <VirtualList
       data={backups}
       keyExtractor={(backup) => backup.id}
       contentContainerStyle={contentPadding}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode, Ref } from 'react';
 import { useHasRowIcon } from '../../components/useHasRowIcon';
@@ -12,6 +12,7 @@ import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { useContentPadding } from '../../ui/useContentPadding';
+import { VirtualList } from '../../ui/VirtualList';
 import { PostedRow, ScheduledRow } from './DayRows';
 
 type DayItem = { type: 'posted'; row: CalendarRow } | { type: 'scheduled'; rule: RecurringRule };
@@ -63,7 +64,7 @@ export function DayList({ ref, day, accountId, children, footer }: DayListProps)
   );
 
   return (
-    <FlashList
+    <VirtualList
       ref={ref}
       data={items}
       getItemType={(item) => item.type}
@@ -83,7 +84,6 @@ export function DayList({ ref, day, accountId, children, footer }: DayListProps)
           {footer}
         </Box>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
     />
   );

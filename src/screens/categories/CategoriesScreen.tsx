@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactNode } from 'react';
@@ -14,6 +13,7 @@ import { useSnackbar } from '../../ui/overlays/SnackbarProvider';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { useContentPadding } from '../../ui/useContentPadding';
+import { VirtualList } from '../../ui/VirtualList';
 import { CategoryTreeCard } from './CategoryTreeCard';
 import { DeleteCategoryButton } from './DeleteCategoryButton';
 
@@ -35,7 +35,7 @@ export function CategoriesScreen(): ReactNode {
       <Box paddingHorizontal="l" paddingTop="xs" paddingBottom="s">
         <CategoryKindControl value={kind} onChange={setKind} />
       </Box>
-      <FlashList
+      <VirtualList
         key={kind}
         data={buildCategoryTree(categories, kind)}
         keyExtractor={(parent) => parent.id}
@@ -49,7 +49,6 @@ export function CategoriesScreen(): ReactNode {
             <Button label="Add a category" onPress={() => setDraft({ kind })} />
           </EmptyState>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentPadding}
       />
       {draft && (

@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import type { ReactNode } from 'react';
 import { ScreenFallback } from '../../components/QueryFallback';
@@ -16,6 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Section } from '../../ui/Section';
 import { useContentPadding } from '../../ui/useContentPadding';
+import { VirtualList } from '../../ui/VirtualList';
 import { CategoryBars } from './CategoryBars';
 import { CategoryReportTotal } from './CategoryReportTotal';
 import { CategoryTransactionRow } from './CategoryTransactionRow';
@@ -57,7 +57,7 @@ export function CategoryReportScreen({ route }: CategoryReportScreenProps): Reac
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => row.id}
         renderItem={({ item, index }) => (
@@ -76,8 +76,6 @@ export function CategoryReportScreen({ route }: CategoryReportScreenProps): Reac
         onEndReached={() => {
           if (rowsQuery.hasNextPage) void rowsQuery.fetchNextPage({ cancelRefetch: false });
         }}
-        onEndReachedThreshold={2}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentPadding}
       />
     </Screen>

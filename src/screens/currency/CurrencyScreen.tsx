@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { ScreenFallback } from '../../components/QueryFallback';
@@ -14,6 +13,7 @@ import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/useTheme';
 import { useContentPadding } from '../../ui/useContentPadding';
+import { VirtualList } from '../../ui/VirtualList';
 import { getCurrencyOptions } from './currencyOptions';
 import { useCurrencyChange } from './useCurrencyChange';
 
@@ -39,12 +39,9 @@ function CurrencyList({ searchText, hasAccounts }: { searchText: string; hasAcco
   const contentPadding = useContentPadding();
   const options = getCurrencyOptions(currency, searchText);
   return (
-    <FlashList
+    <VirtualList
       data={options}
       keyExtractor={(option) => option.code}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
       ListEmptyComponent={
         <EmptyState icon={SearchX} title="No matching currency" message="Try its name, or a code such as EUR." />

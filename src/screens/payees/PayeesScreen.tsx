@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
@@ -22,6 +21,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SearchField } from '../../ui/SearchField';
 import { useContentPadding } from '../../ui/useContentPadding';
+import { VirtualList } from '../../ui/VirtualList';
 import { PayeeFormSheet } from './PayeeFormSheet';
 
 export function PayeesScreen(): ReactNode {
@@ -62,7 +62,7 @@ function PayeeList({ query, onEdit }: { query: UseQueryResult<Payee[]>; onEdit: 
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={payees}
       keyExtractor={(payee) => payee.id}
       renderItem={({ item, index }) => (
@@ -73,9 +73,6 @@ function PayeeList({ query, onEdit }: { query: UseQueryResult<Payee[]>; onEdit: 
       ListEmptyComponent={
         <EmptyState icon={SearchX} title="No matching payee" message="Check the spelling, or try a shorter word." />
       }
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={contentPadding}
     />
   );

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { StatementLabels } from '../../components/statementLabels';
@@ -8,6 +7,7 @@ import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useContentPadding } from '../../ui/useContentPadding';
+import { VirtualList } from '../../ui/VirtualList';
 import { buildWorksheetItems, type WorksheetItem } from './buildWorksheetItems';
 import { LaterRowsToggle } from './LaterRowsToggle';
 import type { ToggleRows } from './useWorksheet';
@@ -60,7 +60,7 @@ export function WorksheetList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
@@ -80,7 +80,6 @@ export function WorksheetList({
           {children}
         </Box>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal }}
     />
   );

@@ -19,7 +19,6 @@ const CAFE: WorksheetRow = {
   signedAmountMinor: -12_75,
   date: '2026-03-10',
   checkNumber: null,
-  status: 'uncleared',
   isChecked: false,
   isLater: false,
 };

@@ -1,8 +1,8 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Statement, Worksheet } from '../../domain/reconciliation/worksheet';
-import { saveChecks, type RowChange } from '../../ledger/reconciliations/worksheetCommands';
+import { saveChecks, type RowCheck } from '../../ledger/reconciliations/worksheetCommands';
 import { getWorksheet, type WorksheetRow } from '../../ledger/reconciliations/worksheetQueries';
-import { patchQueries } from '../../state/patchQueries';
+import { applyOptimisticUpdate } from '../../state/applyOptimisticUpdate';
 import { useServices } from '../../state/ServicesContext';
 import { SESSION_QUERY_NAMES, useLedgerMutation } from '../../state/useLedgerMutation';
 import { useLedgerQuery } from '../../state/useLedgerQuery';
@@ -16,9 +16,9 @@ export function useWorksheet(statement: Statement): UseQueryResult<Worksheet<Wor
   return useLedgerQuery([QUERY_NAME, statement], (database) => getWorksheet(database, statement));
 }
 
-function applyRowChanges(worksheet: Worksheet<WorksheetRow>, changes: readonly RowChange[]): Worksheet<WorksheetRow> {
-  const changesById = new Map(changes.map((change) => [change.id, change]));
-  const rows = worksheet.rows.map((row) => (changesById.has(row.id) ? { ...row, ...changesById.get(row.id) } : row));
+function applyChecks(worksheet: Worksheet<WorksheetRow>, checks: readonly RowCheck[]): Worksheet<WorksheetRow> {
+  const checksById = new Map(checks.map((check) => [check.id, check]));
+  const rows = worksheet.rows.map((row) => (checksById.has(row.id) ? { ...row, ...checksById.get(row.id) } : row));
   return { ...worksheet, rows };
 }
 
@@ -27,16 +27,15 @@ export function useToggleRows(statement: Statement): ToggleRows {
   const queryClient = useQueryClient();
   const { haptics } = useServices();
   return useLedgerMutation(
-    (context, rows: readonly WorksheetRow[]) =>
-      saveChecks(context, { statement, checks: rows.map((row) => ({ id: row.id, isChecked: !row.isChecked })) }),
-    {
-      skippedQueryNames: [...SESSION_QUERY_NAMES, QUERY_NAME],
-      onSuccess(changes) {
-        haptics.playSelection();
-        patchQueries<Worksheet<WorksheetRow>>(queryClient, QUERY_NAME, (worksheet) =>
-          applyRowChanges(worksheet, changes),
-        );
-      },
+    (context, rows: readonly WorksheetRow[]) => {
+      const checks = rows.map((row) => ({ id: row.id, isChecked: !row.isChecked }));
+      haptics.playSelection();
+      return applyOptimisticUpdate<Worksheet<WorksheetRow>>(queryClient, {
+        write: saveChecks(context, { statement, checks }),
+        queryName: QUERY_NAME,
+        applyPatch: (worksheet) => applyChecks(worksheet, checks),
+      });
     },
+    { skippedQueryNames: [...SESSION_QUERY_NAMES, QUERY_NAME] },
   ).mutate;
 }

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import type { ReactNode } from 'react';
 import { ScreenFallback } from '../../components/QueryFallback';
@@ -16,6 +15,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Section } from '../../ui/Section';
 import { useContentPadding } from '../../ui/useContentPadding';
+import { VirtualList } from '../../ui/VirtualList';
 import { PastStatementRow } from './PastStatementRow';
 
 const TITLE = 'Past statements';
@@ -43,7 +43,7 @@ function HistoryList({ account, reconciliations }: { account: Account; reconcili
   const { formatCount } = useFormatter();
   const padding = useContentPadding();
   return (
-    <FlashList
+    <VirtualList
       data={reconciliations}
       keyExtractor={(reconciliation) => reconciliation.id}
       renderItem={({ item, index }) => (

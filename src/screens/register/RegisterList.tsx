@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDeleteTransaction } from '../../components/useDeleteTransaction';
@@ -9,17 +9,13 @@ import { useToday } from '../../state/TodayProvider';
 import { Box } from '../../ui/Box';
 import { Section } from '../../ui/Section';
 import { useContentPadding } from '../../ui/useContentPadding';
+import { VirtualList } from '../../ui/VirtualList';
 import { buildRegisterItems, isHeading, type RegisterItem } from './buildRegisterItems';
 import { RegisterListRow } from './RegisterListRow';
 import { SwipedRow } from './SwipedRow';
 import { useToggleStatus } from './useRegisterPages';
 import { useRowSwipe } from './useRowSwipe';
 import { useSavedRowHighlight } from './useSavedRowHighlight';
-
-/** Rows are mounted up to this many points outside the viewport. */
-const DRAW_DISTANCE = 200;
-/** A phone's viewport is filled in one render, instead of two rows at a time. */
-const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
 
 interface RegisterListProps {
   rows: readonly RegisterRow[];
@@ -79,7 +75,7 @@ export function RegisterList({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <Box flex={1} collapsable={false} onStartShouldSetResponderCapture={resetSwipeTarget}>
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={items}
           renderItem={renderItem}
@@ -89,13 +85,7 @@ export function RegisterList({
           ListFooterComponent={footer}
           ListEmptyComponent={emptyState}
           onEndReached={onEndReached}
-          onEndReachedThreshold={2}
           onScrollBeginDrag={closeRow}
-          drawDistance={DRAW_DISTANCE}
-          overrideProps={FIRST_RENDER_OPTIONS}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
           contentContainerStyle={{ paddingBottom }}
         />
       </Box>

@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   changeDecisions,
   getDecision,
@@ -13,6 +12,7 @@ import { Box } from '../../../ui/Box';
 import { CardSegment } from '../../../ui/CardSegment';
 import { Section } from '../../../ui/Section';
 import { useContentPadding } from '../../../ui/useContentPadding';
+import { VirtualList } from '../../../ui/VirtualList';
 import { buildReviewItems, REVIEW_PAGE_SIZE, type ReviewItem } from './buildReviewItems';
 import { ReviewNotices } from './ReviewNotices';
 import { ReviewRow } from './ReviewRow';
@@ -32,9 +32,9 @@ interface ReviewListProps {
 export function ReviewList({ fileName, preview, summary, decisions, onChange }: ReviewListProps): ReactNode {
   const padding = useContentPadding();
   const { findCategory } = useCategories();
-  const items = useMemo(() => buildReviewItems(preview), [preview]);
+  const items = buildReviewItems(preview);
   const [itemLimit, setItemLimit] = useState(REVIEW_PAGE_SIZE);
-  const loadedItems = useMemo(() => items.slice(0, itemLimit), [items, itemLimit]);
+  const loadedItems = items.slice(0, itemLimit);
   const [openRow, setOpenRow] = useState<PreviewRow | null>(null);
 
   function getRowProps(row: PreviewRow): RowProps {
@@ -80,14 +80,12 @@ export function ReviewList({ fileName, preview, summary, decisions, onChange }: 
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={loadedItems}
         renderItem={renderItem}
         getItemType={(item) => item.type}
         ListHeaderComponent={<SummaryCard fileName={fileName} preview={preview} summary={summary} />}
         onEndReached={() => setItemLimit(loadedItems.length + REVIEW_PAGE_SIZE)}
-        onEndReachedThreshold={2}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
       />
       {openRow && <RowSheet {...getRowProps(openRow)} onClose={() => setOpenRow(null)} />}

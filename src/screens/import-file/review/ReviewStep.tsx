@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { CsvMapping } from '../../../import/csvMapping';
 import type { ImportPreview, RowDecisions } from '../../../import/preview/importPreview';
 import { summarizeImport } from '../../../import/preview/summarizeImport';
@@ -21,7 +21,7 @@ interface ReviewStepProps extends ReviewExits {
 export function ReviewStep({ fileName, preview, csvMapping, ...exits }: ReviewStepProps): ReactNode {
   const formatter = useFormatter();
   const [decisions, setDecisions] = useState<RowDecisions>(new Map());
-  const summary = useMemo(() => summarizeImport(preview, decisions), [preview, decisions]);
+  const summary = summarizeImport(preview, decisions);
   const { commit, work } = useCommitImport();
 
   if (commit.isSuccess) return <FinishedStep preview={preview} summary={summary} onUndone={exits.onRestart} />;
