@@ -29,7 +29,7 @@ export function simulateDatabaseFailures(file: DatabaseFile, failures: readonly 
         ...connection,
         async executeQuery(sql, parameters) {
           const isWrite = /^\s*(insert|update|delete)/i.test(sql);
-          const readsTransactions = /transactions|reportParts/.test(sql);
+          const readsTransactions = /transactions|reportRows|reportParts/.test(sql);
           if (isWrite && failures.includes('database:full')) throw new Error('database or disk is full');
           if (readsTransactions && failures.includes('database:read')) throw new Error('disk I/O error');
           if (readsTransactions && failures.includes('database:stall')) return new Promise(() => undefined);

@@ -112,6 +112,17 @@ test('accepting a transposition hint corrects the amount', async () => {
   expect(await findControl(/^Cafe, −\$45\.00/)).toBeChecked();
 });
 
+test('accepting a correction hint for a split row opens it in the form', async () => {
+  const { context, accountId, openWorksheet } = await createReconcileApp();
+  const splits = [50_00, 4_00].map((amountMinor) => ({ categoryId: null, amountMinor, memo: null }));
+  await insertExpense(context, { accountId, amountMinor: 54_00, splits, status: 'cleared' });
+  await openWorksheet('55');
+
+  await pressControls('Yes');
+
+  expect(await findControl('Amount, $54.00')).toBeOnTheScreen();
+});
+
 test('a correction hint for a transfer with a reconciled peer changes nothing if it is cancelled', async () => {
   const { context, accountId, openWorksheet } = await createReconcileApp();
   const { id: fromAccountId } = await insertAccount(context, { name: 'Savings', openingBalanceMinor: 100_00 });
@@ -130,6 +141,18 @@ test('a confirmed adjustment finishes the reconciliation', async () => {
   await pressControls('Help', /^Finish with an adjustment/, 'Add adjustment and finish', 'Done');
 
   expect(await findControl(/^Balance adjustment, expense \$1\.50, Today, Adjustment, reconciled/)).toBeOnTheScreen();
+});
+
+test('a check is shown while its write still waits for the database', async () => {
+  const { context, services, accountId, openWorksheet } = await createReconcileApp();
+  await insertExpense(context, { accountId, payeeName: 'Cafe' });
+  await openWorksheet('90');
+  await findControl(/^Cafe, −/);
+  services.databaseFailures.push('database:stall');
+
+  await pressControls(/^Cafe, −/);
+
+  expect(await findControl(/^Cafe, −/)).toBeChecked();
 });
 
 test('a check that fails to save is reported and leaves the row unchecked', async () => {
