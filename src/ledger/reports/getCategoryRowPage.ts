@@ -41,7 +41,7 @@ async function getUsedMonths(
     .distinct()
     .where('accountKey', '=', accountId ?? '')
     .where('kind', '=', kind)
-    .where(({ between }) => between('month', getMonthKey(range.from), getMonthKey(range.to)))
+    .where((where) => where.between('month', getMonthKey(range.from), getMonthKey(range.to)))
     .where('categoryKey', 'in', categoryKeys)
     .orderBy('month', 'desc')
     .limit(MAX_MONTH_COUNT)

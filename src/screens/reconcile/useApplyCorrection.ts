@@ -20,7 +20,10 @@ export function useApplyCorrection(statement: Statement): (hint: CorrectionHint<
 
   return useLedgerMutation(async (context, { rows: [row], correctedMinor }: CorrectionHint<WorksheetRow>) => {
     const transaction = await getTransaction(context.database, row.id);
-    if (transaction.splits.length > 0) return openForm(row);
+    if (transaction.splits.length > 0) {
+      openForm(row);
+      return;
+    }
     const input = applySignedAmount(transaction, correctedMinor);
     const accountNames = await getAccountNamesUnreconciledBySave(context, input);
     if (!(await confirmReconciledChange(accountNames, 'Fix anyway'))) return;
