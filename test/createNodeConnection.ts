@@ -13,7 +13,7 @@ export function createNodeConnection(path = ':memory:'): SqlConnection {
       const columnNames = statement.columns().map((column) => column.name);
       return statement.all(...parameters).map((values) => {
         const row: Record<string, unknown> = {};
-        for (let index = 0; index < columnNames.length; index++) row[columnNames[index] as string] = values[index];
+        columnNames.forEach((name, index) => (row[name] = values[index]));
         return row as Row;
       });
     },

@@ -38,7 +38,7 @@ const VIOLATION_QUERIES = {
     SELECT id FROM transactions LEFT JOIN splits ON transactionId = id WHERE NOT EXISTS (
       SELECT 1 FROM searchIndex
       WHERE searchIndex.accountId = transactions.accountId AND searchIndex.date = transactions.date AND (
-        isStale OR instr(texts, payeeSearchText) AND instr(texts, detailSearchText)
+        texts IS NULL OR instr(texts, payeeSearchText) AND instr(texts, detailSearchText)
           AND instr(amounts, transactions.amountMinor || ' ') AND instr(amounts, concat(abs(splits.amountMinor), ' '))
       )
     )`,

@@ -112,7 +112,7 @@ interface SearchIndexTable {
   accountId: string;
   date: IsoDate;
   isStale: Generated<SqlBoolean>;
-  /** The folded payees and details, one per line. */
+  /** The folded payees and details, one per line. Null if the day is stale, empty or too large to index. */
   texts: string | null;
   /** The amounts of the transactions and split parts in minor units, each between two spaces. */
   amounts: string | null;

@@ -1,5 +1,7 @@
 import * as isoCurrencies from 'dinero.js/currencies';
 
+export const MAX_CURRENCY_EXPONENT = 4;
+
 export interface Currency {
   /** ISO 4217 code. */
   code: string;

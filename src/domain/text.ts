@@ -21,12 +21,12 @@ export function foldCase(text: string): string {
 /** Letters whose stroke is not a combining mark, and the apostrophe that iOS keyboards type. */
 const SEARCH_REPLACEMENTS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', '’': "'" };
 
-/** Folds case and removes accents. */
+/** Folds case, and removes accents and NUL, at which SQLite's GLOB stops. */
 export function foldForSearch(text: string): string {
   if (PRINTABLE_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return foldCase(text)
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]|[øłđ’]/g, (character) => SEARCH_REPLACEMENTS[character] ?? '');
+    .replace(/[\u0300-\u036f]|[\0øłđ’]/g, (character) => SEARCH_REPLACEMENTS[character] ?? '');
 }
 
 /** Orders by UTF-16 code unit, which is correct for dates, timestamps and folded keys. */

@@ -24,6 +24,7 @@ export function runCommand<Result>(
       })
       .where(totalChangeCount, '>', before.changeCount)
       .execute();
+    // This comes last, because its changes must not count as a pending backup.
     await refreshSearchIndex(database);
     return result;
   });

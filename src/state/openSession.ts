@@ -9,9 +9,6 @@ import type { LedgerContext } from '../ledger/LedgerContext';
 import { getSettings } from '../ledger/settings';
 import type { Services } from './Services';
 
-// The default scheduler is a timer, which delays each result by up to a frame.
-notifyManager.setScheduler(queueMicrotask);
-
 /** An open database, its query cache, and the values that the first render needs. */
 export interface Session {
   ledger: LedgerContext;
@@ -25,6 +22,8 @@ export interface Session {
  * once: reading again is cheap, and a screen that opens never shows an outdated balance.
  */
 function createQueryClient(): QueryClient {
+  // The default scheduler is a timer, which delays each result by up to a frame.
+  notifyManager.setScheduler(queueMicrotask);
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false, refetchOnWindowFocus: false },

@@ -1,14 +1,13 @@
 import { z } from 'zod';
 import { ACCOUNT_TYPES, MAX_ACCOUNT_NAME_LENGTH } from '../../domain/account';
 import { CATEGORY_COLORS, CATEGORY_ICON_NAMES, CATEGORY_KINDS } from '../../domain/category';
+import { MAX_CURRENCY_EXPONENT } from '../../domain/currency';
 import { getMaxAmountMinor } from '../../domain/money';
 import { FREQUENCIES, MONTHLY_PATTERNS, WEEKEND_SHIFTS } from '../../domain/schedule';
 import { CHECK_NUMBER_PATTERN, DIRECTIONS, TRANSACTION_KINDS, TRANSACTION_STATUSES } from '../../domain/transaction';
 import { laterChecksSchema } from '../../ledger/reconciliations/reconciliationDrafts';
 
 export const BACKUP_SCHEMA_VERSION = 1;
-
-const MAX_CURRENCY_EXPONENT = 4;
 
 function isJsonText(text: string, contentSchema: z.ZodType): boolean {
   try {

@@ -2,10 +2,11 @@
 function buildInvalidation(row: 'NEW' | 'OLD'): string {
   return `
     INSERT INTO searchIndex (accountId, date) VALUES (${row}.accountId, ${row}.date)
-    ON CONFLICT DO UPDATE SET isStale = 1 WHERE isStale = 0;`;
+    ON CONFLICT DO UPDATE SET isStale = 1, texts = NULL, amounts = NULL WHERE isStale = 0;`;
 }
 
 export const SEARCH_INDEX = `
+  -- If a nullable column directly followed the key, SQLite would sort the rows of each day in a search.
   CREATE TABLE searchIndex (
     accountId TEXT NOT NULL REFERENCES accounts (id) ON DELETE CASCADE,
     date TEXT NOT NULL,

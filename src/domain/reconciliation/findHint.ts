@@ -31,10 +31,10 @@ function getToggleEffectMinor(row: WorksheetEntry): number {
 /** Compares the amounts as they are written, so 0.05 is a transposition of 0.50. */
 function isTransposition(leftMinor: number, rightMinor: number, currencyExponent: number): boolean {
   if (Math.sign(leftMinor) !== Math.sign(rightMinor)) return false;
-  // Swapping the digits of weights w and 10w changes an amount by 9w times the difference of those digits.
-  const ninthMinor = Math.abs(leftMinor - rightMinor) / 9;
-  if (ninthMinor === 0 || ninthMinor % 1 !== 0) return false;
-  const lowWeight = 10 ** (String(ninthMinor).length - 1);
+  // Swapping the digits of weights w and 10w changes an amount by 9 × w × their difference, which is 1 to 9.
+  const weightedDigitDifference = Math.abs(leftMinor - rightMinor) / 9;
+  if (weightedDigitDifference === 0 || weightedDigitDifference % 1 !== 0) return false;
+  const lowWeight = 10 ** (String(weightedDigitDifference).length - 1);
   const magnitudeMinor = Math.abs(leftMinor);
   if (lowWeight * 10 > Math.max(magnitudeMinor, 10 ** currencyExponent)) return false;
   const lowDigit = Math.floor(magnitudeMinor / lowWeight) % 10;

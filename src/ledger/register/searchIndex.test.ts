@@ -78,6 +78,12 @@ describe('with one expense', () => {
     expect(await searchIds(ledger, parseTerm('bistro'))).toEqual([expense.id]);
   });
 
+  test('a search finds it among more rows of its day than are indexed', async () => {
+    for (let index = 0; index < 200; index++) await insertExpense(ledger.context, { accountId: ledger.accountId });
+
+    expect(await searchIds(ledger, parseTerm('cafe'))).toEqual([expense.id]);
+  });
+
   test('a term beyond the pattern limit of SQLite finds nothing', async () => {
     expect(await searchIds(ledger, parseTerm('cafe'.repeat(20_000)))).toEqual([]);
   });

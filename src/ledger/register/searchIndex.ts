@@ -1,12 +1,15 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/tables';
+import { MAX_CURRENCY_EXPONENT } from '../../domain/currency';
 import type { AmountRange, SearchTerm } from '../../domain/parseSearchTerm';
 import { truncateText } from '../../domain/text';
 
 /** A search term has no line break, so it cannot match across two lines. */
 const ROW_TEXT = sql`payeeSearchText || char(10) || detailSearchText`;
-/** The largest currency exponent. Padded to this width, the bounds of an AmountRange have equal lengths. */
-const MIN_AMOUNT_WIDTH = 4;
+/** Padded to this width, the bounds of an AmountRange have equal lengths. */
+const MIN_AMOUNT_WIDTH = MAX_CURRENCY_EXPONENT;
+/** A larger day is not indexed, because each trigger would read its whole text. */
+const MAX_DAY_ROW_COUNT = 200;
 /** SQLite limits the length of a GLOB pattern. */
 const MAX_PATTERN_TEXT_LENGTH = 100;
 
@@ -16,13 +19,15 @@ function formatAmount(amountMinor: RawBuilder<unknown>): RawBuilder<unknown> {
 
 /** Computes the days that triggers have marked as stale. */
 export async function refreshSearchIndex(database: Database): Promise<void> {
+  const splitAmounts = sql`
+    SELECT group_concat(${formatAmount(sql`abs(splits.amountMinor)`)}, '') FROM splits WHERE transactionId = id
+  `;
+  const rowAmounts = sql`concat(${formatAmount(sql`transactions.amountMinor`)}, (${splitAmounts}))`;
   await sql`
     UPDATE searchIndex SET isStale = 0, (texts, amounts) = (
-      SELECT group_concat(${ROW_TEXT}, char(10)), group_concat(concat(
-        ${formatAmount(sql`amountMinor`)},
-        (SELECT group_concat(${formatAmount(sql`abs(amountMinor)`)}, '') FROM splits WHERE transactionId = id)
-      ), '')
-      FROM transactions WHERE accountId = searchIndex.accountId AND date = searchIndex.date
+      SELECT group_concat(${ROW_TEXT}, char(10)), group_concat(${rowAmounts}, '') FROM transactions
+      WHERE accountId = searchIndex.accountId AND date = searchIndex.date
+      HAVING count(*) <= ${MAX_DAY_ROW_COUNT}
     )
     WHERE isStale = 1
   `.execute(database);
@@ -42,13 +47,16 @@ function buildAmountPattern({ minMinor, maxMinor }: AmountRange): string {
 /** Matches at least the rows of searchIndex whose day has a transaction that matches buildRowCondition. */
 export function buildDayCondition({ text, amountRange }: SearchTerm): RawBuilder<boolean> {
   const matchesAmount = amountRange === null ? sql`FALSE` : sql`amounts GLOB ${buildAmountPattern(amountRange)}`;
-  return sql`(isStale = 1 OR texts GLOB ${buildTextPattern(text)} OR ${matchesAmount})`;
+  return sql`(texts IS NULL OR texts GLOB ${buildTextPattern(text)} OR ${matchesAmount})`;
 }
 
 /** Matches the transactions that contain text, or whose amount or that of a split part is in amountRange. */
 export function buildRowCondition({ text, amountRange }: SearchTerm): RawBuilder<boolean> {
   const matchesText = sql<boolean>`instr(${ROW_TEXT}, ${text})`;
   if (amountRange === null) return matchesText;
-  const isInRange = sql`abs(amountMinor) BETWEEN ${amountRange.minMinor} AND ${amountRange.maxMinor}`;
-  return sql`(${matchesText} OR ${isInRange} OR EXISTS (SELECT 1 FROM splits WHERE transactionId = id AND ${isInRange}))`;
+  const isInRange = sql`BETWEEN ${amountRange.minMinor} AND ${amountRange.maxMinor}`;
+  return sql`(
+    ${matchesText} OR transactions.amountMinor ${isInRange}
+    OR EXISTS (SELECT 1 FROM splits WHERE transactionId = id AND abs(splits.amountMinor) ${isInRange})
+  )`;
 }

@@ -7,7 +7,10 @@ import { TRANSACTION_SUMMARY_COLUMNS, type TransactionSummary } from '../transac
 import { buildReportCondition, type ReportFilter } from './reportFilter';
 
 const DEFAULT_PAGE_SIZE = 50;
-/** Bounds the transactions that one page of a rarely used category scans. */
+/**
+ * Bounds the transactions that one page of a rarely used category scans. It must be at least 3: the first and
+ * last months can be partly outside the range, and a page needs one row for its cursor.
+ */
 const MAX_MONTH_COUNT = 12;
 
 export interface CategoryRow extends TransactionSummary {
@@ -25,7 +28,7 @@ interface CategoryRowRequest {
 
 export interface CategoryRowPage {
   rows: CategoryRow[];
-  /** Null on the last page. */
+  /** Null on the last page. A page with fewer than pageSize rows need not be the last. */
   nextCursor: RegisterCursor | null;
 }
 
@@ -75,6 +78,7 @@ export async function getCategoryRowPage(database: Database, request: CategoryRo
     .orderBy('date', 'desc')
     .orderBy('sequence', 'desc')
     .execute();
-  const lastRow = rows.length === pageSize || months.length === MAX_MONTH_COUNT ? rows.at(-1) : undefined;
+  const mayHaveNextPage = rows.length === pageSize || months.length === MAX_MONTH_COUNT;
+  const lastRow = mayHaveNextPage ? rows.at(-1) : undefined;
   return { rows, nextCursor: lastRow ? { date: lastRow.date, sequence: lastRow.sequence } : null };
 }

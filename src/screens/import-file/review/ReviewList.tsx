@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import {
   changeDecisions,
   getDecision,
@@ -32,9 +32,10 @@ interface ReviewListProps {
 export function ReviewList({ fileName, preview, summary, decisions, onChange }: ReviewListProps): ReactNode {
   const padding = useContentPadding();
   const { findCategory } = useCategories();
-  const items = buildReviewItems(preview);
+  // React Compiler leaves these two values uncached, and a file can have 100,000 rows.
+  const items = useMemo(() => buildReviewItems(preview), [preview]);
   const [itemLimit, setItemLimit] = useState(REVIEW_PAGE_SIZE);
-  const loadedItems = items.slice(0, itemLimit);
+  const loadedItems = useMemo(() => items.slice(0, itemLimit), [items, itemLimit]);
   const [openRow, setOpenRow] = useState<PreviewRow | null>(null);
 
   function getRowProps(row: PreviewRow): RowProps {
