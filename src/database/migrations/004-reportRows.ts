@@ -5,6 +5,8 @@ export const REPORT_ROWS = `
     reconciliationId, direction DESC, date, sequence, signedAmountMinor, isAdjustment
   ) WHERE reconciliationId IS NOT NULL;
 
+  CREATE INDEX categoryTotalsByCategory ON categoryTotals (accountKey, kind, categoryKey, month, totalMinor);
+
   -- The transactions that charts count. A total that ignores categories needs no join with splits.
   CREATE VIEW reportRows AS
     SELECT id, sequence, accountId, kind, date, categoryId, signedAmountMinor FROM transactions

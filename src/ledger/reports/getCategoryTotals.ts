@@ -4,6 +4,9 @@ import type { CategoryTotal } from '../../domain/categoryBars';
 import type { ReportFilter } from './reportFilter';
 import { buildInnerMonthCondition, selectOuterMonths, sumForKind } from './totalFragments';
 
+/** Listing the keys lets SQLite seek the months of each in categoryTotalsByCategory instead of sorting them. */
+const ALL_CATEGORY_KEYS = sql`(SELECT id FROM categories UNION ALL SELECT '')`;
+
 /** Returns the total of each category that has a row or split part in filter. A parent's excludes its subcategories. */
 export async function getCategoryTotals(database: Database, filter: ReportFilter): Promise<CategoryTotal[]> {
   const { rows } = await sql<CategoryTotal>`
@@ -11,7 +14,8 @@ export async function getCategoryTotals(database: Database, filter: ReportFilter
     FROM (
       ${selectOuterMonths(filter, 'categoryKey')}
       UNION ALL
-      SELECT categoryKey, totalMinor FROM categoryTotals WHERE ${buildInnerMonthCondition(filter)}
+      SELECT categoryKey, sum(totalMinor) FROM categoryTotals
+      WHERE ${buildInnerMonthCondition(filter)} AND categoryKey IN ${ALL_CATEGORY_KEYS} GROUP BY categoryKey
     )
     GROUP BY categoryKey
   `.execute(database);

@@ -6,7 +6,7 @@ import { finishReconciliation } from '../../ledger/reconciliations/reconciliatio
 import { saveDraft } from '../../ledger/reconciliations/reconciliationDrafts';
 import { useFormatter } from '../../state/FormatterProvider';
 import { useServices } from '../../state/ServicesContext';
-import { useLedgerMutation } from '../../state/useLedgerMutation';
+import { SESSION_QUERY_NAMES, useLedgerMutation } from '../../state/useLedgerMutation';
 import { useDialogs } from '../../ui/overlays/DialogProvider';
 import { reconcileMachine, type ReconcileEvent } from './reconcileMachine';
 
@@ -18,7 +18,7 @@ export function useReconcileMachine(accountType: AccountType): {
   const { haptics } = useServices();
   const { formatMoney } = useFormatter();
   const { requestConfirmation } = useDialogs();
-  const saving = useLedgerMutation(saveDraft);
+  const saving = useLedgerMutation(saveDraft, { skippedQueryNames: SESSION_QUERY_NAMES });
   const finishing = useLedgerMutation(finishReconciliation, { onSuccess: () => haptics.playSuccess() });
 
   function confirmAdjustment(adjustmentMinor: number): Promise<boolean> {
