@@ -14,9 +14,11 @@ export async function insertRows<Table extends keyof Tables>(
   if (firstRow === undefined) return;
   const columns = Object.keys(firstRow);
   const valueRows = rows.map((row: Record<string, unknown>) => columns.map((column) => row[column]));
+  // The column names are the keys of a table type, never user text.
+  const selections = columns.map((_, index) => `value ->> '$[${index}]'`);
   await sql`
-    INSERT INTO ${sql.table(table)} (${sql.join(columns.map((column) => sql.id(column)))})
-    SELECT ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(`$[${index}]`)}`))}
+    INSERT INTO ${sql.table(table)} (${sql.raw(columns.join())})
+    SELECT ${sql.raw(selections.join())}
     FROM jsonb_each(${JSON.stringify(valueRows)})
   `.execute(database);
 }

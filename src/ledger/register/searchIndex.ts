@@ -6,26 +6,23 @@ import { truncateText } from '../../domain/text';
 
 /** A search term has no line break, so it cannot match across two lines. */
 const ROW_TEXT = sql`payeeSearchText || char(10) || detailSearchText`;
-/** Padded to this width, the bounds of an AmountRange have equal lengths. */
-const MIN_AMOUNT_WIDTH = MAX_CURRENCY_EXPONENT;
+/** With this padding, the bounds of an AmountRange have equal lengths. */
+const AMOUNT_FORMAT = ` %0${MAX_CURRENCY_EXPONENT}d `;
 /** A larger day is not indexed, because each trigger would read its whole text. */
 const MAX_DAY_ROW_COUNT = 200;
 /** SQLite limits the length of a GLOB pattern. */
 const MAX_PATTERN_TEXT_LENGTH = 100;
 
-function formatAmount(amountMinor: RawBuilder<unknown>): RawBuilder<unknown> {
-  return sql`format(' %0*d ', ${sql.lit(MIN_AMOUNT_WIDTH)}, ${amountMinor})`;
-}
+const ROW_AMOUNTS = sql`concat(
+  format(${AMOUNT_FORMAT}, transactions.amountMinor),
+  (SELECT group_concat(format(${AMOUNT_FORMAT}, abs(splits.amountMinor)), '') FROM splits WHERE transactionId = id)
+)`;
 
 /** Computes the days that triggers have marked as stale. */
 export async function refreshSearchIndex(database: Database): Promise<void> {
-  const splitAmounts = sql`
-    SELECT group_concat(${formatAmount(sql`abs(splits.amountMinor)`)}, '') FROM splits WHERE transactionId = id
-  `;
-  const rowAmounts = sql`concat(${formatAmount(sql`transactions.amountMinor`)}, (${splitAmounts}))`;
   await sql`
     UPDATE searchIndex SET isStale = 0, (texts, amounts) = (
-      SELECT group_concat(${ROW_TEXT}, char(10)), group_concat(${rowAmounts}, '') FROM transactions
+      SELECT group_concat(${ROW_TEXT}, char(10)), group_concat(${ROW_AMOUNTS}, '') FROM transactions
       WHERE accountId = searchIndex.accountId AND date = searchIndex.date
       HAVING count(*) <= ${MAX_DAY_ROW_COUNT}
     )
@@ -39,7 +36,7 @@ function buildTextPattern(text: string): string {
 
 /** Returns `* 64?? *` for the range 6400 to 6499. */
 function buildAmountPattern({ minMinor, maxMinor }: AmountRange): string {
-  const toDigits = (amountMinor: number): string => String(amountMinor).padStart(MIN_AMOUNT_WIDTH, '0');
+  const toDigits = (amountMinor: number): string => String(amountMinor).padStart(MAX_CURRENCY_EXPONENT, '0');
   const digits = Array.from(toDigits(minMinor), (digit, index) => (digit === toDigits(maxMinor)[index] ? digit : '?'));
   return `* ${digits.join('')} *`;
 }
