@@ -1,5 +1,5 @@
-import { sql, type RawBuilder } from 'kysely';
-import type { Database } from '../../database/tables';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from '../../database/tables';
 import type { IsoDate } from '../../domain/dates';
 import type { SearchTerm } from '../../domain/parseSearchTerm';
 import { TRANSACTION_SUMMARY_COLUMNS } from '../transactions/transactionSummary';
@@ -25,6 +25,7 @@ export interface RegisterPageRequest extends RegisterFilter {
 }
 
 type SizedRequest = RegisterPageRequest & { pageSize: number };
+type SearchQuery = SelectQueryBuilder<Tables & { days: { matchingDate: IsoDate } }, 'days' | 'transactions', object>;
 
 export interface RegisterPage {
   rows: RegisterRow[];
@@ -33,7 +34,11 @@ export interface RegisterPage {
 }
 
 /** Reads only the days that searchIndex matches, newest first. CROSS JOIN makes them SQLite's outer loop. */
-function selectMatchingRows(database: Database, { accountId, cursor }: SizedRequest, searchTerm: SearchTerm) {
+function selectMatchingRows(
+  database: Database,
+  { accountId, cursor }: SizedRequest,
+  searchTerm: SearchTerm,
+): SearchQuery {
   let days = database
     .selectFrom('searchIndex')
     .select('date as matchingDate')
@@ -55,6 +60,7 @@ function getRows(database: Database, request: SizedRequest, balance: RawBuilder<
     .where('accountId', '=', accountId);
   if (cursor) query = query.where(sql<boolean>`(date, sequence) < (${cursor.date}, ${cursor.sequence})`);
   if (isUnclearedOnly) query = query.where('status', '=', 'uncleared');
+  // matchingDate equals date, but ordering by it lets SQLite stop at the limit without a sort.
   return query
     .orderBy(searchTerm ? sql`matchingDate` : 'date', 'desc')
     .orderBy('sequence', 'desc')
