@@ -2,7 +2,7 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Statement, Worksheet } from '../../domain/reconciliation/worksheet';
 import { saveChecks, type RowCheck } from '../../ledger/reconciliations/worksheetCommands';
 import { getWorksheet, type WorksheetRow } from '../../ledger/reconciliations/worksheetQueries';
-import { applyOptimisticUpdate } from '../../state/applyOptimisticUpdate';
+import { patchQueries } from '../../state/patchQueries';
 import { useServices } from '../../state/ServicesContext';
 import { SESSION_QUERY_NAMES, useLedgerMutation } from '../../state/useLedgerMutation';
 import { useLedgerQuery } from '../../state/useLedgerQuery';
@@ -27,15 +27,18 @@ export function useToggleRows(statement: Statement): ToggleRows {
   const queryClient = useQueryClient();
   const { haptics } = useServices();
   return useLedgerMutation(
-    (context, rows: readonly WorksheetRow[]) => {
+    async (context, rows: readonly WorksheetRow[]) => {
       const checks = rows.map((row) => ({ id: row.id, isChecked: !row.isChecked }));
-      haptics.playSelection();
-      return applyOptimisticUpdate<Worksheet<WorksheetRow>>(queryClient, {
-        write: saveChecks(context, { statement, checks }),
-        queryName: QUERY_NAME,
-        applyPatch: (worksheet) => applyChecks(worksheet, checks),
-      });
+      await saveChecks(context, { statement, checks });
+      return checks;
     },
-    { skippedQueryNames: [...SESSION_QUERY_NAMES, QUERY_NAME] },
+    {
+      skippedQueryNames: [...SESSION_QUERY_NAMES, QUERY_NAME],
+      // A check is shown only after its commit, so every check that the user has seen survives a kill.
+      onSuccess(checks) {
+        haptics.playSelection();
+        patchQueries<Worksheet<WorksheetRow>>(queryClient, QUERY_NAME, (worksheet) => applyChecks(worksheet, checks));
+      },
+    },
   ).mutate;
 }

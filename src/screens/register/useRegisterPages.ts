@@ -16,10 +16,12 @@ import {
 } from '../../ledger/register/getRegisterPage';
 import type { RegisterRow } from '../../ledger/register/runningBalances';
 import { setTransactionStatus, type StatusChange } from '../../ledger/transactions/transactionCommands';
-import { applyOptimisticUpdate } from '../../state/applyOptimisticUpdate';
+import { describeWriteFailure } from '../../state/describeWriteFailure';
+import { patchQueries } from '../../state/patchQueries';
 import { useServices } from '../../state/ServicesContext';
 import { useLedger } from '../../state/SessionContext';
 import { SESSION_QUERY_NAMES, useLedgerMutation } from '../../state/useLedgerMutation';
+import { useDialogs } from '../../ui/overlays/DialogProvider';
 import { ScreenFocusContext } from '../../ui/ScreenFocusContext';
 
 const QUERY_NAME = 'register';
@@ -54,6 +56,7 @@ function applyStatusChange(data: RegisterPages, { transactionId, status }: Statu
 export function useToggleStatus(): (row: RegisterRow) => void {
   const queryClient = useQueryClient();
   const { haptics } = useServices();
+  const { showAlert } = useDialogs();
   const confirmReconciledChange = useConfirmReconciledChange();
   return useLedgerMutation(
     async (context, row: RegisterRow) => {
@@ -65,13 +68,18 @@ export function useToggleStatus(): (row: RegisterRow) => void {
         transactionId: row.id,
         status: row.status === 'cleared' ? 'uncleared' : 'cleared',
       };
+      // The mark changes at once. Any later read waits behind the write, and a failure has the pages read again.
+      const write = setTransactionStatus(context, change);
       haptics.playSelection();
-      await applyOptimisticUpdate<RegisterPages>(queryClient, {
-        write: setTransactionStatus(context, change),
-        queryName: QUERY_NAME,
-        applyPatch: (data) => applyStatusChange(data, change),
-      });
+      patchQueries<RegisterPages>(queryClient, QUERY_NAME, (data) => applyStatusChange(data, change));
+      await write;
     },
-    { skippedQueryNames: [...SESSION_QUERY_NAMES, QUERY_NAME] },
+    {
+      skippedQueryNames: [...SESSION_QUERY_NAMES, QUERY_NAME],
+      onError(error) {
+        void queryClient.invalidateQueries({ queryKey: [QUERY_NAME] });
+        showAlert(describeWriteFailure(error));
+      },
+    },
   ).mutate;
 }
