@@ -9,7 +9,8 @@ export async function migrateFromVersion(context, version) {
   const connection = createNodeConnection();
   await connection.executeScript([...MIGRATIONS.slice(0, version), `PRAGMA user_version = ${version}`].join(';'));
   const oldDatabase = createDatabase(connection);
-  for (const table of BACKUP_TABLE_NAMES) {
+  await oldDatabase.deleteFrom('backupState').execute();
+  for (const table of [...BACKUP_TABLE_NAMES, 'latestImport', 'backupState'] as const) {
     const rows = await context.database.selectFrom(table).selectAll().execute();
     const writableRows = rows.map(({ signedAmountMinor, ...row }) => row);
     await insertRows(oldDatabase, table, writableRows);

@@ -14,8 +14,8 @@ export async function insertRows<Table extends keyof Tables>(
   if (firstRow === undefined) return;
   const columns = Object.keys(firstRow);
   const valueRows = rows.map((row: Record<string, unknown>) => columns.map((column) => row[column]));
-  // The column names are the keys of a table type, never user text.
   const selections = columns.map((_, index) => `value ->> '$[${index}]'`);
+  // sql.raw is safe here: columns are the keys of a table type, never user text.
   await sql`
     INSERT INTO ${sql.table(table)} (${sql.raw(columns.join())})
     SELECT ${sql.raw(selections.join())}

@@ -79,6 +79,10 @@ test('undoReconciliation restores the worksheet, with its checked later rows', a
     { amountMinor: 10_00, isChecked: true },
     { amountMinor: 30_00, isChecked: true },
   ]);
+  expect(await getRegisterRows(context, statement.accountId)).toMatchObject([
+    { status: 'cleared' },
+    { status: 'cleared' },
+  ]);
 });
 
 test('undoReconciliation replaces the reconciliation with a draft of its statement', async () => {

@@ -78,7 +78,7 @@ describe('with one expense', () => {
     expect(await searchIds(ledger, parseTerm('bistro'))).toEqual([expense.id]);
   });
 
-  test('a search finds it among more rows of its day than are indexed', async () => {
+  test('a search finds the expense on a day that is too large to index', async () => {
     for (let index = 0; index < 200; index++) await insertExpense(ledger.context, { accountId: ledger.accountId });
 
     expect(await searchIds(ledger, parseTerm('cafe'))).toEqual([expense.id]);
@@ -88,7 +88,7 @@ describe('with one expense', () => {
     expect(await searchIds(ledger, parseTerm('cafe'.repeat(20_000)))).toEqual([]);
   });
 
-  test('deleting it removes its text from searchIndex', async () => {
+  test('deleting the expense removes its text from searchIndex', async () => {
     await deleteTransaction(ledger.context, expense.id);
 
     const days = await ledger.context.database.selectFrom('searchIndex').select(['isStale', 'texts']).execute();
